@@ -1,0 +1,41 @@
+import expoConfig from 'eslint-config-expo/flat.js';
+import { defineConfig } from 'eslint/config';
+
+const HERMES_LACKS = 'Hermes, the JavaScript engine on phones, lacks this.';
+
+export default defineConfig([
+  { ignores: ['**/node_modules/**', '**/dist/**', '**/.expo/**', '**/.cache/**', '.data/**'] },
+  expoConfig,
+  {
+    settings: { 'import/resolver': { typescript: {} }, 'import/ignore': ['node_modules'] },
+    rules: {
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      // The compiler checks these, and far faster.
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: { '@typescript-eslint/no-explicit-any': 'error' },
+  },
+  {
+    files: ['{apps,packages}/*/src/**/*.{ts,tsx}'],
+    rules: { '@typescript-eslint/explicit-module-boundary-types': 'error' },
+  },
+  {
+    files: ['{apps/mobile,packages/shared}/src/**/*.{ts,tsx}'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        ...['toSorted', 'toReversed', 'toSpliced'].map((property) => ({
+          property,
+          message: HERMES_LACKS,
+        })),
+        { object: 'crypto', property: 'randomUUID', message: HERMES_LACKS },
+        { object: 'Intl', message: 'Its results depend on the locale data of the phone.' },
+      ],
+    },
+  },
+]);

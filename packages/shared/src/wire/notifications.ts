@@ -1,0 +1,26 @@
+import { z } from 'zod';
+import { CHANNELS } from '../vocabulary';
+import { instant, pageOf, pageQuery } from './common';
+
+export const notificationSchema = z.object({
+  id: z.string(),
+  userId: z.string(),
+  bookingId: z.string().nullable(),
+  channel: z.enum(CHANNELS),
+  text: z.string().describe("In the reader's language at the time"),
+  sentAt: instant,
+  status: z.enum(['sent', 'failed']),
+  read: z.boolean(),
+});
+export type Notification = z.infer<typeof notificationSchema>;
+
+export const notificationListQuery = pageQuery.extend({ channel: z.enum(CHANNELS).optional() });
+export type NotificationListQuery = z.infer<typeof notificationListQuery>;
+
+export const inboxSchema = pageOf(notificationSchema).extend({ unread: z.number() });
+export type Inbox = z.infer<typeof inboxSchema>;
+
+export const readMarkSchema = z.object({
+  upTo: z.iso.datetime().describe('The newest sentAt seen'),
+});
+export type ReadMark = z.infer<typeof readMarkSchema>;
