@@ -1,0 +1,32 @@
+export const en = {
+  months: 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec',
+  weekdays: {
+    short: 'Mon Tue Wed Thu Fri Sat Sun',
+    long: 'Monday Tuesday Wednesday Thursday Friday Saturday Sunday',
+  },
+  today: 'Today',
+  tomorrow: 'Tomorrow',
+  yesterday: 'Yesterday',
+  clock: '{{time}} {{half}}',
+  dayPart: {
+    morning: 'Morning',
+    afternoon: 'Afternoon',
+    evening: 'Evening',
+    night: 'Night',
+  },
+  atDayPart: {
+    morning: 'in the morning',
+    afternoon: 'in the afternoon',
+    evening: 'in the evening',
+    night: 'at night',
+  },
+  justNow: 'just now',
+  minutesAgo_one: '{{count}} min ago',
+  minutesAgo_other: '{{count}} min ago',
+  hoursAgo_one: '{{count}} hour ago',
+  hoursAgo_other: '{{count}} hours ago',
+  daysAgo_one: '{{count}} day ago',
+  daysAgo_other: '{{count}} days ago',
+  hours: '{{value}} h',
+  minutes: '{{value}} min',
+};

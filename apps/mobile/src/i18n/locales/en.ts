@@ -1,0 +1,23 @@
+import { en as account } from './account/en';
+import { en as calendar } from './calendar/en';
+import { en as common } from './common/en';
+import { en as customer } from './customer/en';
+import { en as driver } from './driver/en';
+import { en as errors } from './errors/en';
+import { en as form } from './form/en';
+import { en as offline } from './offline/en';
+import { en as owner } from './owner/en';
+import { en as places } from './places/en';
+
+export const en = {
+  account,
+  calendar,
+  common,
+  customer,
+  driver,
+  errors,
+  form,
+  offline,
+  owner,
+  places,
+};

@@ -1,0 +1,16 @@
+export const en = {
+  required: 'Fill this in.',
+  choose: 'Choose one.',
+  tooLong: 'Use at most {{most}} characters.',
+  notANumber: 'Write a number, such as 250.',
+  ambiguousComma: 'The comma is unclear. For a decimal use a dot, as in 12.5.',
+  atLeast: 'Must be at least {{least}}.',
+  atMost: 'Must be at most {{most}}.',
+  decimals: 'Use at most {{places}} digits after the dot.',
+  phone: 'Write a 10-digit mobile number.',
+  regNo: 'Write it as on the plate, such as MH 15 AB 1234.',
+  checkFields: 'Something is missing or wrong. See the red notes.',
+  otherDate: 'Other date',
+  chooseTime: 'Choose a time',
+  minutes: 'Minutes',
+};

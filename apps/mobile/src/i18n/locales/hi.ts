@@ -1,0 +1,23 @@
+import { hi as account } from './account/hi';
+import { hi as calendar } from './calendar/hi';
+import { hi as common } from './common/hi';
+import { hi as customer } from './customer/hi';
+import { hi as driver } from './driver/hi';
+import { hi as errors } from './errors/hi';
+import { hi as form } from './form/hi';
+import { hi as offline } from './offline/hi';
+import { hi as owner } from './owner/hi';
+import { hi as places } from './places/hi';
+
+export const hi = {
+  account,
+  calendar,
+  common,
+  customer,
+  driver,
+  errors,
+  form,
+  offline,
+  owner,
+  places,
+};

@@ -1,0 +1,34 @@
+import { DarkTheme, type Theme } from '@react-navigation/native';
+import { MD3DarkTheme, type MD3Theme } from 'react-native-paper';
+import { colors } from './colors';
+
+export const paperTheme: MD3Theme = {
+  ...MD3DarkTheme,
+  colors: {
+    ...MD3DarkTheme.colors,
+    primary: colors.accent,
+    onPrimary: colors.onAccent,
+    background: colors.page,
+    onBackground: colors.text,
+    surface: colors.card,
+    onSurface: colors.text,
+    surfaceVariant: colors.hairline,
+    onSurfaceVariant: colors.secondary,
+    outline: colors.outline,
+    outlineVariant: colors.hairline,
+    error: colors.error,
+    backdrop: colors.scrim,
+  },
+};
+
+export const navigationTheme: Theme = {
+  ...DarkTheme,
+  colors: {
+    primary: colors.accent,
+    background: colors.page,
+    card: colors.panel,
+    text: colors.text,
+    border: colors.hairline,
+    notification: colors.accent,
+  },
+};
