@@ -1,0 +1,6 @@
+import { authFeature } from './auth/auth.routes';
+import type { Feature } from './platform/feature';
+import { platformFeature } from './platform/platform.routes';
+
+/** A feature calls only the services of those above it. */
+export const FEATURES: Feature[] = [platformFeature, authFeature];

@@ -1,0 +1,62 @@
+import type { Logger } from 'pino';
+import type { Clock } from './clock';
+import type { Config } from './config';
+import type { Database, Db } from './database';
+import { postgresError } from './errors';
+import type { Jobs } from './jobs';
+import type { Realtime } from './realtime';
+import type { SmsGateway } from './sms/gateway';
+
+/** All that a service can reach. */
+export interface Context {
+  config: Config;
+  clock: Clock;
+  log: Logger;
+  /** In a `Tx` this is the transaction. */
+  db: Db;
+  database: Database;
+  jobs: Jobs;
+  realtime: Realtime;
+  sms: SmsGateway;
+}
+
+/** A service that takes a `Tx` writes, and its writes stand or fall with the caller's. */
+export interface Tx extends Context {
+  afterCommit(effect: () => void): void;
+}
+
+const DEADLOCK = '40P01';
+const ATTEMPTS = 4;
+
+/**
+ * Rows are locked in one order: user, driver, vehicle, trip, booking, offer, invoice counter.
+ * Two confirmations can still cross on each other's offers; the loser is run again.
+ */
+export async function transact<Result>(
+  ctx: Context,
+  work: (tx: Tx) => Promise<Result>,
+): Promise<Result> {
+  for (let attempt = 1; ; attempt++) {
+    const effects: (() => void)[] = [];
+    const afterCommit = (effect: () => void): void => void effects.push(effect);
+    try {
+      const result = await ctx.db.transaction().execute((db) => work({ ...ctx, db, afterCommit }));
+      effects.forEach((effect) => effect());
+      return result;
+    } catch (error) {
+      if (postgresError(error).code !== DEADLOCK || attempt === ATTEMPTS) throw error;
+    }
+  }
+}
+
+/** State that lives as long as one server, such as a cache. Tests run many in one process. */
+export function perServer<State extends object>(
+  create: (ctx: Context) => State,
+): (ctx: Context) => State {
+  const states = new WeakMap<Database, State>();
+  return (ctx) => {
+    const state = states.get(ctx.database) ?? create(ctx);
+    states.set(ctx.database, state);
+    return state;
+  };
+}

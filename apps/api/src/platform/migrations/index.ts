@@ -1,0 +1,29 @@
+import { sql } from 'kysely';
+import { Migrator } from 'kysely/migration';
+import type { Db } from '../database';
+import { accounts } from './01-accounts';
+import { fleet } from './02-fleet';
+import { routes } from './03-routes';
+import { trips } from './04-trips';
+import { bookings } from './05-bookings';
+
+/** Each is a list of single statements in PostgreSQL 15's SQL. A released one never changes. */
+const MIGRATIONS: Record<string, string[]> = {
+  '01-accounts': accounts,
+  '02-fleet': fleet,
+  '03-routes': routes,
+  '04-trips': trips,
+  '05-bookings': bookings,
+};
+
+export async function migrate(db: Db): Promise<void> {
+  const migrations = Object.entries(MIGRATIONS).map(([name, statements]) => {
+    const up = async (target: Db): Promise<void> => {
+      for (const statement of statements) await sql.raw(statement).execute(target);
+    };
+    return [name, { up }] as const;
+  });
+  const provider = { getMigrations: async () => Object.fromEntries(migrations) };
+  const { error } = await new Migrator({ db, provider }).migrateToLatest();
+  if (error) throw error;
+}

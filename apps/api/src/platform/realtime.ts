@@ -1,0 +1,42 @@
+import type { ClientEvents, ServerEvents } from '@rural-cargo/shared/wire';
+import { createAdapter } from '@socket.io/postgres-adapter';
+import type { Logger } from 'pino';
+import { Server, type Socket } from 'socket.io';
+import type { Database } from './database';
+
+interface SocketData {
+  userId: string;
+}
+type NoEvents = Record<string, never>;
+
+export type Realtime = Server<ClientEvents, ServerEvents, NoEvents, SocketData>;
+export type ClientSocket = Socket<ClientEvents, ServerEvents, NoEvents, SocketData>;
+
+export const userRoom = (userId: string): string => `user:${userId}`;
+export const bookingRoom = (bookingId: string): string => `booking:${bookingId}`;
+export const sessionRoom = (tokenHash: string): string => `session:${tokenHash}`;
+
+export function createRealtime({ engine }: Database, log: Logger): Realtime {
+  const errorHandler = (err: Error): void => log.warn({ err }, 'realtime relay error');
+  return new Server({
+    serveClient: false,
+    maxHttpBufferSize: 4096,
+    // Fewer pings spare a 2G plan, and a slow reply is not a dead phone.
+    pingInterval: 45_000,
+    pingTimeout: 30_000,
+    ...('pool' in engine && { adapter: createAdapter(engine.pool, { errorHandler }) }),
+  });
+}
+
+/** Socket.IO sends to everyone when given no room, so an empty audience is caught here. */
+export function emitToUsers<Name extends keyof ServerEvents>(
+  realtime: Realtime,
+  userIds: readonly (string | null)[],
+  name: Name,
+  ...event: Parameters<ServerEvents[Name]>
+): void {
+  const rooms = userIds.filter((id) => id !== null).map(userRoom);
+  if (rooms.length === 0) return;
+  const audience: { emit(name: string, ...event: unknown[]): unknown } = realtime.to(rooms);
+  audience.emit(name, ...event);
+}
