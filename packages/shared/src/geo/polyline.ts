@@ -1,10 +1,10 @@
-import { decode, encode } from '@googlemaps/polyline-codec';
+import codec from '@mapbox/polyline';
 import type { LatLng } from './distance';
 
 export function encodePolyline(points: readonly LatLng[]): string {
-  return encode(points.map(({ lat, lng }) => [lat, lng]));
+  return codec.encode(points.map(({ lat, lng }) => [lat, lng]));
 }
 
 export function decodePolyline(polyline: string): LatLng[] {
-  return decode(polyline).map(([lat, lng]) => ({ lat, lng }));
+  return codec.decode(polyline).map(([lat, lng]) => ({ lat, lng }));
 }
