@@ -21,6 +21,10 @@ export type Moment = string | number | Date;
 export type DayPart = 'morning' | 'afternoon' | 'evening' | 'night';
 
 export interface Formats {
+  /** Today's date in India, as YYYY-MM-DD. */
+  today: () => string;
+  /** Jan 2027. */
+  month: (at: Moment) => string;
   /** 7 Jan, with the year when it is not this one. */
   date: (at: Moment) => string;
   /** Today, Tomorrow, Yesterday, or Thu, 7 Jan. */
@@ -63,6 +67,11 @@ export function createFormats(language: Language, now: () => number): Formats {
   const nameAt = (names: string, position: number): string => names.split(' ')[position - 1] ?? '';
 
   const formats: Formats = {
+    today: () => indiaDate(now()),
+    month(at) {
+      const date = parseISO(indiaDate(toMs(at)));
+      return `${nameAt(t('calendar.months'), date.getMonth() + 1)} ${lightFormat(date, 'yyyy')}`;
+    },
     date(at) {
       const date = parseISO(indiaDate(toMs(at)));
       const short = `${date.getDate()} ${nameAt(t('calendar.months'), date.getMonth() + 1)}`;

@@ -94,6 +94,8 @@ export const en = {
   showMore: 'Show more',
   submit: 'Submit',
   menu: 'Menu',
+  noNetwork: 'No network',
+  notLoaded: 'Could not load this',
   loading: 'Loading',
   increase: '{{label}}: more',
   decrease: '{{label}}: less',

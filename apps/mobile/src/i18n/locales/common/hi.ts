@@ -97,6 +97,8 @@ export const hi: Translation<typeof en> = {
   showMore: 'और दिखाएँ',
   submit: 'भेजें',
   menu: 'मेन्यू',
+  noNetwork: 'नेटवर्क नहीं है',
+  notLoaded: 'यह लोड नहीं हुआ',
   loading: 'लोड हो रहा है',
   increase: '{{label}}: बढ़ाएँ',
   decrease: '{{label}}: घटाएँ',

@@ -97,6 +97,8 @@ export const mr: Translation<typeof en> = {
   showMore: 'आणखी दाखवा',
   submit: 'पाठवा',
   menu: 'मेनू',
+  noNetwork: 'नेटवर्क नाही',
+  notLoaded: 'हे लोड झाले नाही',
   loading: 'लोड होत आहे',
   increase: '{{label}}: वाढवा',
   decrease: '{{label}}: कमी करा',

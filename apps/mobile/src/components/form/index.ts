@@ -1,0 +1,10 @@
+export { ChipField } from './ChipField';
+export { DateChips, DateField } from './DateField';
+export { Field } from './Field';
+export { Form, SubmitButton } from './Form';
+export { Input, inputBox } from './Input';
+export { PhoneField } from './PhoneField';
+export * from './rules';
+export { NumberField, TextField } from './TextField';
+export { TimeField } from './TimeField';
+export { useFormField } from './useFormField';

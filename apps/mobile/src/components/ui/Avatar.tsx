@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { radius, tint } from '../../theme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+export function Avatar({ name, size = 44 }: { name: string; size?: number }): ReactElement {
+  const initials = name
+    .trim()
+    .split(/\s+/, 2)
+    .map((word) => [...word][0] ?? '')
+    .join('')
+    .toUpperCase();
+  return (
+    <View aria-hidden style={[styles.avatar, tint('accent'), { minWidth: size, height: size }]}>
+      {initials ? (
+        <Text variant="label" color="accent" maxFontSizeMultiplier={1.3}>
+          {initials}
+        </Text>
+      ) : (
+        <Icon name="person" />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  avatar: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    borderWidth: 1,
+  },
+});
