@@ -1,0 +1,96 @@
+import { isActionType } from '../actions';
+import type { QueueState, QueueStorage } from './types';
+
+/** Raise it, and convert the older form in `parse`, whenever a stored action changes shape. */
+const FORMAT = 1;
+
+const EMPTY: QueueState = { actions: [], refusals: [] };
+
+type Change = (state: QueueState) => QueueState;
+
+function parse(text: string): QueueState | null {
+  try {
+    const { format, actions, refusals } = JSON.parse(text) as QueueState & { format: number };
+    const all = [...actions, ...refusals.map(({ action }) => action)];
+    const readable = format === FORMAT && all.every(({ type }) => isActionType(type));
+    return readable ? { actions, refusals } : null;
+  } catch {
+    return null;
+  }
+}
+
+/**
+ * The queue's state and its stored copy. Changes run one at a time, each on what storage holds at
+ * that moment, because two browser tabs can share one queue.
+ */
+export class StoredQueue {
+  state = EMPTY;
+  private stored: { text: string | null; state: QueueState } = { text: null, state: EMPTY };
+  /** Facts that storage refused to take. They are written with the next change that it does take. */
+  private unsaved: Change[] = [];
+  private lastTurn: Promise<unknown> = Promise.resolve();
+
+  constructor(
+    private readonly storage: QueueStorage,
+    private readonly onChange: () => void,
+  ) {}
+
+  /** Makes a change only if it can be stored. */
+  attempt(change: Change): Promise<boolean> {
+    return this.inTurn(() => this.save(change));
+  }
+
+  /** Makes a change that holds whether or not it can be stored, such as the server's answer. */
+  record(change: Change): Promise<void> {
+    return this.inTurn(async () => {
+      if (await this.save(change)) return;
+      this.unsaved.push(change);
+      this.show(change(this.state));
+    });
+  }
+
+  /** False if storage cannot be read. */
+  load(): Promise<boolean> {
+    return this.inTurn(async () => {
+      const state = await this.read().catch(() => null);
+      if (state) this.show(state);
+      return state !== null;
+    });
+  }
+
+  private inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
+    const turn = this.lastTurn.then(work);
+    this.lastTurn = turn.catch(() => undefined);
+    return turn;
+  }
+
+  private async read(): Promise<QueueState> {
+    const text = await this.storage.read();
+    if (text !== this.stored.text) {
+      const state = text === null ? EMPTY : parse(text);
+      if (text !== null && !state) await this.storage.keepUnreadable(text);
+      this.stored = { text, state: state ?? EMPTY };
+    }
+    return this.unsaved.reduce((state, change) => change(state), this.stored.state);
+  }
+
+  private async save(change: Change): Promise<boolean> {
+    try {
+      const state = change(await this.read());
+      const text = JSON.stringify({ format: FORMAT, ...state });
+      await this.storage.write(text);
+      this.stored = { text, state };
+    } catch {
+      return false;
+    }
+    this.unsaved = [];
+    this.show(this.stored.state);
+    return true;
+  }
+
+  private show(state: QueueState): void {
+    if (state === this.state) return;
+    this.state = state;
+    this.onChange();
+  }
+}

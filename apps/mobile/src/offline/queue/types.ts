@@ -1,0 +1,83 @@
+import type { Failure } from '../../services/api-error';
+import type { Reply } from '../../services/exchange';
+import type { ActionRequest } from '../actions/inputs';
+
+/** The filled form that a refusal reopens. */
+export interface FormLink {
+  route: string;
+  params?: object;
+  draft: { name: string; values: unknown };
+}
+
+export type Action = ActionRequest & {
+  /** The idempotency key, and the id of the record that the action creates, if any. */
+  id: string;
+  /** By the phone's clock. */
+  queuedAt: number;
+  /** Stored before the first attempt. While false, the server cannot have applied the action. */
+  attempted: boolean;
+  /** It kept failing while the API was otherwise up, and now waits for the person. */
+  setAside: boolean;
+  form?: FormLink;
+};
+
+export interface Refusal {
+  action: Action;
+  /** Null when the action before it was discarded rather than refused. */
+  failure: Failure | null;
+  /** It was never sent, because an action that it depends on was dropped. */
+  followed: boolean;
+}
+
+export interface QueueState {
+  actions: Action[];
+  refusals: Refusal[];
+}
+
+export interface QueueSnapshot extends QueueState {
+  /** The last attempt failed, and the queue waits to try again. */
+  stalled: boolean;
+}
+
+export type Outcome<Result = unknown> =
+  | { status: 'applied'; id: string; result: Result }
+  | { status: 'pending'; id: string }
+  | { status: 'refused' | 'not_saved'; error: Failure };
+
+export type DiscardOutcome = 'discarded' | 'already_applied' | 'unreachable';
+
+export interface QueueStorage {
+  read: () => Promise<string | null>;
+  write: (text: string) => Promise<void>;
+  /** Keeps text that this version cannot read, rather than writing over it. */
+  keepUnreadable: (text: string) => Promise<void>;
+}
+
+export interface Transport {
+  /** Whether the API answered the last call. */
+  isOnline: () => boolean;
+  /** Asks the API whether it is up. */
+  probe: () => Promise<boolean>;
+  send: (action: Action, waitedMs: number) => Promise<Reply>;
+  discard: (action: Action) => Promise<DiscardOutcome>;
+}
+
+export interface Clock {
+  now: () => number;
+  /** Returns a function that cancels the call. */
+  after: (ms: number, call: () => void) => () => void;
+}
+
+export interface QueueListeners {
+  onChange: (snapshot: QueueSnapshot) => void;
+  /** Awaited before the action leaves the queue, so that its record never vanishes in between. */
+  onApplied: (action: Action, result: unknown) => Promise<void>;
+  onRefused: (refusal: Refusal, shownInPlace: boolean) => void;
+}
+
+export interface QueueDependencies extends QueueListeners {
+  storage: QueueStorage;
+  transport: Transport;
+  clock: Clock;
+  newId: () => string;
+}

@@ -1,0 +1,135 @@
+import type { Session, User } from '@rural-cargo/shared/wire';
+import { randomUUID } from 'expo-crypto';
+import { send } from '../services/client';
+import { sendUnsentPosition } from '../services/position.service';
+import { openSocket, reconnectSocket } from '../services/socket.service';
+import { useConnection } from '../store/connection.store';
+import { openDrafts } from '../store/draft.store';
+import { EMPTY_QUEUE, useQueue } from '../store/queue.store';
+import { rememberUser } from '../store/session.store';
+import { declarationOf, linksOf } from './actions';
+import { recordName } from './actions/declaration';
+import { announce } from './announcements';
+import { LiveEvents } from './cache/live-events';
+import { createQueryClient } from './cache/query-client';
+import { RecordCache } from './cache/record-cache';
+import { Refresher } from './cache/refresher';
+import { StoredCache } from './cache/stored-cache';
+import { httpTransport } from './queue/http-transport';
+import { nextToSend } from './queue/queue-state';
+import { queueStorage } from './queue/queue-storage';
+import type { Clock } from './queue/types';
+import { WriteQueue } from './queue/write-queue';
+import { isOnline, probe } from './reachability';
+import { wipeUserStorage } from './user-storage';
+
+/** The cache, queue and socket of one sign-in. The next sign-in shares none of them. */
+export interface UserData {
+  token: string;
+  cache: RecordCache;
+  queue: WriteQueue;
+  close: () => void;
+}
+
+const clock: Clock = {
+  now: () => Date.now(),
+  after(ms, call) {
+    const timer = setTimeout(call, ms);
+    return () => clearTimeout(timer);
+  },
+};
+
+function isBeingWritten(bookingId: string): boolean {
+  const { actions, stalled } = useQueue.getState();
+  const sending = stalled ? undefined : nextToSend(actions);
+  return !!sending && linksOf(sending).touches.includes(recordName('booking', bookingId));
+}
+
+function createQueue(
+  { token, user }: Session,
+  cache: RecordCache,
+  stored: StoredCache,
+): WriteQueue {
+  return new WriteQueue({
+    clock,
+    newId: randomUUID,
+    storage: queueStorage(user.id, () => stored.evict()),
+    transport: httpTransport((call, headers) => send(call, { token, headers }), {
+      isOnline,
+      probe,
+    }),
+    onChange: (snapshot) => useQueue.setState(snapshot),
+    async onApplied(action, result) {
+      declarationOf(action).applied(cache, result, action.input);
+      await stored.save();
+    },
+    onRefused(refusal, shownInPlace) {
+      // A refusal means that the phone's picture was out of date.
+      void cache.client.invalidateQueries({ refetchType: 'none' });
+      cache.refresh();
+      if (!shownInPlace) announce({ refusal });
+    },
+  });
+}
+
+async function openUserData(session: Session): Promise<UserData> {
+  const { token, user } = session;
+  const client = createQueryClient();
+  const cache: RecordCache = new RecordCache(client, user.id, () => refresher.soon());
+  const refresher = new Refresher(cache, isOnline);
+  const events = new LiveEvents(cache, isBeingWritten);
+  const stored = new StoredCache(client, user.id);
+  const queue = createQueue(session, cache, stored);
+
+  await Promise.all([wipeUserStorage(user.id), stored.open(), openDrafts(user.id)]);
+  client.setQueryData(['me'], user);
+  await queue.open();
+  refresher.soon();
+
+  const stops = [
+    client.getQueryCache().subscribe(({ type, query }) => {
+      if (type === 'updated' && query.queryKey[0] === 'me')
+        void rememberUser(query.state.data as User);
+    }),
+    useConnection.subscribe((now, before) => {
+      if (before.socketUp && !now.socketUp) void probe();
+      if ((now.online && !before.online) || (now.socketUp && !before.socketUp)) {
+        reconnectSocket();
+        queue.wake();
+        void sendUnsentPosition();
+        void refresher.catchUp();
+      }
+    }),
+    openSocket(token, (socket) => {
+      events.listen(socket);
+      socket.on('notification:new', (notification) => announce({ notification }));
+    }),
+  ];
+
+  const close = (): void => {
+    for (const part of [queue, refresher, events, stored]) part.close();
+    for (const stop of stops) stop();
+    client.clear();
+    useQueue.setState(EMPTY_QUEUE);
+  };
+  return { token, cache, queue, close };
+}
+
+let opened: UserData | null = null;
+let lastSwitch: Promise<UserData | null> = Promise.resolve(null);
+
+export function openedUserData(): UserData | null {
+  return opened;
+}
+
+/** Closes what belongs to any other sign-in, and opens this one's if it is not open yet. */
+export function userDataFor(session: Session | null): Promise<UserData | null> {
+  lastSwitch = lastSwitch.then(async () => {
+    if (opened?.token === session?.token) return opened;
+    opened?.close();
+    opened = null;
+    opened = session && (await openUserData(session));
+    return opened;
+  });
+  return lastSwitch;
+}

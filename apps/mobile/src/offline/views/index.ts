@@ -1,0 +1,1 @@
+export type { BookingView, DriverView, ScheduleView, TripView, VehicleView } from './types';
