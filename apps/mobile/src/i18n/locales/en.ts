@@ -1,4 +1,5 @@
 import { en as account } from './account/en';
+import { en as booking } from './booking/en';
 import { en as calendar } from './calendar/en';
 import { en as common } from './common/en';
 import { en as customer } from './customer/en';
@@ -8,9 +9,11 @@ import { en as form } from './form/en';
 import { en as offline } from './offline/en';
 import { en as owner } from './owner/en';
 import { en as places } from './places/en';
+import { en as produce } from './produce/en';
 
 export const en = {
   account,
+  booking,
   calendar,
   common,
   customer,
@@ -20,4 +23,5 @@ export const en = {
   offline,
   owner,
   places,
+  produce,
 };

@@ -1,4 +1,5 @@
 import { hi as account } from './account/hi';
+import { hi as booking } from './booking/hi';
 import { hi as calendar } from './calendar/hi';
 import { hi as common } from './common/hi';
 import { hi as customer } from './customer/hi';
@@ -8,9 +9,11 @@ import { hi as form } from './form/hi';
 import { hi as offline } from './offline/hi';
 import { hi as owner } from './owner/hi';
 import { hi as places } from './places/hi';
+import { hi as produce } from './produce/hi';
 
 export const hi = {
   account,
+  booking,
   calendar,
   common,
   customer,
@@ -20,4 +23,5 @@ export const hi = {
   offline,
   owner,
   places,
+  produce,
 };

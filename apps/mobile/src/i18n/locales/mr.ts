@@ -1,4 +1,5 @@
 import { mr as account } from './account/mr';
+import { mr as booking } from './booking/mr';
 import { mr as calendar } from './calendar/mr';
 import { mr as common } from './common/mr';
 import { mr as customer } from './customer/mr';
@@ -8,9 +9,11 @@ import { mr as form } from './form/mr';
 import { mr as offline } from './offline/mr';
 import { mr as owner } from './owner/mr';
 import { mr as places } from './places/mr';
+import { mr as produce } from './produce/mr';
 
 export const mr = {
   account,
+  booking,
   calendar,
   common,
   customer,
@@ -20,4 +23,5 @@ export const mr = {
   offline,
   owner,
   places,
+  produce,
 };

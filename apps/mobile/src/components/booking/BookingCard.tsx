@@ -1,0 +1,66 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { usePlaceLabel } from '../../hooks/usePlaceLabel';
+import { useFormat } from '../../i18n/useFormat';
+import type { BookingView } from '../../offline/views';
+import { useItemSummary } from '../items/useItemSummary';
+import { Card, Divider, Fact, Icon, Row, Text } from '../ui';
+import { BookingPill, statusWords } from './BookingPill';
+import { headlineAmount } from './headline-amount';
+import { Journey } from './Journey';
+import { usePickupTime } from './usePickupTime';
+
+interface Props {
+  booking: BookingView;
+  onPress: () => void;
+  /** Whose name the footer shows. */
+  party: 'driver' | 'customer';
+  pill?: ReactNode;
+  /** Null hides the price. */
+  amount?: number | null;
+  /** Takes the place of the name. It must hold no control. */
+  footer?: ReactNode;
+}
+
+export function BookingCard({ booking, onPress, party, pill, ...props }: Props): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const label = usePlaceLabel();
+  const summary = useItemSummary();
+  const when = usePickupTime(booking);
+
+  const amount = props.amount === undefined ? headlineAmount(booking)?.rupees : props.amount;
+  const price = amount ? format.rupees(amount) : null;
+  const route = t('booking.fromTo', { from: label(booking.pickup), to: label(booking.drop) });
+  const who = [t(`common.hireType.${booking.hireType}`), booking[party]?.name].filter(Boolean);
+  return (
+    <Card
+      testID="booking-card"
+      label={[route, statusWords(booking, t), when, price].filter(Boolean).join(', ')}
+      onPress={onPress}
+      pending={booking.pending.length > 0}
+      tone={booking.refusals.length > 0 ? 'error' : undefined}
+    >
+      <Row wrap justify="between">
+        {pill ?? <BookingPill booking={booking} />}
+        {price && (
+          <Text variant="heading" color="price">
+            {price}
+          </Text>
+        )}
+      </Row>
+      <Journey from={booking.pickup} to={booking.drop} />
+      <Row wrap>
+        <Fact icon="clock" text={when} />
+        <Fact icon="bag" text={`${summary(booking.items)} · ${format.kg(booking.weightKg)}`} />
+      </Row>
+      <Divider />
+      <Row justify="between">
+        {props.footer ?? (
+          <Fact icon={booking.hireType === 'shared' ? 'people' : 'truck'} text={who.join(' · ')} />
+        )}
+        <Icon name="chevron-right" color="secondary" />
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,20 @@
+import { isOpenRequest } from '@rural-cargo/shared';
+import type { BookingView } from '../../offline/views';
+
+interface HeadlineAmount {
+  kind: 'asked' | 'lowest' | 'estimate' | 'agreed' | 'final';
+  rupees: number;
+}
+
+/** The one figure that sums a booking up, or null when there is none to go by. */
+export function headlineAmount(booking: BookingView): HeadlineAmount | null {
+  const { status, finalAmount, fareEstimate, offers, request } = booking;
+  if (status === 'cancelled' || status === 'expired') return null;
+  if (finalAmount !== null) return { kind: 'final', rupees: finalAmount };
+  if (!isOpenRequest(status)) return { kind: 'agreed', rupees: fareEstimate };
+
+  const lowest = offers.find((offer) => offer.status === 'pending');
+  if (lowest) return { kind: 'lowest', rupees: lowest.amount };
+  if (request?.direct) return { kind: 'asked', rupees: request.direct.amount };
+  return fareEstimate > 0 ? { kind: 'estimate', rupees: fareEstimate } : null;
+}
