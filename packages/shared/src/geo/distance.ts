@@ -38,3 +38,8 @@ export function boundsAround(centre: LatLng, km: number): Bounds {
     east: centre.lng + lng,
   };
 }
+
+/** Distances are shown to 0.1 km. */
+export function roundKm(km: number): number {
+  return Math.round(km * 10) / 10;
+}

@@ -1,2 +1,7 @@
+export * from './cells';
 export * from './distance';
+export { Surroundings } from './passes';
 export * from './polyline';
+export * from './ride';
+export { packRoute, type PackedRoute } from './route';
+export * from './stretch';

@@ -1,0 +1,48 @@
+import { LIMITS, SERVICE_AREA } from '@rural-cargo/shared';
+import { decodePolyline, encodePolyline, pathLengthKm, type LatLng } from '@rural-cargo/shared/geo';
+import { Refusal } from '../platform/errors';
+
+export interface RouteInput {
+  origin: LatLng;
+  via?: LatLng[];
+  destination: LatLng;
+  /** Wins over the places. */
+  routePolyline?: string;
+}
+
+export interface CheckedRoute {
+  polyline: string;
+  points: LatLng[];
+  lengthMetres: number;
+}
+
+const invalid = (detail: string): Refusal => new Refusal('invalid_route', { detail });
+const tooLong = (detail: string): Refusal => new Refusal('route_too_long', { detail });
+
+function isInIndia({ lat, lng }: LatLng): boolean {
+  const { minLat, maxLat, minLng, maxLng } = SERVICE_AREA;
+  return lat >= minLat && lat <= maxLat && lng >= minLng && lng <= maxLng;
+}
+
+export function checkRoute(input: RouteInput): CheckedRoute {
+  const { origin, via = [], destination, routePolyline } = input;
+  const polyline = routePolyline?.trim() || encodePolyline([origin, ...via, destination]);
+  const points = decodePolyline(polyline);
+  // The decoder makes points of any text, so only writing them out again shows a broken polyline.
+  if (encodePolyline(points) !== polyline) {
+    throw invalid('The polyline is cut short or is not in the encoded form.');
+  }
+  if (points.length > LIMITS.routePoints) {
+    throw tooLong(`The route has ${points.length} points; the most is ${LIMITS.routePoints}.`);
+  }
+  const stray = points.find((point) => !isInIndia(point));
+  if (stray) throw invalid(`The route's point ${stray.lat}, ${stray.lng} is outside India.`);
+
+  const km = pathLengthKm(points);
+  if (km === 0) throw invalid('The route has no length: it never leaves its first point.');
+  if (km > LIMITS.routeKm) {
+    throw tooLong(`The route is ${Math.ceil(km)} km; the most is ${LIMITS.routeKm} km.`);
+  }
+  // Rounded up, so that no pickup falls after the arrival.
+  return { polyline, points, lengthMetres: Math.ceil(km * 1000) };
+}

@@ -1,0 +1,127 @@
+import { boundsAround, EARTH_RADIUS_KM, RADIANS_PER_DEGREE, type LatLng } from './distance';
+import {
+  CM_PER_KM,
+  northwardBow,
+  POINT_SIZE,
+  RADIANS_PER_UNIT,
+  UNITS_PER_DEGREE,
+  type PackedRoute,
+} from './route';
+
+/** Where a route comes nearest to a place on one of its visits. */
+export interface Pass {
+  alongKm: number;
+  offKm: number;
+}
+
+/** Limits hold to the metre, so that 10.000 km is within 10 km however it was worked out. */
+export const HALF_METRE_KM = 0.0005;
+
+/** A route that draws away by less than this has only taken a bend; it has not left and returned. */
+const BEND = 0.5 / EARTH_RADIUS_KM;
+
+/**
+ * The ground within some distance of a place. Legs are measured in the gnomonic projection round
+ * the place, where every great circle is a straight line, so flat geometry is exact at any length.
+ */
+export class Surroundings {
+  private readonly sinLat: number;
+  private readonly cosLat: number;
+  private readonly lng: number;
+  private readonly reach: number;
+  private readonly south: number;
+  private readonly west: number;
+  private readonly north: number;
+  private readonly east: number;
+
+  constructor(
+    readonly place: LatLng,
+    km: number,
+  ) {
+    this.sinLat = Math.sin(place.lat * RADIANS_PER_DEGREE);
+    this.cosLat = Math.cos(place.lat * RADIANS_PER_DEGREE);
+    this.lng = place.lng * RADIANS_PER_DEGREE;
+    this.reach = Math.tan((km + HALF_METRE_KM) / EARTH_RADIUS_KM);
+    const { south, west, north, east } = boundsAround(place, km + HALF_METRE_KM);
+    this.south = Math.floor(south * UNITS_PER_DEGREE);
+    this.west = Math.floor(west * UNITS_PER_DEGREE);
+    this.north = Math.ceil(north * UNITS_PER_DEGREE);
+    this.east = Math.ceil(east * UNITS_PER_DEGREE);
+  }
+
+  /** In travel order. A pass ends where the route leaves these surroundings or draws away. */
+  passesOf(route: PackedRoute): Pass[] {
+    const passes: Pass[] = [];
+    const nearest = { x: 0, y: 0, off: Infinity, leg: 0 };
+    let farthestSincePass = Infinity;
+    let to = { x: 0, y: 0 };
+    let projected = -1;
+    for (let leg = 0; leg + POINT_SIZE < route.length; leg += POINT_SIZE) {
+      if (this.isClearOf(route, leg)) continue;
+      const from = projected === leg ? to : this.project(route, leg);
+      projected = leg + POINT_SIZE;
+      to = this.project(route, projected);
+
+      const dx = to.x - from.x;
+      const dy = to.y - from.y;
+      const share = Math.min(1, Math.max(0, -(from.x * dx + from.y * dy) / (dx * dx + dy * dy) || 0));
+      const x = from.x + share * dx;
+      const y = from.y + share * dy;
+      const off = Math.sqrt(x * x + y * y);
+      if (off < nearest.off && off <= this.reach && farthestSincePass > this.edgeOfPass(off)) {
+        nearest.x = x;
+        nearest.y = y;
+        nearest.off = off;
+        nearest.leg = leg;
+      }
+
+      const endOff = Math.sqrt(to.x * to.x + to.y * to.y);
+      farthestSincePass = Math.max(farthestSincePass, endOff);
+      if (nearest.off < Infinity && endOff > this.edgeOfPass(nearest.off)) {
+        passes.push(this.toPass(route, nearest));
+        nearest.off = Infinity;
+        farthestSincePass = endOff;
+      }
+    }
+    if (nearest.off < Infinity) passes.push(this.toPass(route, nearest));
+    return passes;
+  }
+
+  private edgeOfPass(off: number): number {
+    return Math.min(this.reach, off + BEND);
+  }
+
+  private isClearOf(route: PackedRoute, leg: number): boolean {
+    const fromLng = route[leg + 1]!;
+    const toLng = route[leg + POINT_SIZE + 1]!;
+    if (fromLng < this.west && toLng < this.west) return true;
+    if (fromLng > this.east && toLng > this.east) return true;
+    const fromLat = route[leg]!;
+    const toLat = route[leg + POINT_SIZE]!;
+    if (fromLat > this.north && toLat > this.north) return true;
+    return Math.max(fromLat, toLat) + northwardBow(toLng - fromLng) < this.south;
+  }
+
+  private project(route: PackedRoute, point: number): { x: number; y: number } {
+    const tanLat = Math.tan(route[point]! * RADIANS_PER_UNIT);
+    const sinLng = Math.sin(route[point + 1]! * RADIANS_PER_UNIT - this.lng);
+    const cosLng = Math.sqrt(1 - sinLng * sinLng);
+    const depth = this.sinLat * tanLat + this.cosLat * cosLng;
+    return { x: sinLng / depth, y: (this.cosLat * tanLat - this.sinLat * cosLng) / depth };
+  }
+
+  private toPass(route: PackedRoute, at: { x: number; y: number; off: number; leg: number }): Pass {
+    const from = this.project(route, at.leg);
+    const sine = Math.sqrt(
+      (at.x - from.x) ** 2 + (at.y - from.y) ** 2 + (from.x * at.y - from.y * at.x) ** 2,
+    );
+    const intoLegKm = EARTH_RADIUS_KM * Math.atan(sine / (1 + from.x * at.x + from.y * at.y));
+    return {
+      alongKm: Math.min(
+        route[at.leg + 2]! / CM_PER_KM + intoLegKm,
+        route[at.leg + POINT_SIZE + 2]! / CM_PER_KM,
+      ),
+      offKm: EARTH_RADIUS_KM * Math.atan(at.off),
+    };
+  }
+}

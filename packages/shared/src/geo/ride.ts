@@ -1,0 +1,62 @@
+import { SHARED_HIRE, travelMs } from '../limits';
+import { roundKm, type LatLng } from './distance';
+import { HALF_METRE_KM, Surroundings, type Pass } from './passes';
+import type { PackedRoute } from './route';
+
+export interface Journey {
+  pickup: Surroundings;
+  drop: Surroundings;
+}
+
+export function journeyBetween(pickup: LatLng, drop: LatLng): Journey {
+  return {
+    pickup: new Surroundings(pickup, SHARED_HIRE.corridorKm),
+    drop: new Surroundings(drop, SHARED_HIRE.corridorKm),
+  };
+}
+
+/** How a load would travel on a trip. Times are in epoch milliseconds. */
+export interface Ride {
+  pickupAt: number;
+  pickupOffKm: number;
+  dropOffKm: number;
+}
+
+export type NoRide = 'off_route' | 'wrong_direction' | 'vehicle_passed';
+
+function nearestOffKmAfter(pickup: Pass, drops: Pass[]): number {
+  const earliestKm = pickup.alongKm - SHARED_HIRE.backtrackKm - HALF_METRE_KM;
+  let offKm = Infinity;
+  for (const drop of drops) if (drop.alongKm >= earliestKm) offKm = Math.min(offKm, drop.offKm);
+  return offKm;
+}
+
+/**
+ * Of the passes that are still to come and lead on to the drop, takes the nearest, then the first.
+ * The choice does not depend on the date searched for, so a booking gets what its search showed.
+ */
+export function findRide(
+  route: PackedRoute,
+  { pickup, drop }: Journey,
+  departAt: number,
+  now: number,
+): Ride | NoRide {
+  const pickups = pickup.passesOf(route);
+  if (pickups.length === 0) return 'off_route';
+  const drops = drop.passesOf(route);
+  if (drops.length === 0) return 'off_route';
+
+  let ride: Ride | undefined;
+  let obstacle: NoRide = 'wrong_direction';
+  for (const pass of pickups) {
+    const dropOffKm = nearestOffKmAfter(pass, drops);
+    if (dropOffKm === Infinity) break;
+    obstacle = 'vehicle_passed';
+    const pickupAt = departAt + travelMs(pass.alongKm);
+    const pickupOffKm = roundKm(pass.offKm);
+    if (now > pickupAt + SHARED_HIRE.lateGraceMs) continue;
+    if (ride && ride.pickupOffKm <= pickupOffKm) continue;
+    ride = { pickupAt, pickupOffKm, dropOffKm: roundKm(dropOffKm) };
+  }
+  return ride ?? obstacle;
+}
