@@ -1,6 +1,7 @@
 import { authFeature } from './auth/auth.routes';
+import { matchingFeature } from './matching/matching.routes';
 import type { Feature } from './platform/feature';
 import { platformFeature } from './platform/platform.routes';
 
 /** A feature calls only the services of those above it. */
-export const FEATURES: Feature[] = [platformFeature, authFeature];
+export const FEATURES: Feature[] = [platformFeature, authFeature, matchingFeature];

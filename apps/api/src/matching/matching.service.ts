@@ -1,5 +1,19 @@
-import { addIndiaDays, indiaDate, indiaInstant, PAGE_SIZE, toGrams, toKg, toRupees } from '@rural-cargo/shared';
-import { decodePolyline, findRide, journeyBetween, packRoute, type LatLng } from '@rural-cargo/shared/geo';
+import {
+  addIndiaDays,
+  indiaDate,
+  indiaInstant,
+  PAGE_SIZE,
+  toGrams,
+  toKg,
+  toRupees,
+} from '@rural-cargo/shared';
+import {
+  decodePolyline,
+  findRide,
+  journeyBetween,
+  packRoute,
+  type LatLng,
+} from '@rural-cargo/shared/geo';
 import type { TripMatch, TripSearchQuery, TripSearchResult } from '@rural-cargo/shared/wire';
 import type { Context } from '../platform/context';
 import { Refusal } from '../platform/errors';
@@ -27,7 +41,11 @@ async function matchesOn(ctx: Context, query: TripSearchQuery, date: string): Pr
     { lat: query.pickupLat, lng: query.pickupLng },
     { lat: query.dropLat, lng: query.dropLng },
   );
-  const trips = await selectTripsOnRoad(ctx.db, indiaInstant(date), indiaInstant(addIndiaDays(date, 1)));
+  const trips = await selectTripsOnRoad(
+    ctx.db,
+    indiaInstant(date),
+    indiaInstant(addIndiaDays(date, 1)),
+  );
   return trips.flatMap((trip) => {
     if (now >= trip.listedUntil || trip.freeGrams < toGrams(query.weightKg ?? 0)) return [];
     const route = packRoute(decodePolyline(trip.polyline));
@@ -55,7 +73,8 @@ export async function searchTrips(ctx: Context, query: TripSearchQuery): Promise
     const nearestDates: string[] = [];
     for (let days = 1; days <= 14; days++) {
       for (const date of [addIndiaDays(query.date, -days), addIndiaDays(query.date, days)]) {
-        if (nearestDates.length < 3 && (await matchesOn(ctx, query, date)).length > 0) nearestDates.push(date);
+        if (nearestDates.length < 3 && (await matchesOn(ctx, query, date)).length > 0)
+          nearestDates.push(date);
       }
     }
     return { items: [], nextCursor: null, nearestDates: nearestDates.sort() };

@@ -64,7 +64,10 @@ export class Surroundings {
 
       const dx = to.x - from.x;
       const dy = to.y - from.y;
-      const share = Math.min(1, Math.max(0, -(from.x * dx + from.y * dy) / (dx * dx + dy * dy) || 0));
+      const share = Math.min(
+        1,
+        Math.max(0, -(from.x * dx + from.y * dy) / (dx * dx + dy * dy) || 0),
+      );
       const x = from.x + share * dx;
       const y = from.y + share * dy;
       const off = Math.sqrt(x * x + y * y);

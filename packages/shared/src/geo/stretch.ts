@@ -13,7 +13,11 @@ function hasPointBetween(route: PackedRoute, startKm: number, endKm: number): bo
  * The shortest way along a route between two places, in either direction, or Infinity. A stretch
  * with no point on it is a straight line, which says nothing about the road.
  */
-export function shortestStretchKm(route: PackedRoute, from: Surroundings, to: Surroundings): number {
+export function shortestStretchKm(
+  route: PackedRoute,
+  from: Surroundings,
+  to: Surroundings,
+): number {
   const starts = from.passesOf(route);
   const ends = starts.length > 0 ? to.passesOf(route) : [];
   let shortest = Infinity;

@@ -6,6 +6,7 @@ import { fleet } from './02-fleet';
 import { routes } from './03-routes';
 import { trips } from './04-trips';
 import { bookings } from './05-bookings';
+import { matching } from './06-matching';
 
 /** Each is a list of single statements in PostgreSQL 15's SQL. A released one never changes. */
 const MIGRATIONS: Record<string, string[]> = {
@@ -14,6 +15,7 @@ const MIGRATIONS: Record<string, string[]> = {
   '03-routes': routes,
   '04-trips': trips,
   '05-bookings': bookings,
+  '06-matching': matching,
 };
 
 export async function migrate(db: Db): Promise<void> {
