@@ -16,6 +16,9 @@ export interface CheckedRoute {
   lengthMetres: number;
 }
 
+/** Pairs of numbers of up to six signs each. The decoder itself makes points of any text. */
+const POLYLINE = /^(?:[_-~]{0,5}[?-^][_-~]{0,5}[?-^])+$/;
+
 const invalid = (detail: string): Refusal => new Refusal('invalid_route', { detail });
 const tooLong = (detail: string): Refusal => new Refusal('route_too_long', { detail });
 
@@ -27,11 +30,10 @@ function isInIndia({ lat, lng }: LatLng): boolean {
 export function checkRoute(input: RouteInput): CheckedRoute {
   const { origin, via = [], destination, routePolyline } = input;
   const polyline = routePolyline?.trim() || encodePolyline([origin, ...via, destination]);
-  const points = decodePolyline(polyline);
-  // The decoder makes points of any text, so only writing them out again shows a broken polyline.
-  if (encodePolyline(points) !== polyline) {
+  if (!POLYLINE.test(polyline)) {
     throw invalid('The polyline is cut short or is not in the encoded form.');
   }
+  const points = decodePolyline(polyline);
   if (points.length > LIMITS.routePoints) {
     throw tooLong(`The route has ${points.length} points; the most is ${LIMITS.routePoints}.`);
   }

@@ -44,10 +44,12 @@ describe('storing a route', () => {
     ['cut short', encodePolyline([NASHIK, OZAR]).slice(0, -1), 'invalid_route', /cut short/],
     ['plain text', 'नाशिक to Pune', 'invalid_route', /encoded form/],
     ['endless number', '~'.repeat(250_000), 'invalid_route', /encoded form/],
+    ['a number that overflows', `${'~'.repeat(204)}^?`, 'invalid_route', /encoded form/],
     ['swapped', encodePolyline([NASHIK, at(73.8, 18.5)]), 'invalid_route', /73.8, 18.5 is outside/],
     ['one point', encodePolyline([NASHIK]), 'invalid_route', /no length/],
     ['one point twice', encodePolyline([NASHIK, NASHIK]), 'invalid_route', /no length/],
     ['5,001 points', zigzag(5001, 0.001), 'route_too_long', /5001 points/],
+    ['a body full of points', '?'.repeat(260_000), 'route_too_long', /130000 points/],
     ['over 4,000 km', zigzag(5, 9), 'route_too_long', /4004 km/],
   ])('refuses: %s', async (_name, routePolyline, code, detail) => {
     await expect(store({ routePolyline })).rejects.toMatchObject({
