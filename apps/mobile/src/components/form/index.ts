@@ -1,5 +1,6 @@
 export { ChipField } from './ChipField';
 export { DateChips, DateField } from './DateField';
+export { DraftForm } from './DraftForm';
 export { Field } from './Field';
 export { Form, SubmitButton } from './Form';
 export { Input, inputBox } from './Input';
