@@ -2,7 +2,7 @@ import type { Page } from '@rural-cargo/shared/wire';
 import { useInfiniteQuery, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import type { Pages } from '../offline/cache/keys';
-import type { OneQuery, PagedQuery } from '../offline/cache/queries';
+import type { OneQuery, PagedQuery } from '../offline/cache/query-kinds';
 import { ApiError } from '../services/api-error';
 import { useConnection } from '../store/connection.store';
 import { useOnScreen } from './useOnScreen';

@@ -1,7 +1,8 @@
 import type { Session } from '@rural-cargo/shared/wire';
 import { useQueries } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
-import { queries, type OneQuery } from '../offline/cache/queries';
+import { queries } from '../offline/cache/queries';
+import type { OneQuery } from '../offline/cache/query-kinds';
 import type { BookingView, TripView } from '../offline/views';
 import { Viewer } from '../offline/views/viewer';
 import { useClock } from '../store/clock.store';

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import type { OneQuery } from '../offline/cache/queries';
+import type { OneQuery } from '../offline/cache/query-kinds';
 import type { Expected, Tracking } from '../offline/views/types';
 import { useRead, withData, type ListRead } from './useRead';
 import { useViewer } from './useViewer';

@@ -6,14 +6,14 @@ import type {
   UserChange,
   VerifyRequest,
 } from '@rural-cargo/shared/wire';
-import { get, patch, post, remove } from './api-call';
+import { get, patch, post, remove, type ApiCall } from './api-call';
 
 export const accountService = {
-  requestCode: (body: CodeRequest) => post<Done>('/auth/otp', body),
-  verify: (body: VerifyRequest) => post<Session>('/auth/verify', body),
-  signOut: () => post<Done>('/auth/sign-out'),
-  get: () => get<User>('/me'),
-  update: (change: UserChange) => patch<User>('/me', change),
-  requestDeletion: () => post<User>('/me/deletion'),
-  cancelDeletion: () => remove<User>('/me/deletion'),
+  requestCode: (body: CodeRequest): ApiCall<Done> => post('/auth/otp', body),
+  verify: (body: VerifyRequest): ApiCall<Session> => post('/auth/verify', body),
+  signOut: (): ApiCall<Done> => post('/auth/sign-out'),
+  get: (): ApiCall<User> => get('/me'),
+  update: (change: UserChange): ApiCall<User> => patch('/me', change),
+  requestDeletion: (): ApiCall<User> => post('/me/deletion'),
+  cancelDeletion: (): ApiCall<User> => remove('/me/deletion'),
 };

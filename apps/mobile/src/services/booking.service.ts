@@ -8,15 +8,15 @@ import type {
   Release,
   StageChange,
 } from '@rural-cargo/shared/wire';
-import { get, post } from './api-call';
+import { get, post, type ApiCall } from './api-call';
 
 export const bookingService = {
-  list: (query: BookingListQuery) => get<Page<Booking>>('/bookings', query),
-  get: (id: string) => get<Booking>(`/bookings/${id}`),
-  route: (id: string) => get<BookingRoute>(`/bookings/${id}/route`),
-  create: (body: NewBooking) => post<Booking>('/bookings', body),
-  cancel: (id: string) => post<Booking>(`/bookings/${id}/cancel`),
-  release: (id: string, body: Release) => post<Booking>(`/bookings/${id}/release`, body),
-  advance: (id: string, body: StageChange) => post<Booking>(`/bookings/${id}/stage`, body),
-  rate: (id: string, body: NewRating) => post<Booking>(`/bookings/${id}/rating`, body),
+  list: (query: BookingListQuery): ApiCall<Page<Booking>> => get('/bookings', query),
+  get: (id: string): ApiCall<Booking> => get(`/bookings/${id}`),
+  route: (id: string): ApiCall<BookingRoute> => get(`/bookings/${id}/route`),
+  create: (body: NewBooking): ApiCall<Booking> => post('/bookings', body),
+  cancel: (id: string): ApiCall<Booking> => post(`/bookings/${id}/cancel`),
+  release: (id: string, body: Release): ApiCall<Booking> => post(`/bookings/${id}/release`, body),
+  advance: (id: string, body: StageChange): ApiCall<Booking> => post(`/bookings/${id}/stage`, body),
+  rate: (id: string, body: NewRating): ApiCall<Booking> => post(`/bookings/${id}/rating`, body),
 };

@@ -6,13 +6,13 @@ import type {
   PlanRequest,
   PositionReport,
 } from '@rural-cargo/shared/wire';
-import { get, patch, post } from './api-call';
+import { get, patch, post, type ApiCall } from './api-call';
 
 export const driverService = {
-  get: () => get<DriverProfile>('/me/driver'),
-  update: (change: DriverChange) => patch<DriverProfile>('/me/driver', change),
-  requestPlan: (body: PlanRequest) => post<DriverProfile>('/me/plan-request', body),
-  answerInvitation: (vehicleId: string, body: InvitationAnswer) =>
-    post<DriverProfile>(`/vehicles/${vehicleId}/invitation`, body),
-  reportPosition: (report: PositionReport) => post<Done>('/me/position', report),
+  get: (): ApiCall<DriverProfile> => get('/me/driver'),
+  update: (change: DriverChange): ApiCall<DriverProfile> => patch('/me/driver', change),
+  requestPlan: (body: PlanRequest): ApiCall<DriverProfile> => post('/me/plan-request', body),
+  answerInvitation: (vehicleId: string, body: InvitationAnswer): ApiCall<DriverProfile> =>
+    post(`/vehicles/${vehicleId}/invitation`, body),
+  reportPosition: (report: PositionReport): ApiCall<Done> => post('/me/position', report),
 };

@@ -7,11 +7,12 @@ import type {
   SentOffer,
   SentOffersQuery,
 } from '@rural-cargo/shared/wire';
-import { get, post } from './api-call';
+import { get, post, type ApiCall } from './api-call';
 
 export const offerService = {
-  sent: (query: SentOffersQuery) => get<Page<SentOffer>>('/offers', query),
-  create: (bookingId: string, body: NewOffer) => post<Offer>(`/bookings/${bookingId}/offers`, body),
-  accept: (id: string, body: Acceptance) => post<Booking>(`/offers/${id}/accept`, body),
-  withdraw: (id: string) => post<Offer>(`/offers/${id}/withdraw`),
+  sent: (query: SentOffersQuery): ApiCall<Page<SentOffer>> => get('/offers', query),
+  create: (bookingId: string, body: NewOffer): ApiCall<Offer> =>
+    post(`/bookings/${bookingId}/offers`, body),
+  accept: (id: string, body: Acceptance): ApiCall<Booking> => post(`/offers/${id}/accept`, body),
+  withdraw: (id: string): ApiCall<Offer> => post(`/offers/${id}/withdraw`),
 };

@@ -5,11 +5,11 @@ import type {
   JourneyQuery,
   RequestPreview,
 } from '@rural-cargo/shared/wire';
-import { get, post } from './api-call';
+import { get, post, type ApiCall } from './api-call';
 
 export const requestService = {
-  list: (cursor?: string) => get<DriverRequests>('/requests', { cursor }),
-  preview: (query: JourneyQuery) => get<RequestPreview>('/requests/preview', query),
-  broadcast: (bookingId: string) => post<Booking>(`/bookings/${bookingId}/broadcast`),
-  decline: (bookingId: string) => post<Done>(`/bookings/${bookingId}/decline`),
+  list: (cursor?: string): ApiCall<DriverRequests> => get('/requests', { cursor }),
+  preview: (query: JourneyQuery): ApiCall<RequestPreview> => get('/requests/preview', query),
+  broadcast: (bookingId: string): ApiCall<Booking> => post(`/bookings/${bookingId}/broadcast`),
+  decline: (bookingId: string): ApiCall<Done> => post(`/bookings/${bookingId}/decline`),
 };

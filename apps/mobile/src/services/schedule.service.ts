@@ -1,8 +1,9 @@
 import type { NewSchedule, Page, ScheduleChange, WeeklySchedule } from '@rural-cargo/shared/wire';
-import { get, patch, post } from './api-call';
+import { get, patch, post, type ApiCall } from './api-call';
 
 export const scheduleService = {
-  list: (cursor?: string) => get<Page<WeeklySchedule>>('/schedules', { cursor }),
-  create: (body: NewSchedule) => post<WeeklySchedule>('/schedules', body),
-  update: (id: string, change: ScheduleChange) => patch<WeeklySchedule>(`/schedules/${id}`, change),
+  list: (cursor?: string): ApiCall<Page<WeeklySchedule>> => get('/schedules', { cursor }),
+  create: (body: NewSchedule): ApiCall<WeeklySchedule> => post('/schedules', body),
+  update: (id: string, change: ScheduleChange): ApiCall<WeeklySchedule> =>
+    patch(`/schedules/${id}`, change),
 };

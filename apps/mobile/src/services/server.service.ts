@@ -1,8 +1,8 @@
 import type { DiscardResult, Done, ServerInfo } from '@rural-cargo/shared/wire';
-import { get, post } from './api-call';
+import { get, post, type ApiCall } from './api-call';
 
 export const serverService = {
-  health: () => get<Done>('/health'),
-  info: () => get<ServerInfo>('/info'),
-  discardWrite: (key: string) => post<DiscardResult>(`/writes/${key}/discard`),
+  health: (): ApiCall<Done> => get('/health'),
+  info: (): ApiCall<ServerInfo> => get('/info'),
+  discardWrite: (key: string): ApiCall<DiscardResult> => post(`/writes/${key}/discard`),
 };

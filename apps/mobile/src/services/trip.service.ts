@@ -9,16 +9,17 @@ import type {
   TripSearchResult,
   TripStageChange,
 } from '@rural-cargo/shared/wire';
-import { get, patch, post } from './api-call';
+import { get, patch, post, type ApiCall } from './api-call';
 
 export const tripService = {
-  list: (query: TripListQuery) => get<Page<Trip>>('/trips', query),
-  get: (id: string) => get<Trip>(`/trips/${id}`),
-  runSheet: (id: string) => get<RunSheet>(`/trips/${id}/run-sheet`),
-  search: (query: TripSearchQuery) => get<TripSearchResult>('/trips/search', query),
-  create: (body: NewTrip) => post<Trip>('/trips', body),
-  update: (id: string, change: TripChange) => patch<Trip>(`/trips/${id}`, change),
-  close: (id: string) => post<Trip>(`/trips/${id}/close`),
-  cancel: (id: string) => post<Trip>(`/trips/${id}/cancel`),
-  advance: (id: string, body: TripStageChange) => post<RunSheet>(`/trips/${id}/stage`, body),
+  list: (query: TripListQuery): ApiCall<Page<Trip>> => get('/trips', query),
+  get: (id: string): ApiCall<Trip> => get(`/trips/${id}`),
+  runSheet: (id: string): ApiCall<RunSheet> => get(`/trips/${id}/run-sheet`),
+  search: (query: TripSearchQuery): ApiCall<TripSearchResult> => get('/trips/search', query),
+  create: (body: NewTrip): ApiCall<Trip> => post('/trips', body),
+  update: (id: string, change: TripChange): ApiCall<Trip> => patch(`/trips/${id}`, change),
+  close: (id: string): ApiCall<Trip> => post(`/trips/${id}/close`),
+  cancel: (id: string): ApiCall<Trip> => post(`/trips/${id}/cancel`),
+  advance: (id: string, body: TripStageChange): ApiCall<RunSheet> =>
+    post(`/trips/${id}/stage`, body),
 };

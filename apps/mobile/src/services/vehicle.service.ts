@@ -9,15 +9,16 @@ import type {
   VehicleChange,
   VehicleDay,
 } from '@rural-cargo/shared/wire';
-import { get, patch, post, remove } from './api-call';
+import { get, patch, post, remove, type ApiCall } from './api-call';
 
 export const vehicleService = {
-  list: (cursor?: string) => get<Page<Vehicle>>('/vehicles', { cursor }),
-  today: (cursor?: string) => get<Page<VehicleDay>>('/owner/today', { cursor }),
-  nearby: (query: NearbyVehiclesQuery) => get<NearbyVehicles>('/vehicles/nearby', query),
-  create: (body: NewVehicle) => post<Vehicle>('/vehicles', body),
-  update: (id: string, change: VehicleChange) => patch<Vehicle>(`/vehicles/${id}`, change),
-  delete: (id: string) => remove<Done>(`/vehicles/${id}`),
-  assignDriver: (id: string, body: DriverChoice) => post<Vehicle>(`/vehicles/${id}/driver`, body),
-  removeDriver: (id: string) => remove<Vehicle>(`/vehicles/${id}/driver`),
+  list: (cursor?: string): ApiCall<Page<Vehicle>> => get('/vehicles', { cursor }),
+  today: (cursor?: string): ApiCall<Page<VehicleDay>> => get('/owner/today', { cursor }),
+  nearby: (query: NearbyVehiclesQuery): ApiCall<NearbyVehicles> => get('/vehicles/nearby', query),
+  create: (body: NewVehicle): ApiCall<Vehicle> => post('/vehicles', body),
+  update: (id: string, change: VehicleChange): ApiCall<Vehicle> => patch(`/vehicles/${id}`, change),
+  delete: (id: string): ApiCall<Done> => remove(`/vehicles/${id}`),
+  assignDriver: (id: string, body: DriverChoice): ApiCall<Vehicle> =>
+    post(`/vehicles/${id}/driver`, body),
+  removeDriver: (id: string): ApiCall<Vehicle> => remove(`/vehicles/${id}/driver`),
 };

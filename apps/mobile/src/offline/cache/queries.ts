@@ -6,11 +6,21 @@ import type {
   Page,
   Place,
   Trip,
+  ServerInfo,
+  User,
+  DriverProfile,
+  Vehicle,
+  VehicleDay,
+  WeeklySchedule,
+  BookingRoute,
+  Inbox,
+  SentOffer,
+  TripSearchResult,
+  NearbyVehicles,
+  RequestPreview,
 } from '@rural-cargo/shared/wire';
 import { accountService } from '../../services/account.service';
-import type { ApiCall } from '../../services/api-call';
 import { bookingService } from '../../services/booking.service';
-import { request } from '../../services/client';
 import { driverService } from '../../services/driver.service';
 import { notificationService } from '../../services/notification.service';
 import { offerService } from '../../services/offer.service';
@@ -19,7 +29,8 @@ import { scheduleService } from '../../services/schedule.service';
 import { serverService } from '../../services/server.service';
 import { tripService } from '../../services/trip.service';
 import { vehicleService } from '../../services/vehicle.service';
-import type { BookingFilter, CacheKey, TripFilter } from './keys';
+import type { BookingFilter, TripFilter } from './keys';
+import { one, paged, whole, type OneQuery, type PagedQuery } from './query-kinds';
 import type { RecordCache } from './record-cache';
 
 export interface Journey {
@@ -30,63 +41,7 @@ export interface Journey {
 export type TripSearch = Journey & { date: string };
 export type VehicleSearch = Journey & Pick<NearbyVehiclesQuery, 'vehicleType' | 'pickupAt'>;
 
-export interface OneQuery<Data> {
-  queryKey: CacheKey;
-  queryFn: (context: { signal: AbortSignal }) => Promise<Data>;
-}
-
-export interface PagedQuery<OnePage> {
-  queryKey: CacheKey;
-  queryFn: (context: { signal: AbortSignal; pageParam: string | undefined }) => Promise<OnePage>;
-  initialPageParam: string | undefined;
-  getNextPageParam: (page: OnePage) => string | null;
-}
-
-function one<Reply, Data = Reply>(
-  queryKey: CacheKey,
-  call: ApiCall<Reply>,
-  keep?: (reply: Reply) => Data,
-): OneQuery<Data> {
-  return {
-    queryKey,
-    queryFn: async ({ signal }) => {
-      const reply = await request(call, signal);
-      return keep ? keep(reply) : (reply as unknown as Data);
-    },
-  };
-}
-
-function paged<Reply extends Page<unknown>, Data extends Page<unknown> = Reply>(
-  queryKey: CacheKey,
-  call: (cursor?: string) => ApiCall<Reply>,
-  keep?: (reply: Reply) => Data,
-): PagedQuery<Data> {
-  return {
-    queryKey,
-    queryFn: (context) => one(queryKey, call(context.pageParam), keep).queryFn(context),
-    initialPageParam: undefined,
-    getNextPageParam: (page) => page.nextCursor,
-  };
-}
-
-/** For short lists that forms choose from. */
-function whole<Item>(
-  queryKey: CacheKey,
-  call: (cursor?: string) => ApiCall<Page<Item>>,
-): OneQuery<Item[]> {
-  return {
-    queryKey,
-    queryFn: async ({ signal }) => {
-      let page = await request(call(), signal);
-      const items = [...page.items];
-      while (page.nextCursor) {
-        page = await request(call(page.nextCursor), signal);
-        items.push(...page.items);
-      }
-      return items;
-    },
-  };
-}
+type CachedDay = Omit<VehicleDay, 'trips' | 'jobs'> & { tripIds: string[]; jobIds: string[] };
 
 function journeyQuery<Search extends Journey>({
   pickup,
@@ -109,51 +64,51 @@ const tripIds = (cache: RecordCache, trips: Trip[]): string[] =>
 
 /** Every read that the app makes, but for places. */
 export const queries = {
-  info: () => one(['info'], serverService.info()),
-  me: () => one(['me'], accountService.get()),
-  driver: () => one(['driver'], driverService.get()),
-  vehicles: () => whole(['vehicles'], vehicleService.list),
-  schedules: () => whole(['schedules'], scheduleService.list),
-  route: (id: string) => one(['route', id], bookingService.route(id)),
-  inbox: (channel: Channel) =>
+  info: (): OneQuery<ServerInfo> => one(['info'], serverService.info()),
+  me: (): OneQuery<User> => one(['me'], accountService.get()),
+  driver: (): OneQuery<DriverProfile> => one(['driver'], driverService.get()),
+  vehicles: (): OneQuery<Vehicle[]> => whole(['vehicles'], vehicleService.list),
+  schedules: (): OneQuery<WeeklySchedule[]> => whole(['schedules'], scheduleService.list),
+  route: (id: string): OneQuery<BookingRoute> => one(['route', id], bookingService.route(id)),
+  inbox: (channel: Channel): PagedQuery<Inbox> =>
     paged(['inbox', channel], (cursor) => notificationService.list({ channel, cursor })),
-  sentOffers: (as: 'owner' | 'driver') =>
+  sentOffers: (as: 'owner' | 'driver'): PagedQuery<Page<SentOffer>> =>
     paged(['sentOffers', as], (cursor) => offerService.sent({ as, cursor })),
 
-  search: (search: TripSearch) =>
+  search: (search: TripSearch): PagedQuery<TripSearchResult> =>
     paged(['search', search], (cursor) => tripService.search({ ...journeyQuery(search), cursor })),
-  nearby: (search: VehicleSearch) =>
+  nearby: (search: VehicleSearch): PagedQuery<NearbyVehicles> =>
     paged(['nearby', search], (cursor) =>
       vehicleService.nearby({ ...journeyQuery(search), cursor }),
     ),
-  preview: (journey: Journey) =>
+  preview: (journey: Journey): OneQuery<RequestPreview> =>
     one(['preview', journey], requestService.preview(journeyQuery(journey))),
 
-  booking: (cache: RecordCache, id: string) =>
+  booking: (cache: RecordCache, id: string): OneQuery<Booking> =>
     one(['booking', id], bookingService.get(id), (booking) => cache.putBooking(booking)),
-  bookings: (cache: RecordCache, filter: BookingFilter) =>
+  bookings: (cache: RecordCache, filter: BookingFilter): PagedQuery<Page<string>> =>
     paged(
       ['bookings', filter],
       (cursor) => bookingService.list({ ...filter, cursor }),
       (page) => ({ ...page, items: bookingIds(cache, page.items) }),
     ),
-  requests: (cache: RecordCache) =>
+  requests: (cache: RecordCache): PagedQuery<Page<string> & { unanswered: number }> =>
     paged(['requests'], requestService.list, (page) => ({
       ...page,
       items: bookingIds(cache, page.items),
     })),
 
-  trip: (cache: RecordCache, id: string) =>
+  trip: (cache: RecordCache, id: string): OneQuery<Trip> =>
     one(['trip', id], tripService.get(id), (trip) => cache.putTrip(trip)),
-  trips: (cache: RecordCache, filter: TripFilter) =>
+  trips: (cache: RecordCache, filter: TripFilter): PagedQuery<Page<string>> =>
     paged(
       ['trips', filter],
       (cursor) => tripService.list({ ...filter, cursor }),
       (page) => ({ ...page, items: tripIds(cache, page.items) }),
     ),
-  runSheet: (cache: RecordCache, tripId: string) =>
+  runSheet: (cache: RecordCache, tripId: string): OneQuery<string[]> =>
     one(['runSheet', tripId], tripService.runSheet(tripId), (sheet) => cache.putRunSheet(sheet)),
-  ownerDay: (cache: RecordCache) =>
+  ownerDay: (cache: RecordCache): PagedQuery<Page<CachedDay>> =>
     paged(['ownerDay'], vehicleService.today, (page) => ({
       ...page,
       items: page.items.map(({ trips, jobs, ...day }) => ({

@@ -37,6 +37,8 @@ export interface QueueState {
 export interface QueueSnapshot extends QueueState {
   /** The last attempt failed, and the queue waits to try again. */
   stalled: boolean;
+  /** The actions whose callers still wait for the answer. */
+  awaited: string[];
 }
 
 export type Outcome<Result = unknown> =

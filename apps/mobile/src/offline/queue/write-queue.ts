@@ -39,7 +39,7 @@ export class WriteQueue {
 
   constructor(private readonly deps: QueueDependencies) {
     this.stored = new StoredQueue(deps.storage, () => this.publish());
-    this.waiters = new Waiters(deps.clock);
+    this.waiters = new Waiters(deps.clock, () => this.publish());
   }
 
   async open(): Promise<void> {
@@ -123,7 +123,11 @@ export class WriteQueue {
 
   private publish(): void {
     if (!this.closed)
-      this.deps.onChange({ ...this.stored.state, stalled: this.failuresInARow > 0 });
+      this.deps.onChange({
+        ...this.stored.state,
+        stalled: this.failuresInARow > 0,
+        awaited: this.waiters.ids(),
+      });
   }
 
   private async enqueue(
@@ -140,9 +144,13 @@ export class WriteQueue {
       attempted: false,
       setAside: false,
     };
-    if (!(await this.stored.attempt((state) => withAction(state, action)))) return NOT_SAVED;
+    const outcome = this.waiters.add(id, showsRefusal);
+    if (!(await this.stored.attempt((state) => withAction(state, action)))) {
+      this.waiters.answer(id, NOT_SAVED);
+      return outcome;
+    }
 
-    const outcome = this.waiters.wait(id, showsRefusal);
+    this.waiters.startWait(id);
     const held = heldActions(this.stored.state.actions).includes(action);
     if (this.closed || held || !transport.isOnline()) this.waiters.release(id);
     this.wake();

@@ -1,0 +1,56 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useUserData } from '../../hooks/useUserData';
+import { isLostRace } from '../../offline/actions';
+import type { FormLink, Refusal } from '../../offline/queue/types';
+import { saveDraft } from '../../store/draft.store';
+import { CallButton } from '../booking/CallButton';
+import { Banner, Button, Text } from '../ui';
+import { refusalReason, refusalTitle } from './action-text';
+import { useActionSubject } from './useActionSubject';
+
+/** Stays until it is dismissed, or until its form is open again with what was typed. */
+export function RefusalNotice({
+  refusal,
+  withSubject,
+}: {
+  refusal: Refusal;
+  withSubject?: boolean;
+}): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { queue } = useUserData();
+  const { line, contact } = useActionSubject(refusal.action);
+  const { id, form } = refusal.action;
+
+  const dismiss = (): void => void queue.dismiss([id]);
+  const reopen = ({ route, params, draft }: FormLink): void => {
+    saveDraft({ ...draft, reopened: true });
+    navigation.dispatch(StackActions.push(route, params));
+    dismiss();
+  };
+
+  return (
+    <Banner
+      tone="error"
+      title={refusalTitle(refusal)}
+      message={refusalReason(refusal)}
+      onDismiss={dismiss}
+    >
+      {withSubject && line ? <Text variant="caption">{line}</Text> : null}
+      {isLostRace(refusal) && !refusal.followed && contact && (
+        <CallButton contact={contact} compact />
+      )}
+      {form && (
+        <Button
+          compact
+          variant="secondary"
+          icon="edit"
+          label={t('offline.reopen')}
+          onPress={() => reopen(form)}
+        />
+      )}
+    </Banner>
+  );
+}

@@ -1,0 +1,73 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useUserData } from '../../hooks/useUserData';
+import { useFormat } from '../../i18n/useFormat';
+import type { Action } from '../../offline/queue/types';
+import { toServerTime } from '../../store/clock.store';
+import { Button, Card, confirm, Pill, Row, Stack, Text, toast } from '../ui';
+import { actionTitle } from './action-text';
+import { useActionSubject } from './useActionSubject';
+
+interface Props {
+  action: Action;
+  /** It is set aside, or waits behind an action that is. */
+  held: boolean;
+}
+
+export function WaitingAction({ action, held }: Props): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { queue } = useUserData();
+  const { line } = useActionSubject(action);
+  const [discarding, setDiscarding] = useState(false);
+  const title = actionTitle(action);
+
+  const discard = async (): Promise<void> => {
+    const sure = await confirm({
+      title: t('offline.discardTitle'),
+      message: t('offline.discardMessage', { action: title }),
+      confirmLabel: t('offline.discard'),
+      danger: true,
+    });
+    if (!sure) return;
+    setDiscarding(true);
+    const outcome = await queue.discard(action.id);
+    setDiscarding(false);
+    toast[outcome === 'discarded' ? 'success' : 'info'](t(`offline.discardOutcome.${outcome}`));
+  };
+
+  return (
+    <Card pending gap="sm" testID="waiting-action">
+      <Stack gap="none">
+        <Text variant="label">{title}</Text>
+        {line ? <Text color="secondary">{line}</Text> : null}
+        <Text variant="caption" color="secondary">
+          {format.dayTime(toServerTime(action.queuedAt))}
+        </Text>
+      </Stack>
+      {held && (
+        <Text color="warning">
+          {t(action.setAside ? 'offline.stuckMessage' : 'offline.heldMessage')}
+        </Text>
+      )}
+      <Row wrap justify="between">
+        <Stack>
+          {action.setAside ? (
+            <Pill tone="error" icon="warning" label={t('offline.stuck')} />
+          ) : (
+            <Pill pending label={t('common.pending')} />
+          )}
+        </Stack>
+        <Button
+          compact
+          variant="secondary"
+          icon="delete"
+          label={t('offline.discard')}
+          accessibilityLabel={`${t('offline.discard')}: ${title}`}
+          loading={discarding}
+          onPress={() => void discard()}
+        />
+      </Row>
+    </Card>
+  );
+}
