@@ -4,7 +4,7 @@ export default defineConfig({
   test: {
     projects: [
       { test: { name: 'shared', include: ['packages/shared/test/**/*.test.ts'] } },
-      'apps/*/vitest*.config.ts',
+      'apps/*/vitest*.config.{ts,mts}',
     ],
   },
 });
