@@ -72,9 +72,7 @@ export const en = {
     offered: 'Offer sent',
     pickupAway: 'Pickup {{km}} from your base',
     road: 'About {{km}} by road',
-    customer: 'Customer',
     vehicle: 'Which vehicle?',
-    tooSmall: 'Too small',
     preset: 'Preset price',
     perKm: '{{km}} km × {{rate}}',
     perKg: '{{kg}} × {{rate}}',
@@ -85,7 +83,6 @@ export const en = {
     presetPlaces: 'Preset offers',
     customPlaces: 'Custom quotes',
     places: '{{left}} of {{most}}',
-    accept: 'Accept preset',
     acceptAt: 'Accept preset · {{amount}}',
     quote: 'Send quote',
     rejectSure: 'Reject this request?',
@@ -121,6 +118,7 @@ export const en = {
   closed: {
     title: 'This request is closed',
     taken: 'The customer chose another vehicle.',
+    notYours: 'It is not open to you now.',
     cancelled: 'The customer cancelled it.',
     expired: 'Its time has passed.',
   },
@@ -149,7 +147,6 @@ export const en = {
     releaseDetail: 'This cancels {{name}}’s booking, and they are told why.',
   },
   delivery: {
-    agreed: 'Agreed amount',
     amount: 'Final amount',
     hint: 'This goes on the invoice. The app takes no payment.',
     changed: 'Bill {{amount}}?',
@@ -160,11 +157,8 @@ export const en = {
   },
   runSheet: {
     title: 'Run sheet',
-    booked: '{{booked}} of {{capacity}} booked',
-    loads_one: '{{count}} load',
-    loads_other: '{{count}} loads',
     inOrder: 'Loads in route order',
-    about: 'About {{time}}',
+    unsent: 'Not sent yet: {{stage}}',
     details: 'Details',
     release: 'Release',
     all: {

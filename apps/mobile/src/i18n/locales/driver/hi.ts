@@ -74,9 +74,7 @@ export const hi: Translation<typeof en> = {
     offered: 'भाव दिया',
     pickupAway: 'माल आपके ठिकाने से {{km}}',
     road: 'सड़क से लगभग {{km}}',
-    customer: 'ग्राहक',
     vehicle: 'कौन सी गाड़ी?',
-    tooSmall: 'छोटी है',
     preset: 'तय भाव',
     perKm: '{{km}} किमी × {{rate}}',
     perKg: '{{kg}} × {{rate}}',
@@ -87,7 +85,6 @@ export const hi: Translation<typeof en> = {
     presetPlaces: 'तय भाव',
     customPlaces: 'अलग भाव',
     places: '{{most}} में से {{left}}',
-    accept: 'तय भाव दें',
     acceptAt: '{{amount}} में मंज़ूर करें',
     quote: 'भाव भेजें',
     rejectSure: 'इस माँग को मना करें?',
@@ -123,6 +120,7 @@ export const hi: Translation<typeof en> = {
   closed: {
     title: 'यह माँग बंद हो गई',
     taken: 'ग्राहक ने दूसरी गाड़ी चुनी।',
+    notYours: 'यह अभी आपके लिए खुली नहीं है।',
     cancelled: 'ग्राहक ने इसे रद्द किया।',
     expired: 'इसका समय निकल गया।',
   },
@@ -151,7 +149,6 @@ export const hi: Translation<typeof en> = {
     releaseDetail: '{{name}} की बुकिंग रद्द होगी और उन्हें कारण बताया जाएगा।',
   },
   delivery: {
-    agreed: 'तय रकम',
     amount: 'अंतिम रकम',
     hint: 'यह रकम बिल पर आएगी। ऐप में पैसे नहीं लिए जाते।',
     changed: '{{amount}} का बिल बनाएँ?',
@@ -162,11 +159,8 @@ export const hi: Translation<typeof en> = {
   },
   runSheet: {
     title: 'फेरे की सूची',
-    booked: '{{capacity}} में से {{booked}} बुक',
-    loads_one: '{{count}} बुकिंग',
-    loads_other: '{{count}} बुकिंग',
     inOrder: 'रास्ते के क्रम में माल',
-    about: 'लगभग {{time}}',
+    unsent: 'अभी भेजा नहीं: {{stage}}',
     details: 'ब्योरा',
     release: 'छोड़ें',
     all: {

@@ -74,9 +74,7 @@ export const mr: Translation<typeof en> = {
     offered: 'भाव दिला',
     pickupAway: 'माल तुमच्या ठिकाणापासून {{km}}',
     road: 'रस्त्याने अंदाजे {{km}}',
-    customer: 'ग्राहक',
     vehicle: 'कोणती गाडी?',
-    tooSmall: 'लहान पडते',
     preset: 'ठरलेला भाव',
     perKm: '{{km}} किमी × {{rate}}',
     perKg: '{{kg}} × {{rate}}',
@@ -87,7 +85,6 @@ export const mr: Translation<typeof en> = {
     presetPlaces: 'ठरलेले भाव',
     customPlaces: 'वेगळे भाव',
     places: '{{most}} पैकी {{left}}',
-    accept: 'ठरलेला भाव द्या',
     acceptAt: '{{amount}} ला स्वीकारा',
     quote: 'भाव पाठवा',
     rejectSure: 'या मागणीला नकार द्यायचा?',
@@ -123,6 +120,7 @@ export const mr: Translation<typeof en> = {
   closed: {
     title: 'ही मागणी बंद झाली',
     taken: 'ग्राहकाने दुसरी गाडी निवडली.',
+    notYours: 'ती आता तुमच्यासाठी खुली नाही.',
     cancelled: 'ग्राहकाने ती रद्द केली.',
     expired: 'तिची वेळ निघून गेली.',
   },
@@ -151,7 +149,6 @@ export const mr: Translation<typeof en> = {
     releaseDetail: '{{name}} यांचे बुकिंग रद्द होईल आणि त्यांना कारण कळवले जाईल.',
   },
   delivery: {
-    agreed: 'ठरलेली रक्कम',
     amount: 'अंतिम रक्कम',
     hint: 'ही रक्कम बिलावर येईल. ॲपमध्ये पैसे घेतले जात नाहीत.',
     changed: '{{amount}} चे बिल करायचे?',
@@ -162,11 +159,8 @@ export const mr: Translation<typeof en> = {
   },
   runSheet: {
     title: 'फेरीची यादी',
-    booked: '{{capacity}} पैकी {{booked}} बुक',
-    loads_one: '{{count}} बुकिंग',
-    loads_other: '{{count}} बुकिंग',
     inOrder: 'रस्त्याच्या क्रमाने माल',
-    about: 'अंदाजे {{time}}',
+    unsent: 'अजून पाठवले नाही: {{stage}}',
     details: 'तपशील',
     release: 'सोडा',
     all: {

@@ -1,0 +1,91 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AllowanceWarning } from '../../components/driver/AllowanceWarning';
+import { AreaSheet } from '../../components/driver/AreaSheet';
+import { HomeHero } from '../../components/driver/HomeHero';
+import { HomeTiles } from '../../components/driver/HomeTiles';
+import { RequestCard } from '../../components/driver/RequestCard';
+import { TodaysWork } from '../../components/driver/TodaysWork';
+import { VehicleNotices } from '../../components/driver/VehicleNotices';
+import { PendingNotice } from '../../components/offline/PendingNotice';
+import { EmptyState, ListScreen, Pill, QueryState, Section, Skeleton } from '../../components/ui';
+import { useAction } from '../../hooks/useAction';
+import { useDriverProfile } from '../../hooks/useDriverProfile';
+import { useDriverWork } from '../../hooks/useDriverWork';
+import { useRequests } from '../../hooks/useRequests';
+import type { ScreenProps } from '../../navigation/routes';
+
+export function DriverHomeScreen({ navigation }: ScreenProps<'DriverHome'>): ReactElement {
+  const { t } = useTranslation();
+  const driver = useDriverProfile();
+  const requests = useRequests();
+  const work = useDriverWork('upcoming');
+  const update = useAction('updateDriver');
+  const [sheet, setSheet] = useState<'edit' | 'goAvailable' | null>(null);
+
+  const setAvailable = (available: boolean): void => {
+    if (available && driver.data?.baseLat === null) setSheet('goAvailable');
+    else if (!update.busy) void update.run({ available });
+  };
+  const seePlans = (): void => navigation.navigate('Subscription');
+  const refresh = (): void => [driver, requests, work].forEach((read) => read.refresh());
+
+  return (
+    <ListScreen
+      title={t('driver.home.title')}
+      query={{ ...requests, refresh }}
+      renderItem={(booking) => <RequestCard booking={booking} />}
+      empty={
+        driver.data?.available === false ? (
+          <EmptyState
+            icon="power"
+            title={t('driver.home.notAvailable')}
+            message={t('driver.home.notAvailableNext')}
+          />
+        ) : (
+          <EmptyState
+            icon="broadcast"
+            title={t('driver.home.noRequests')}
+            message={t('driver.home.noRequestsNext')}
+          />
+        )
+      }
+    >
+      <QueryState query={driver} skeleton={<Skeleton cards={2} />}>
+        {(profile) => (
+          <>
+            <HomeHero
+              profile={profile}
+              newRequests={requests.unanswered}
+              onAvailable={setAvailable}
+            />
+            <PendingNotice kind="driver" id={profile.userId} />
+            <VehicleNotices profile={profile} />
+            <AllowanceWarning allowance={profile} onSeePlans={seePlans} />
+            <HomeTiles
+              profile={profile}
+              onCoverage={() => setSheet('edit')}
+              onAllowance={seePlans}
+            />
+            {sheet && (
+              <AreaSheet
+                profile={profile}
+                goAvailable={sheet === 'goAvailable'}
+                onClose={() => setSheet(null)}
+              />
+            )}
+          </>
+        )}
+      </QueryState>
+      <TodaysWork upcoming={work.data ?? []} />
+      <Section
+        title={t('driver.home.requests')}
+        right={
+          requests.unanswered > 0 && (
+            <Pill tone="accent" label={t('driver.home.badge', { count: requests.unanswered })} />
+          )
+        }
+      />
+    </ListScreen>
+  );
+}
