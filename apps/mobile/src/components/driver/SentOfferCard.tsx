@@ -34,8 +34,9 @@ export function SentOfferCard({ offer, as }: Props): ReactElement {
     navigation.navigate(as === 'driver' ? 'RequestDetail' : 'DriverJob', {
       bookingId: offer.bookingId,
     });
+  const press = opens ? { label, onPress: open } : {};
   return (
-    <Card testID="sent-offer" {...(opens ? { label, onPress: open } : {})}>
+    <Card testID="sent-offer" {...press}>
       <Journey from={offer.pickup} to={offer.drop} />
       <Row justify="between">
         <Fact icon="clock" text={when} />
