@@ -59,7 +59,7 @@ export function DriverHomeScreen({ navigation }: ScreenProps<'DriverHome'>): Rea
               newRequests={requests.unanswered}
               onAvailable={setAvailable}
             />
-            <PendingNotice kind="driver" id={profile.userId} />
+            <PendingNotice kind="driver" />
             <VehicleNotices profile={profile} />
             <AllowanceWarning allowance={profile} onSeePlans={seePlans} />
             <HomeTiles

@@ -44,7 +44,7 @@ export function SubscriptionScreen(): ReactElement {
       <QueryState query={query}>
         {(profile) => (
           <>
-            <PendingNotice kind="driver" id={profile.userId} />
+            <PendingNotice kind="driver" />
             {asked && !unsent ? (
               <Banner
                 icon="timer"
