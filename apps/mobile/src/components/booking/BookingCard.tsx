@@ -4,7 +4,7 @@ import { usePlaceLabel } from '../../hooks/usePlaceLabel';
 import { useFormat } from '../../i18n/useFormat';
 import type { BookingView } from '../../offline/views';
 import { useItemSummary } from '../items/useItemSummary';
-import { Card, Divider, Fact, Icon, Row, Text } from '../ui';
+import { Card, Divider, Fact, Icon, Row, Stack, Text, Touchable } from '../ui';
 import { BookingPill, statusWords } from './BookingPill';
 import { headlineAmount } from './headline-amount';
 import { Journey } from './Journey';
@@ -20,6 +20,8 @@ interface Props {
   amount?: number | null;
   /** Takes the place of the name. It must hold no control. */
   footer?: ReactNode;
+  /** A button of its own, at the foot. */
+  action?: ReactNode;
 }
 
 export function BookingCard({ booking, onPress, party, pill, ...props }: Props): ReactElement {
@@ -33,14 +35,17 @@ export function BookingCard({ booking, onPress, party, pill, ...props }: Props):
   const price = amount ? format.rupees(amount) : null;
   const route = t('booking.fromTo', { from: label(booking.pickup), to: label(booking.drop) });
   const who = [t(`common.hireType.${booking.hireType}`), booking[party]?.name].filter(Boolean);
-  return (
-    <Card
-      testID="booking-card"
-      label={[route, statusWords(booking, t), when, price].filter(Boolean).join(', ')}
-      onPress={onPress}
-      pending={booking.pending.length > 0}
-      tone={booking.refusals.length > 0 ? 'error' : undefined}
-    >
+  const press = {
+    label: [route, statusWords(booking, t), when, price].filter(Boolean).join(', '),
+    onPress,
+  };
+  const look = {
+    testID: 'booking-card',
+    pending: booking.pending.length > 0,
+    tone: booking.refusals.length > 0 ? 'error' : undefined,
+  } as const;
+  const content = (
+    <Stack>
       <Row wrap justify="between">
         {pill ?? <BookingPill booking={booking} />}
         {price && (
@@ -61,6 +66,18 @@ export function BookingCard({ booking, onPress, party, pill, ...props }: Props):
         )}
         <Icon name="chevron-right" color="secondary" />
       </Row>
+    </Stack>
+  );
+  if (!props.action)
+    return (
+      <Card {...look} {...press}>
+        {content}
+      </Card>
+    );
+  return (
+    <Card {...look}>
+      <Touchable {...press}>{content}</Touchable>
+      {props.action}
     </Card>
   );
 }

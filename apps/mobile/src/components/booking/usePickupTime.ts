@@ -3,7 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/useFormat';
 
 /** A passing vehicle's time is worked out from its route, so it is only "about". */
-export function usePickupTime({ hireType, pickupAt }: Booking): string {
+export function usePickupTime({
+  hireType,
+  pickupAt,
+}: Pick<Booking, 'hireType' | 'pickupAt'>): string {
   const { t } = useTranslation();
   const format = useFormat();
   if (hireType === 'fixed') return format.dayTime(pickupAt);

@@ -1,0 +1,86 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useLastSearch } from '../../hooks/useTripSearch';
+import { useFormat } from '../../i18n/useFormat';
+import type { TripSearch } from '../../offline/cache/queries';
+import { findDraft, saveDraft } from '../../store/draft.store';
+import { blankRow, withWeight } from '../items/item-rows';
+import { SHARED_LOAD_DRAFT, type LoadForm } from '../items/load-form';
+import { FIXED_REQUEST_DRAFT, type FixedForm } from '../request/fixed-form';
+import { Button, Card, Chip, IconTile, Row, Stack, Text } from '../ui';
+import { SampleSearch } from './SearchStart';
+import type { SearchForm } from './useSearchForm';
+
+interface Props {
+  form: SearchForm;
+  search: TripSearch;
+  nearestDates: string[];
+  /** The search could not be made, for want of a network. */
+  offline: boolean;
+}
+
+function carryToFixedRequest({ pickup, drop, date, weightKg }: TripSearch): void {
+  const begun = findDraft(FIXED_REQUEST_DRAFT)?.values as Partial<FixedForm> | undefined;
+  const load = findDraft(SHARED_LOAD_DRAFT)?.values as LoadForm | undefined;
+  const weighed = weightKg && { items: [withWeight(blankRow(), String(weightKg))] };
+  const values = { ...weighed, ...begun, ...load, pickup, drop, date };
+  saveDraft({ name: FIXED_REQUEST_DRAFT, values });
+}
+
+/** The usual result in a new district, so it always leads somewhere. */
+export function NoMatches({ form, search, nearestDates, offline }: Props): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const lastSearch = useLastSearch();
+  const canGoBack = offline && lastSearch && lastSearch.date >= format.today();
+  const next = canGoBack ? 'offline' : nearestDates.length > 0 ? 'otherDates' : 'noDates';
+  const none = search.weightKg
+    ? t('customer.search.noRoom', { weight: format.kg(search.weightKg) })
+    : t('customer.search.none');
+
+  return (
+    <Card testID="no-matches">
+      <Row gap="md">
+        <IconTile name={offline ? 'offline' : 'truck-off'} tone="neutral" />
+        <Stack grow gap="none">
+          <Text variant="label">{offline ? t('common.noNetwork') : none}</Text>
+          <Text variant="caption" color="secondary">
+            {t(`customer.search.${next}`)}
+          </Text>
+        </Stack>
+      </Row>
+      {nearestDates.length > 0 && (
+        <Row wrap align="stretch">
+          {nearestDates.map((date) => (
+            <Chip
+              key={date}
+              grow
+              icon="calendar-check"
+              label={format.day(date)}
+              onPress={() => form.change({ date })}
+            />
+          ))}
+        </Row>
+      )}
+      {canGoBack && (
+        <Button
+          icon="history"
+          label={t('customer.search.last')}
+          onPress={() => form.fill(lastSearch)}
+        />
+      )}
+      <Button
+        variant={next === 'noDates' ? 'primary' : 'secondary'}
+        icon="truck"
+        label={t('customer.search.tryFixed')}
+        onPress={() => {
+          carryToFixedRequest(search);
+          navigation.navigate('FixedRequest');
+        }}
+      />
+      {!offline && nearestDates.length === 0 && <SampleSearch form={form} />}
+    </Card>
+  );
+}

@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DateChips, Input } from '../form';
+import { Row, Stack, Text } from '../ui';
+import { JourneyFields } from './JourneyFields';
+import type { SearchForm } from './useSearchForm';
+
+export function SearchFields({ form }: { form: SearchForm }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Stack>
+      <JourneyFields
+        pickup={form.pickup}
+        drop={form.drop}
+        dropError={form.samePlace ? t('customer.journey.samePlace') : undefined}
+        onPickup={(pickup) => form.change({ pickup })}
+        onDrop={(drop) => form.change({ drop })}
+      />
+      <DateChips
+        hideLabel
+        label={t('customer.journey.date')}
+        value={form.date}
+        onChange={(date) => form.change({ date })}
+      />
+      <Row gap="md">
+        <Text grow color="neutral" aria-hidden>
+          {t('customer.search.weight')}
+        </Text>
+        <Input
+          grow
+          hideLabel
+          label={t('customer.search.weight')}
+          suffix={t('common.unit.kg')}
+          inputMode="decimal"
+          autoComplete="off"
+          value={form.weight}
+          error={form.weightError}
+          onChangeText={(weight) => form.change({ weight })}
+        />
+      </Row>
+    </Stack>
+  );
+}

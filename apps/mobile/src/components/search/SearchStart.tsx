@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { usePlaceLabel } from '../../hooks/usePlaceLabel';
+import { useServerInfo } from '../../hooks/useServerInfo';
+import { Button, EmptyState } from '../ui';
+import type { SearchForm } from './useSearchForm';
+
+/** A search that finds the sample trips. Only a demo server has one. */
+export function SampleSearch({ form }: { form: SearchForm }): ReactElement | null {
+  const { t } = useTranslation();
+  const label = usePlaceLabel();
+  const demo = useServerInfo().data?.demo;
+  if (!demo || (form.pickup?.label === demo.pickup.label && form.drop?.label === demo.drop.label)) {
+    return null;
+  }
+  const { pickup, drop } = demo;
+  const route = t('booking.fromTo', { from: label(pickup), to: label(drop) });
+  return (
+    <Button
+      variant="tinted"
+      icon="idea"
+      label={t('customer.search.sample', { route })}
+      onPress={() => form.change({ pickup, drop })}
+    />
+  );
+}
+
+export function SearchStart({ form }: { form: SearchForm }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <SampleSearch form={form} />
+      <EmptyState
+        icon="route"
+        title={t('customer.search.start')}
+        message={t('customer.search.startNext')}
+      />
+    </>
+  );
+}

@@ -1,0 +1,73 @@
+import { indiaDate, LIMITS } from '@rural-cargo/shared';
+import { distanceKm } from '@rural-cargo/shared/geo';
+import type { Place } from '@rural-cargo/shared/wire';
+import { useState } from 'react';
+import { useDebounce } from 'use-debounce';
+import { ValidationError } from 'yup';
+import { useLastBooking } from '../../hooks/useLastBooking';
+import { useServerNow } from '../../hooks/useServerNow';
+import { useLastSearch } from '../../hooks/useTripSearch';
+import type { TripSearch } from '../../offline/cache/queries';
+import { optionalNumberRule } from '../form';
+
+/** Each change is a call on a slow network, so a weight is searched for once the typing pauses. */
+export const TYPING_PAUSE_MS = 500;
+
+interface Fields {
+  pickup: Place | null;
+  drop: Place | null;
+  date: string;
+  weight: string;
+}
+
+export interface SearchForm extends Fields {
+  weightError: string | undefined;
+  samePlace: boolean;
+  /** Null until both places are chosen. */
+  search: TripSearch | null;
+  change: (fields: Partial<Fields>) => void;
+  fill: (search: Partial<TripSearch>) => void;
+}
+
+const weightRule = optionalNumberRule({ min: LIMITS.minItemKg, max: LIMITS.capacityKg });
+
+function readWeight(typed: string): { kg?: number; error?: string } {
+  try {
+    return { kg: weightRule.validateSync(typed) };
+  } catch (failure) {
+    if (failure instanceof ValidationError) return { error: failure.message };
+    throw failure;
+  }
+}
+
+export function isSamePlace(pickup: Place | null, drop: Place | null): boolean {
+  return !!pickup && !!drop && distanceKm(pickup, drop) === 0;
+}
+
+function fieldsOf(search: Partial<TripSearch> | null): Fields {
+  const { pickup = null, drop = null, date = '', weightKg } = search ?? {};
+  return { pickup, drop, date, weight: weightKg === undefined ? '' : String(weightKg) };
+}
+
+/** Starts from `given`, or else from where the person left off. */
+export function useSearchForm(given: TripSearch | undefined): SearchForm {
+  const lastSearch = useLastSearch();
+  const { last: lastBooking } = useLastBooking();
+  const today = indiaDate(useServerNow());
+  const [fields, setFields] = useState(() => fieldsOf(given ?? lastSearch ?? lastBooking));
+  const [pausedWeight] = useDebounce(fields.weight, TYPING_PAUSE_MS);
+
+  const { pickup, drop } = fields;
+  const date = fields.date > today ? fields.date : today;
+  const { kg: weightKg, error: weightError } = readWeight(pausedWeight);
+  const samePlace = isSamePlace(pickup, drop);
+  return {
+    ...fields,
+    date,
+    weightError,
+    samePlace,
+    search: pickup && drop && !samePlace ? { pickup, drop, date, weightKg } : null,
+    change: (changed) => setFields((before) => ({ ...before, ...changed })),
+    fill: (search) => setFields(fieldsOf(search)),
+  };
+}

@@ -1,0 +1,20 @@
+import { CommonActions, useNavigation } from '@react-navigation/native';
+import { Keyboard } from 'react-native';
+import { useLastBooking, type LastBooking } from './useLastBooking';
+
+type Placed = (route: 'BookingDetail' | 'Offers', bookingId: string, sent: LastBooking) => void;
+
+/** Opens a new booking in place of the forms that made it, so that Back cannot send it twice. */
+export function useBookingPlaced(): Placed {
+  const navigation = useNavigation();
+  const { remember } = useLastBooking();
+  return (name, bookingId, sent) => {
+    remember(sent);
+    if (!navigation.isFocused()) return;
+    Keyboard.dismiss();
+    navigation.dispatch((state) => {
+      const routes = [...state.routes.slice(0, 1), { name, params: { bookingId } }];
+      return CommonActions.reset({ ...state, routes, index: 1 });
+    });
+  };
+}

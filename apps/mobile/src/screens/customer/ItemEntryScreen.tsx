@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DraftForm } from '../../components/form';
+import { FareFooter } from '../../components/items/FareFooter';
+import {
+  EMPTY_LOAD,
+  loadSchema,
+  SHARED_LOAD_DRAFT,
+  wireItems,
+} from '../../components/items/load-form';
+import { ItemRows, NoteField } from '../../components/items/LoadFields';
+import { ChosenTrip } from '../../components/search/ChosenTrip';
+import { Screen } from '../../components/ui';
+import { useAction } from '../../hooks/useAction';
+import { useBookingPlaced } from '../../hooks/useBookingPlaced';
+import type { ScreenProps } from '../../navigation/routes';
+
+export function ItemEntryScreen({ route, navigation }: ScreenProps<'ItemEntry'>): ReactElement {
+  const { t } = useTranslation();
+  const book = useAction('bookShared');
+  const placed = useBookingPlaced();
+  const choice = route.params;
+
+  return (
+    <DraftForm
+      name={SHARED_LOAD_DRAFT}
+      initialValues={EMPTY_LOAD}
+      schema={loadSchema}
+      onSubmit={async ({ items, note }, draft) => {
+        const booking = { ...choice, items: wireItems(items), note };
+        const outcome = await book.run(booking, { draft });
+        if (!('error' in outcome)) return placed('BookingDetail', outcome.id, booking);
+        const freeKg = outcome.error.params?.freeKg;
+        if (typeof freeKg !== 'number') throw outcome.error;
+        // The footer then gives the capacity message, with the room that is really left.
+        navigation.setParams({ match: { ...choice.match, freeKg } });
+      }}
+    >
+      <Screen title={t('customer.items.title')} footer={<FareFooter match={choice.match} />}>
+        <ChosenTrip {...choice} />
+        <ItemRows />
+        <NoteField />
+      </Screen>
+    </DraftForm>
+  );
+}

@@ -1,0 +1,69 @@
+import { isLive, isOpenRequest } from '@rural-cargo/shared';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BookAgainButton } from '../../components/booking/BookAgainButton';
+import { BookingHero } from '../../components/booking/BookingHero';
+import { CancelButton } from '../../components/booking/CancelButton';
+import { EndNotice } from '../../components/booking/EndNotice';
+import { ItemList } from '../../components/items/ItemList';
+import { OfferLists } from '../../components/offers/OfferLists';
+import { RequestProgress } from '../../components/offers/RequestProgress';
+import { PendingNotice } from '../../components/offline/PendingNotice';
+import { Button, QueryState, Row, Icon, Screen, Text } from '../../components/ui';
+import { useBooking } from '../../hooks/useBooking';
+import { useServerNow } from '../../hooks/useServerNow';
+import type { ScreenProps } from '../../navigation/routes';
+import type { BookingView } from '../../offline/views';
+
+function Offers({ booking }: { booking: BookingView }): ReactElement {
+  const now = useServerNow(1000);
+  const { request, expectedStatus } = booking;
+  return (
+    <>
+      <BookingHero booking={booking} />
+      <EndNotice booking={booking}>
+        <BookAgainButton booking={booking} />
+      </EndNotice>
+      {request && isOpenRequest(expectedStatus) && (
+        <RequestProgress booking={booking} request={request} now={now} />
+      )}
+      <OfferLists booking={booking} now={now} />
+      <ItemList items={booking.items} note={booking.note} />
+      <CancelButton booking={booking} />
+    </>
+  );
+}
+
+export function OffersScreen({ route, navigation }: ScreenProps<'Offers'>): ReactElement {
+  const { t } = useTranslation();
+  const { bookingId } = route.params;
+  const query = useBooking(bookingId);
+  const { ref, request, status, driver } = query.data ?? {};
+
+  const confirmation = status && (isLive(status) || status === 'delivered') && (
+    <>
+      <Row role="status">
+        <Icon name="success" color="success" size={24} />
+        <Text grow variant="label" color="success">
+          {t('customer.offers.confirmed', { name: driver?.name })}
+        </Text>
+      </Row>
+      <Button
+        icon="route"
+        label={t('customer.offers.track')}
+        onPress={() => navigation.replace('BookingDetail', { bookingId })}
+      />
+    </>
+  );
+  return (
+    <Screen
+      title={t(request?.direct ? 'customer.direct.title' : 'customer.offers.title')}
+      subtitle={ref && t('booking.reference', { ref })}
+      onRefresh={query.refresh}
+      footer={confirmation}
+    >
+      <PendingNotice kind="booking" id={bookingId} />
+      <QueryState query={query}>{(booking) => <Offers booking={booking} />}</QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,70 @@
+import { SHARED_HIRE, toKg, totalGrams } from '@rural-cargo/shared';
+import type { TripMatch } from '@rural-cargo/shared/wire';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { usualKg } from '../../components/items/item-rows';
+import { MatchCard } from '../../components/search/MatchCard';
+import { NoMatches } from '../../components/search/NoMatches';
+import { SearchFields } from '../../components/search/SearchFields';
+import { SearchStart } from '../../components/search/SearchStart';
+import { useSearchForm } from '../../components/search/useSearchForm';
+import { ListScreen, Section } from '../../components/ui';
+import { useLastBooking } from '../../hooks/useLastBooking';
+import { withData } from '../../hooks/useRead';
+import { useServerNow } from '../../hooks/useServerNow';
+import { useTripSearch } from '../../hooks/useTripSearch';
+import type { ScreenProps } from '../../navigation/routes';
+
+export function SharedSearchScreen({
+  route,
+  navigation,
+}: ScreenProps<'SharedSearch'>): ReactElement {
+  const { t } = useTranslation();
+  const form = useSearchForm(route.params);
+  const { search } = form;
+  const results = useTripSearch(search);
+  const now = useServerNow();
+  const { last } = useLastBooking();
+
+  // Results that were saved on the phone can hold a vehicle that has since gone by.
+  const matches = results.data?.filter(
+    ({ pickupAt }) => now <= Date.parse(pickupAt) + SHARED_HIRE.lateGraceMs,
+  );
+  const offline = results.error?.code === 'offline';
+  const usualLoadKg = last ? toKg(totalGrams(last.items)) : usualKg('quintal');
+  const open = (match: TripMatch): void => {
+    if (search)
+      navigation.navigate('ItemEntry', { match, pickup: search.pickup, drop: search.drop });
+  };
+
+  return (
+    <ListScreen
+      title={t('common.hireType.shared')}
+      query={withData(results, !search || offline ? [] : matches)}
+      renderItem={(match) => (
+        <MatchCard
+          match={match}
+          date={form.date}
+          now={now}
+          weightKg={search?.weightKg ?? Math.min(usualLoadKg, match.freeKg)}
+          onPress={() => open(match)}
+        />
+      )}
+      empty={
+        search ? (
+          <NoMatches
+            form={form}
+            search={search}
+            nearestDates={results.nearestDates}
+            offline={offline}
+          />
+        ) : (
+          <SearchStart form={form} />
+        )
+      }
+    >
+      <SearchFields form={form} />
+      {!!matches?.length && <Section title={t('customer.search.found')} />}
+    </ListScreen>
+  );
+}
