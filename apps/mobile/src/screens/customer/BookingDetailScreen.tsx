@@ -4,16 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { Bill } from '../../components/booking/Bill';
 import { BookAgainButton } from '../../components/booking/BookAgainButton';
 import { BookingHero } from '../../components/booking/BookingHero';
+import { BookingState } from '../../components/booking/BookingState';
 import { CancelButton } from '../../components/booking/CancelButton';
 import { awaitsOffers } from '../../components/booking/CustomerBookingCard';
 import { DriverCard } from '../../components/booking/DriverCard';
 import { EndNotice } from '../../components/booking/EndNotice';
 import { RatingCard } from '../../components/booking/RatingCard';
 import { ItemList } from '../../components/items/ItemList';
-import { PendingNotice } from '../../components/offline/PendingNotice';
 import { StageTimeline } from '../../components/tracking/StageTimeline';
 import { VehiclePosition } from '../../components/tracking/VehiclePosition';
-import { QueryState, Screen } from '../../components/ui';
+import { Screen } from '../../components/ui';
 import { useBooking } from '../../hooks/useBooking';
 import type { ScreenProps } from '../../navigation/routes';
 import type { BookingView } from '../../offline/views';
@@ -58,8 +58,9 @@ export function BookingDetailScreen({
       subtitle={ref && t('booking.reference', { ref })}
       onRefresh={query.refresh}
     >
-      <PendingNotice kind="booking" id={bookingId} />
-      <QueryState query={query}>{(booking) => <Details booking={booking} />}</QueryState>
+      <BookingState id={bookingId} query={query}>
+        {(booking) => <Details booking={booking} />}
+      </BookingState>
     </Screen>
   );
 }

@@ -3,13 +3,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BookAgainButton } from '../../components/booking/BookAgainButton';
 import { BookingHero } from '../../components/booking/BookingHero';
+import { BookingState } from '../../components/booking/BookingState';
 import { CancelButton } from '../../components/booking/CancelButton';
 import { EndNotice } from '../../components/booking/EndNotice';
 import { ItemList } from '../../components/items/ItemList';
 import { OfferLists } from '../../components/offers/OfferLists';
 import { RequestProgress } from '../../components/offers/RequestProgress';
-import { PendingNotice } from '../../components/offline/PendingNotice';
-import { Button, QueryState, Row, Icon, Screen, Text } from '../../components/ui';
+import { Button, Row, Icon, Screen, Text } from '../../components/ui';
 import { useBooking } from '../../hooks/useBooking';
 import { useServerNow } from '../../hooks/useServerNow';
 import type { ScreenProps } from '../../navigation/routes';
@@ -62,8 +62,9 @@ export function OffersScreen({ route, navigation }: ScreenProps<'Offers'>): Reac
       onRefresh={query.refresh}
       footer={confirmation}
     >
-      <PendingNotice kind="booking" id={bookingId} />
-      <QueryState query={query}>{(booking) => <Offers booking={booking} />}</QueryState>
+      <BookingState id={bookingId} query={query}>
+        {(booking) => <Offers booking={booking} />}
+      </BookingState>
     </Screen>
   );
 }
