@@ -16,7 +16,7 @@ import type { RoleScreens } from './routes';
 declare module './routes' {
   interface Routes {
     CustomerHome: undefined;
-    SharedSearch: TripSearch | undefined;
+    SharedSearch: Partial<TripSearch> | undefined;
     ItemEntry: TripChoice;
     /** `driver` is one whom the customer wants again. */
     FixedRequest: { driver?: Pick<Contact, 'id' | 'name'> } | undefined;
@@ -34,10 +34,10 @@ declare module './routes' {
 export const customerScreens: RoleScreens = {
   home: 'CustomerHome',
   screens: {
-    CustomerHome: { component: CustomerHomeScreen, path: 'customer' },
-    SharedSearch: { component: SharedSearchScreen },
+    CustomerHome: { component: CustomerHomeScreen },
+    SharedSearch: { component: SharedSearchScreen, path: 'shared-hire' },
     ItemEntry: { component: ItemEntryScreen },
-    FixedRequest: { component: FixedRequestScreen },
+    FixedRequest: { component: FixedRequestScreen, path: 'fixed-hire' },
     NearbyVehicles: { component: NearbyVehiclesScreen },
     Offers: { component: OffersScreen, path: 'bookings/:bookingId/offers' },
     BookingDetail: { component: BookingDetailScreen, path: 'bookings/:bookingId' },

@@ -49,12 +49,14 @@ function fieldsOf(search: Partial<TripSearch> | null): Fields {
   return { pickup, drop, date, weight: weightKg === undefined ? '' : String(weightKg) };
 }
 
-/** Starts from `given`, or else from where the person left off. */
-export function useSearchForm(given: TripSearch | undefined): SearchForm {
+/** Starts from the journey that is given, or else from where the person left off. */
+export function useSearchForm(given: Partial<TripSearch> | undefined): SearchForm {
   const lastSearch = useLastSearch();
   const { last: lastBooking } = useLastBooking();
   const today = indiaDate(useServerNow());
-  const [fields, setFields] = useState(() => fieldsOf(given ?? lastSearch ?? lastBooking));
+  const [fields, setFields] = useState(() =>
+    fieldsOf(given?.pickup ? given : (lastSearch ?? lastBooking)),
+  );
   const [pausedWeight] = useDebounce(fields.weight, TYPING_PAUSE_MS);
 
   const { pickup, drop } = fields;

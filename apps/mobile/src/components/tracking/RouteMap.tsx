@@ -13,7 +13,7 @@ const TILE_WAIT_MS = 12_000;
 
 /** Google's map crashes an Android build that has no key. */
 function hasMap(): boolean {
-  return Platform.OS === 'ios' || Constants.expoConfig?.extra?.hasMapsKey === true;
+  return Platform.OS === 'ios' || Constants.expoConfig?.extra?.hasAndroidMapsKey === true;
 }
 
 /** The platform's map, or the sketch when there is none or its tiles do not come. */
