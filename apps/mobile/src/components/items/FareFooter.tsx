@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/useFormat';
 import { SubmitButton } from '../form';
-import { Banner, Row, Stack, Text } from '../ui';
+import { Fact, Row, Stack, Text } from '../ui';
 import { typedGrams } from './item-rows';
 import type { LoadForm } from './load-form';
 
@@ -35,13 +35,16 @@ export function FareFooter({ match }: { match: TripMatch }): ReactElement {
         </Stack>
       </Row>
       {excessKg > 0 && (
-        <Banner
-          tone="error"
-          message={t('customer.items.overCapacity', {
-            free: format.kg(match.freeKg),
-            excess: format.kg(excessKg),
-          })}
-        />
+        <Row role="alert">
+          <Fact
+            icon="error"
+            color="error"
+            text={t('customer.items.overCapacity', {
+              free: format.kg(match.freeKg),
+              excess: format.kg(excessKg),
+            })}
+          />
+        </Row>
       )}
       <SubmitButton icon="check" label={t('customer.items.submit')} disabled={excessKg > 0} />
     </>

@@ -41,25 +41,22 @@ export const ItemRowCard = memo(function ItemRowCard(props: Props): ReactElement
 
   return (
     <Card testID="item-row">
-      <Row align="start">
-        <TextField
-          grow
-          hideLabel
-          {...field('name', t('customer.items.name'))}
-          icon="sprout"
-          placeholder={t('customer.items.namePrompt')}
-          autoComplete="off"
-        />
-        {onRemove && (
-          <IconButton
-            plain
-            icon="delete"
-            color="secondary"
-            label={inRow(t('common.remove'))}
-            onPress={() => onRemove(index)}
-          />
-        )}
-      </Row>
+      <TextField
+        {...field('name', t('customer.items.name'))}
+        placeholder={t('customer.items.namePrompt')}
+        autoComplete="off"
+        right={
+          onRemove && (
+            <IconButton
+              plain
+              icon="delete"
+              color="secondary"
+              label={inRow(t('common.remove'))}
+              onPress={() => onRemove(index)}
+            />
+          )
+        }
+      />
       {row.name === '' && <ProduceChips onPick={pick} />}
       <Row gap="md">
         {/* Mounted afresh after a chip, which puts the cursor in it and saves a tap. */}

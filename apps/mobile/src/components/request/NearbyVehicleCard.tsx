@@ -23,7 +23,7 @@ export function NearbyVehicleCard({ vehicle, first, disabled, onBook }: Props): 
     <Card testID="nearby-vehicle">
       <DriverSummary driver={driver} vehicle={vehicle} amount={presetAmount} />
       <Row wrap>
-        <Fact icon="distance" text={away} />
+        <Fact icon="pin" text={away} />
         {usedBefore && (
           <Fact icon="handshake" color="success" text={t('customer.nearby.usedBefore')} />
         )}

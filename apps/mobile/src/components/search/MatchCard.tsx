@@ -8,6 +8,7 @@ import { Card, Divider, Fact, Icon, Row, Stack, Text } from '../ui';
 
 /** Nearer than this, the walk to the road is not worth a mention. */
 const ON_ROUTE_KM = 0.5;
+const FAR_DROP_KM = 2;
 
 interface Props {
   match: TripMatch;
@@ -22,15 +23,15 @@ interface Props {
 export function MatchCard({ match, date, now, weightKg, onPress }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const at = (time: string): string =>
-    indiaDate(Date.parse(time)) === date ? format.time(time) : format.dayTime(time);
+  const passDate = indiaDate(Date.parse(match.pickupAt));
+  const leavesSameDay = indiaDate(Date.parse(match.departAt)) === passDate;
 
   const type = t(`common.vehicleType.${match.vehicleType}`);
   const rate = t('common.perKg', { amount: format.rupees(match.ratePerKg) });
-  const passes = t('customer.match.passes', { time: at(match.pickupAt) });
+  const passes = t('customer.match.passes', { time: format.time(match.pickupAt) });
   const hasLeft = Date.parse(match.departAt) <= now;
   const departs = t(`customer.match.${hasLeft ? 'departed' : 'departs'}`, {
-    time: at(match.departAt),
+    time: leavesSameDay ? format.time(match.departAt) : format.dayTime(match.departAt),
   });
   const free = t('customer.match.free', { weight: format.kg(match.freeKg) });
   const offRoute =
@@ -51,6 +52,11 @@ export function MatchCard({ match, date, now, weightKg, onPress }: Props): React
       <Row gap="md">
         <VehicleArt type={match.vehicleType} width={72} />
         <Stack grow gap="none">
+          {passDate !== date && (
+            <Text variant="label" color="warning">
+              {format.day(passDate)}
+            </Text>
+          )}
           <Text variant="subheading">{passes}</Text>
           <Text variant="caption" color="neutral">
             {type} · {departs}
@@ -59,8 +65,8 @@ export function MatchCard({ match, date, now, weightKg, onPress }: Props): React
       </Row>
       <Row wrap>
         <Fact icon="weight" color="success" text={free} />
-        <Fact icon="distance" text={offRoute} />
-        {match.dropOffKm >= 2 && (
+        <Fact icon="road" text={offRoute} />
+        {match.dropOffKm >= FAR_DROP_KM && (
           <Fact
             icon="flag"
             text={t('customer.match.dropOffRoute', { distance: format.km(match.dropOffKm) })}

@@ -52,8 +52,8 @@ export default function TileMap({
           strokeColor={colors.accent}
           strokeWidth={3}
         />
-        <Marker coordinate={coordinateOf(pickup)} title={label(pickup)} pinColor={colors.success} />
-        <Marker coordinate={coordinateOf(drop)} title={label(drop)} pinColor={colors.accent} />
+        <Marker coordinate={coordinateOf(pickup)} title={label(pickup)} pinColor={colors.accent} />
+        <Marker coordinate={coordinateOf(drop)} title={label(drop)} pinColor={colors.success} />
         {vehicle && (
           <Marker
             coordinate={coordinateOf(vehicle)}

@@ -26,8 +26,8 @@ function Details({ booking }: { booking: BookingView }): ReactElement {
         <BookAgainButton booking={booking} />
       </EndNotice>
       <RatingCard booking={booking} />
-      <DriverCard booking={booking} />
       <StageTimeline booking={booking} />
+      <DriverCard booking={booking} />
       {isLive(booking.status) && <VehiclePosition booking={booking} />}
       <ItemList items={booking.items} note={booking.note} />
       <Bill booking={booking} />

@@ -71,7 +71,6 @@ export function FixedRequestScreen({
       <Screen
         title={t('common.hireType.fixed')}
         subtitle={driver ? driver.name : t('customer.request.subtitle')}
-        footer={<SubmitButton icon={driver ? 'tag' : 'send'} label={mainLabel} />}
       >
         <WhereAndWhen />
         <Section title={t('customer.items.title')}>
@@ -79,6 +78,8 @@ export function FixedRequestScreen({
           <NoteField />
         </Section>
         <VehicleSection />
+        {/* At the end and not in a footer, so that nobody sends without passing the vehicle type. */}
+        <SubmitButton icon={driver ? 'tag' : 'send'} label={mainLabel} />
         <OtherWay
           label={t(driver ? 'customer.direct.sendToAll' : 'customer.request.chooseMyself')}
           onPress={(submit) => {
