@@ -5,10 +5,12 @@ import type { TripSearch } from '../offline/cache/queries';
 import type { FormLink } from '../offline/queue/types';
 import { BookingDetailScreen } from '../screens/customer/BookingDetailScreen';
 import { CustomerHomeScreen } from '../screens/customer/CustomerHomeScreen';
+import { FixedRequestScreen } from '../screens/customer/FixedRequestScreen';
 import { HistoryScreen } from '../screens/customer/HistoryScreen';
 import { ItemEntryScreen } from '../screens/customer/ItemEntryScreen';
 import { NearbyVehiclesScreen } from '../screens/customer/NearbyVehiclesScreen';
 import { OffersScreen } from '../screens/customer/OffersScreen';
+import { SharedSearchScreen } from '../screens/customer/SharedSearchScreen';
 import type { RoleScreens } from './routes';
 
 declare module './routes' {
@@ -33,7 +35,9 @@ export const customerScreens: RoleScreens = {
   home: 'CustomerHome',
   screens: {
     CustomerHome: { component: CustomerHomeScreen },
+    SharedSearch: { component: SharedSearchScreen, path: 'shared-hire' },
     ItemEntry: { component: ItemEntryScreen },
+    FixedRequest: { component: FixedRequestScreen, path: 'fixed-hire' },
     NearbyVehicles: { component: NearbyVehiclesScreen },
     Offers: { component: OffersScreen, path: 'bookings/:bookingId/offers' },
     BookingDetail: { component: BookingDetailScreen, path: 'bookings/:bookingId' },
