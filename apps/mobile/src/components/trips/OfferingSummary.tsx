@@ -25,7 +25,7 @@ export function OfferingSummary({ offering, when, pill }: Props): ReactElement {
       </Row>
       <Journey from={offering.origin} to={offering.destination} />
       <Row wrap justify="between">
-        <Fact icon={vehicle.type} color="neutral" text={formatRegNo(vehicle.regNo)} />
+        <Fact icon="truck" color="neutral" text={formatRegNo(vehicle.regNo)} />
         <Text variant="subheading" color="price">
           {t('common.perKg', { amount: format.rupees(offering.ratePerKg) })}
         </Text>

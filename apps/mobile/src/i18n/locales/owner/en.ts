@@ -22,8 +22,7 @@ export const en = {
     moveUp: 'Move {{place}} earlier',
     reverse: 'Reverse',
     towns: 'Tap the towns you pass',
-    longLeg:
-      '{{from}} to {{to}} is a straight line of {{km}}. Add a place between them, so that farmers along the real road find you.',
+    longLeg: 'Add a place in between, so that farmers along the real road find you.',
     samePlace: 'The trip must go somewhere else.',
     sketch: 'Sketch of the route: {{places}}',
     length: 'About {{km}}',
@@ -124,10 +123,6 @@ export const en = {
     againHint: 'A new trip on another day',
     back: 'Publish the return trip',
     backHint: "Don't come back empty",
-    close: 'Stop taking loads',
-    closeAsk: 'Stop taking loads?',
-    closeEffect:
-      'Farmers will no longer find this trip, and it cannot be opened again. Booked loads stay.',
     cancel: 'Cancel trip',
     cancelAsk: 'Cancel this trip?',
     cancelEmpty: 'Nobody has booked it.',

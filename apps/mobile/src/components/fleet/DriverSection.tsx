@@ -1,0 +1,132 @@
+import { formatPhone } from '@rural-cargo/shared';
+import type { Contact, Vehicle } from '@rural-cargo/shared/wire';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAction } from '../../hooks/useAction';
+import { useUser } from '../../hooks/useUser';
+import { errorMessage } from '../../i18n/error-message';
+import { findDraft } from '../../store/draft.store';
+import { CallButton } from '../booking/CallButton';
+import { Avatar, Banner, Button, Card, confirm, Row, Section, Stack, Text } from '../ui';
+import { invitationDraft, InviteDriverSheet } from './InviteDriverSheet';
+import { useDriverName } from './useDriverName';
+
+export function DriverSection({ vehicle }: { vehicle: Vehicle }): ReactElement {
+  const { t } = useTranslation();
+  const user = useUser();
+  const name = useDriverName(vehicle);
+  const assign = useAction('assignDriver');
+  const remove = useAction('removeDriver');
+  const [inviting, setInviting] = useState(
+    () => !!findDraft(invitationDraft(vehicle.id))?.reopened,
+  );
+  const { id: vehicleId, driver, invitedPhone } = vehicle;
+  const iDrive = driver?.id === user.id;
+  const busy = assign.busy || remove.busy;
+
+  const takeTheWheel = async (): Promise<void> => {
+    const question = {
+      title: t('owner.driver.takeOverAsk', { name }),
+      message: t('owner.driver.takeOverEffect'),
+      confirmLabel: t('owner.driver.me'),
+    };
+    if (driver && !(await confirm(question))) return;
+    await assign.run({ vehicleId, phone: user.phone });
+  };
+  const removeDriver = async (): Promise<void> => {
+    const sure = await confirm({
+      title: t('owner.driver.removeAsk'),
+      message: t('owner.driver.removeEffect'),
+      confirmLabel: t('common.remove'),
+      danger: true,
+    });
+    if (sure) await remove.run({ vehicleId }, { inPlace: true });
+  };
+  // Naming the present driver again drops the invitation and keeps him.
+  const withdraw = (): void =>
+    void (driver?.phone
+      ? assign.run({ vehicleId, phone: driver.phone })
+      : remove.run({ vehicleId }, { inPlace: true }));
+
+  return (
+    <Section title={t('owner.driver.title')}>
+      <Card testID="driver-card">
+        {driver && name ? <DriverLine driver={driver} name={name} isMe={iDrive} /> : null}
+        {!driver && !invitedPhone && <Text color="secondary">{t('owner.driver.noneHint')}</Text>}
+        {invitedPhone ? (
+          <Banner
+            tone="warning"
+            icon="timer"
+            message={t('owner.driver.waitingFor', { phone: formatPhone(invitedPhone) })}
+            action={busy ? undefined : { label: t('owner.driver.withdraw'), onPress: withdraw }}
+          />
+        ) : (
+          <Button
+            variant={driver ? 'secondary' : 'primary'}
+            icon={driver ? 'switch' : 'person-add'}
+            label={t(driver ? 'owner.driver.swap' : 'owner.driver.assign')}
+            onPress={() => setInviting(true)}
+          />
+        )}
+        {!iDrive && (
+          <Button
+            variant="secondary"
+            icon="driver"
+            label={t('owner.driver.me')}
+            disabled={busy}
+            onPress={() => void takeTheWheel()}
+          />
+        )}
+        {driver && (
+          <Button
+            compact
+            variant="ghost"
+            icon="person-remove"
+            label={t('owner.driver.remove')}
+            disabled={busy}
+            onPress={() => void removeDriver()}
+          />
+        )}
+        {remove.error && !invitedPhone && (
+          <Banner
+            tone="error"
+            message={
+              remove.error.code === 'vehicle_has_bookings'
+                ? t('owner.driver.notRemoved')
+                : errorMessage(remove.error)
+            }
+          />
+        )}
+      </Card>
+      {inviting && <InviteDriverSheet vehicle={vehicle} onClose={() => setInviting(false)} />}
+    </Section>
+  );
+}
+
+/** The call button moves below a name that it would squeeze. */
+const NAME = { flexGrow: 1, flexBasis: 180 };
+
+interface DriverLineProps {
+  driver: Contact;
+  name: string;
+  isMe: boolean;
+}
+
+function DriverLine({ driver, name, isMe }: DriverLineProps): ReactElement {
+  return (
+    <Row wrap gap="md">
+      <Row gap="md" style={NAME}>
+        <Avatar name={driver.name} />
+        <Stack gap="none" grow>
+          <Text variant="label">{name}</Text>
+          {driver.phone ? (
+            <Text variant="caption" color="secondary">
+              {formatPhone(driver.phone)}
+            </Text>
+          ) : null}
+        </Stack>
+      </Row>
+      {!isMe && <CallButton compact contact={driver} />}
+    </Row>
+  );
+}

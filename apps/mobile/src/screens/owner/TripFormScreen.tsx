@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { isReady } from '../../components/fleet/vehicle-state';
+import { FormNotReady } from '../../components/trips/FormNotReady';
+import { TripForm } from '../../components/trips/TripForm';
+import { useTrip } from '../../hooks/useTrip';
+import { useVehicles } from '../../hooks/useVehicles';
+import type { ScreenProps } from '../../navigation/routes';
+
+export function TripFormScreen({ navigation, route }: ScreenProps<'TripForm'>): ReactElement {
+  const { tripId, reuse, vehicleId } = route.params ?? {};
+  const { t } = useTranslation();
+  const vehicles = useVehicles();
+  const trip = useTrip(tripId ?? null);
+  const isEdit = !!tripId && !reuse;
+  const title = t(isEdit ? 'owner.trip.edit' : 'owner.trips.publish');
+
+  if (!vehicles.data || (tripId && !trip.data) || !(isEdit || vehicles.data.some(isReady))) {
+    return <FormNotReady title={title} vehicles={vehicles} source={tripId ? trip : undefined} />;
+  }
+  return (
+    <TripForm
+      title={title}
+      vehicles={vehicles.data}
+      source={{ trip: trip.data, reuse, vehicleId }}
+      onDone={(id) =>
+        isEdit ? navigation.goBack() : navigation.replace('TripDetail', { tripId: id })
+      }
+    />
+  );
+}
