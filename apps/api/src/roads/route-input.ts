@@ -1,5 +1,5 @@
-import { LIMITS, SERVICE_AREA } from '@rural-cargo/shared';
-import { decodePolyline, encodePolyline, pathLengthKm, type LatLng } from '@rural-cargo/shared/geo';
+import { LIMITS } from '@rural-cargo/shared';
+import { decodePolyline, encodePolyline, isInIndia, pathLengthKm, type LatLng } from '@rural-cargo/shared/geo';
 import { Refusal } from '../platform/errors';
 
 export interface RouteInput {
@@ -21,11 +21,6 @@ const POLYLINE = /^(?:[_-~]{0,5}[?-^][_-~]{0,5}[?-^])+$/;
 
 const invalid = (detail: string): Refusal => new Refusal('invalid_route', { detail });
 const tooLong = (detail: string): Refusal => new Refusal('route_too_long', { detail });
-
-function isInIndia({ lat, lng }: LatLng): boolean {
-  const { minLat, maxLat, minLng, maxLng } = SERVICE_AREA;
-  return lat >= minLat && lat <= maxLat && lng >= minLng && lng <= maxLng;
-}
 
 export function checkRoute(input: RouteInput): CheckedRoute {
   const { origin, via = [], destination, routePolyline } = input;

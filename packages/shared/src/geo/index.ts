@@ -5,3 +5,5 @@ export * from './polyline';
 export * from './ride';
 export { packRoute, type PackedRoute } from './route';
 export * from './stretch';
+export * from './service-area';
+export * from './nearest';

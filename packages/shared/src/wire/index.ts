@@ -9,5 +9,6 @@ export * from './hiring';
 export * from './notifications';
 export * from './offers';
 export * from './operations';
+export * from './places';
 export * from './search';
 export * from './trips';

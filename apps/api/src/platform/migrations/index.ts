@@ -7,6 +7,7 @@ import { routes } from './03-routes';
 import { trips } from './04-trips';
 import { bookings } from './05-bookings';
 import { matching } from './06-matching';
+import { places } from './07-places';
 
 /** Each is a list of single statements in PostgreSQL 15's SQL. A released one never changes. */
 const MIGRATIONS: Record<string, string[]> = {
@@ -16,6 +17,7 @@ const MIGRATIONS: Record<string, string[]> = {
   '04-trips': trips,
   '05-bookings': bookings,
   '06-matching': matching,
+  '07-places': places,
 };
 
 export async function migrate(db: Db): Promise<void> {

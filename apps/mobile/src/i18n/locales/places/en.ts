@@ -1,1 +1,23 @@
-export const en = {};
+export const en = {
+  choose: { pickup: 'Choose a place', destination: 'Choose a market or place', stop: 'Choose a place' },
+  search: 'Village, market or PIN',
+  hint: 'Type a name in English, Hindi or Marathi, or a PIN code.',
+  typeMore: 'Type more of the name, or all 6 digits of the PIN code.',
+  searching: 'Looking for more places…',
+  savedOnly: 'Could not search all places. Only those saved on this phone are shown.',
+  notListed: 'This place is not in the list',
+  tryNearest: 'Type the name of the nearest village or town.',
+  useAddress: 'Use “{{address}}” as the address',
+  askVillage: 'Which village or town is nearest to this address?',
+  recent: 'Recent',
+  markets: 'Markets',
+  nearby: 'Nearby',
+  near: 'Near {{place}}',
+  useLocation: 'Use my location',
+  locating: 'Finding your location…',
+  noLocation: {
+    denied: 'Location is not allowed. Type the name of your village above.',
+    no_fix: 'Could not find your location. Type the name of your village above.',
+    outside_india: 'Your location is outside India. Type the name of the village above.',
+  },
+};

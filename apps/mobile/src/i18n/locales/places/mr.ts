@@ -1,4 +1,26 @@
 import type { Translation } from '../../translation';
 import type { en } from './en';
 
-export const mr: Translation<typeof en> = {};
+export const mr: Translation<typeof en> = {
+  choose: { pickup: 'ठिकाण निवडा', destination: 'बाजार किंवा ठिकाण निवडा', stop: 'ठिकाण निवडा' },
+  search: 'गाव, बाजार किंवा पिन',
+  hint: 'मराठी, हिंदी किंवा इंग्रजीत नाव लिहा, किंवा पिन कोड लिहा.',
+  typeMore: 'नावाची आणखी अक्षरे लिहा, किंवा पिन कोडचे सर्व 6 अंक लिहा.',
+  searching: 'आणखी ठिकाणे शोधत आहोत…',
+  savedOnly: 'सर्व ठिकाणे शोधता आली नाहीत. फक्त या फोनमधली ठिकाणे दिसत आहेत.',
+  notListed: 'हे ठिकाण यादीत नाही',
+  tryNearest: 'सर्वात जवळच्या गावाचे किंवा शहराचे नाव लिहा.',
+  useAddress: '“{{address}}” हा पत्ता वापरा',
+  askVillage: 'या पत्त्याच्या सर्वात जवळचे गाव किंवा शहर कोणते?',
+  recent: 'अलीकडची ठिकाणे',
+  markets: 'बाजार',
+  nearby: 'जवळपास',
+  near: '{{place}} जवळ',
+  useLocation: 'माझे लोकेशन वापरा',
+  locating: 'तुमचे लोकेशन शोधत आहोत…',
+  noLocation: {
+    denied: 'लोकेशनची परवानगी नाही. वर तुमच्या गावाचे नाव लिहा.',
+    no_fix: 'तुमचे लोकेशन मिळाले नाही. वर तुमच्या गावाचे नाव लिहा.',
+    outside_india: 'तुमचे लोकेशन भारताबाहेर आहे. वर गावाचे नाव लिहा.',
+  },
+};

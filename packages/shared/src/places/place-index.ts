@@ -1,0 +1,39 @@
+import type { ListedPlace } from '../wire/places';
+import { keyOf, looseKey, wordsOf } from './fold';
+
+export interface IndexedName<Entry extends ListedPlace> {
+  place: Entry;
+  spelling: string;
+  key: string;
+  loose: string;
+  /** The name from its second word on, or a later one: "Baswant" for Pimpalgaon Baswant. */
+  isTail: boolean;
+}
+
+export interface PlaceIndex<Entry extends ListedPlace = ListedPlace> {
+  places: readonly Entry[];
+  /** Names by the first letter of their loose key, which every kind of match shares. */
+  shelves: Map<string, IndexedName<Entry>[]>;
+}
+
+export const shelfOf = (key: string): string => looseKey(key.charAt(0));
+
+export function indexPlaces<Entry extends ListedPlace>(
+  places: readonly Entry[],
+): PlaceIndex<Entry> {
+  const shelves = new Map<string, IndexedName<Entry>[]>();
+  for (const place of places) {
+    for (const name of [place.label, place.devanagari ?? '', ...(place.aliases ?? [])]) {
+      const words = wordsOf(name);
+      for (let start = 0; start < words.length; start += 1) {
+        const part = words.slice(start);
+        const key = keyOf(part);
+        const loose = looseKey(key);
+        const shelf = shelves.get(loose.charAt(0)) ?? [];
+        shelf.push({ place, spelling: part.join(''), key, loose, isTail: start > 0 });
+        shelves.set(loose.charAt(0), shelf);
+      }
+    }
+  }
+  return { places, shelves };
+}

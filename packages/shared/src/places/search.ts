@@ -1,0 +1,103 @@
+import { distanceKm, type LatLng } from '../geo/distance';
+import type { ListedPlace, PlaceKind } from '../wire/places';
+import { keyOf, looseKey, nameKey, wordsOf } from './fold';
+import { shelfOf, type IndexedName, type PlaceIndex } from './place-index';
+import type { PlaceQuery, Reading } from './query';
+
+export interface SearchOptions {
+  near: LatLng | null;
+  limit: number;
+  marketsFirst?: boolean;
+}
+
+// A cost of 1 weighs as much as being twice as far away.
+const KIND_COST: Record<PlaceKind, number> = { city: 0, town: 1, market: 1.1, village: 1.5 };
+const COST = {
+  otherSpelling: 0.5,
+  tail: 2,
+  loose: 7,
+  mostForPrefix: 7,
+  ignoredWords: 1,
+  wanted: -4,
+};
+const TWIN_KM = 3;
+
+/** The more is typed, the surer it is that a name that goes on is not the one meant. */
+function nameCost(name: IndexedName<ListedPlace>, reading: Reading): number | null {
+  const tail = name.isTail ? COST.tail : 0;
+  const spelt = name.spelling.startsWith(reading.spelling);
+  if (name.key === reading.key) {
+    return tail + (name.spelling === reading.spelling ? 0 : COST.otherSpelling);
+  }
+  if (spelt || name.key.startsWith(reading.key)) {
+    const goesOn = Math.min(reading.key.length, COST.mostForPrefix);
+    return tail + goesOn + (spelt ? 0 : 2 * COST.otherSpelling);
+  }
+  return !name.isTail && name.loose === reading.loose ? COST.loose : null;
+}
+
+/** The key of each word of a place's taluka and district. */
+export function areaKeys(area: string): string[] {
+  return wordsOf(area).map((word) => keyOf([word]));
+}
+
+function contextCost(place: ListedPlace, reading: Reading, isWhole: boolean): number | null {
+  const { areaKey } = reading;
+  if (areaKey) return areaKeys(place.area).some((key) => key.startsWith(areaKey)) ? 0 : null;
+  if (reading.wantsMarket && place.kind === 'market') return COST.wanted;
+  return isWhole ? 0 : COST.ignoredWords;
+}
+
+function matchesIn<Entry extends ListedPlace>(
+  index: PlaceIndex<Entry>,
+  { pin, readings }: PlaceQuery,
+): Map<Entry, number> {
+  const costs = new Map<Entry, number>();
+  readings.forEach((reading, order) => {
+    for (const name of index.shelves.get(shelfOf(reading.key)) ?? []) {
+      const ofName = nameCost(name, reading);
+      const ofContext = ofName === null ? null : contextCost(name.place, reading, order === 0);
+      if (ofName === null || ofContext === null) continue;
+      costs.set(name.place, Math.min(ofName + ofContext, costs.get(name.place) ?? Infinity));
+    }
+  });
+  if (pin === null) return costs;
+  for (const place of index.places) {
+    if (place.pin !== pin) continue;
+    const byName = costs.get(place);
+    costs.set(place, byName === undefined ? COST.loose : byName + 2 * COST.wanted);
+  }
+  return costs;
+}
+
+/** One place as two lists give it: much the same name at much the same point. */
+export function areTwins(one: ListedPlace, other: ListedPlace): boolean {
+  return (
+    (one.kind === 'market') === (other.kind === 'market') &&
+    distanceKm(one, other) <= TWIN_KM &&
+    looseKey(nameKey(one.label)) === looseKey(nameKey(other.label))
+  );
+}
+
+/** The best matches of all the lists. A place that several lists hold comes from the earliest. */
+export function searchPlaces<Entry extends ListedPlace>(
+  indexes: readonly PlaceIndex<Entry>[],
+  query: PlaceQuery,
+  { near, limit, marketsFirst = false }: SearchOptions,
+): Entry[] {
+  const hits = indexes
+    .flatMap((index, list) =>
+      Array.from(matchesIn(index, query), ([place, cost]) => {
+        const ofKind =
+          marketsFirst && place.kind === 'market' ? COST.wanted : KIND_COST[place.kind];
+        const ofDistance = near ? Math.log2(2 + distanceKm(near, place)) : 0;
+        return { place, list, cost: cost + ofKind + ofDistance };
+      }),
+    )
+    .sort((a, b) => a.cost - b.cost || a.place.lat - b.place.lat || a.place.lng - b.place.lng)
+    .slice(0, limit * indexes.length);
+  return hits
+    .filter((hit) => !hits.some(({ list, place }) => list < hit.list && areTwins(place, hit.place)))
+    .slice(0, limit)
+    .map(({ place }) => place);
+}
