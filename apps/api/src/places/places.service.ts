@@ -1,6 +1,12 @@
 import { PAGE_SIZE } from '@rural-cargo/shared';
 import { distanceKm, nearestFirst, type LatLng } from '@rural-cargo/shared/geo';
-import { areTwins, indexPlaces, parsePlaceQuery, searchPlaces, toPlace } from '@rural-cargo/shared/places';
+import {
+  areTwins,
+  indexPlaces,
+  parsePlaceQuery,
+  searchPlaces,
+  toPlace,
+} from '@rural-cargo/shared/places';
 import type { ListedPlace, Page, Place, PlaceSearchQuery } from '@rural-cargo/shared/wire';
 import type { Context } from '../platform/context';
 import { pageOfList } from '../platform/paging';
@@ -19,7 +25,12 @@ const NEAR_KM = 30;
 const AROUND = { villages: 250, villageKm: 30, towns: 40, townKm: 80 };
 
 function toListed({ name, devanagari, pin, ...rest }: ImportedPlace): ListedPlace {
-  const place = { ...rest, label: name, devanagari: devanagari ?? undefined, pin: pin ?? undefined };
+  const place = {
+    ...rest,
+    label: name,
+    devanagari: devanagari ?? undefined,
+    pin: pin ?? undefined,
+  };
   if (place.kind === 'village') return place;
   return {
     ...place,

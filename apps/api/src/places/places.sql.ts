@@ -38,7 +38,8 @@ const MIDDLE_OF_INDIA = { lat: 22, lng: 79 };
 
 // "{" is the byte after "z".
 const startsWith = (column: string): string => `${column} >= $1 and ${column} < $1 || '{'`;
-const nearby = (test: string): string => `select * from imported_places where cell = any($4) and ${test}`;
+const nearby = (test: string): string =>
+  `select * from imported_places where cell = any($4) and ${test}`;
 const anywhere = (test: string, order: string): string =>
   `select * from imported_places where ${test} order by ${order} limit $8`;
 const best = (rows: string, most: number): string => `(

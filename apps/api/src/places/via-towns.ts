@@ -1,5 +1,11 @@
 import { LIMITS } from '@rural-cargo/shared';
-import { decodePolyline, distanceKm, isInIndia, pathLengthKm, type LatLng } from '@rural-cargo/shared/geo';
+import {
+  decodePolyline,
+  distanceKm,
+  isInIndia,
+  pathLengthKm,
+  type LatLng,
+} from '@rural-cargo/shared/geo';
 import type { ViaSuggestions } from '@rural-cargo/shared/wire';
 import { Refusal } from '../platform/errors';
 import { bundledTowns, type Settlement } from './bundled';

@@ -1,5 +1,11 @@
 import { LIMITS } from '@rural-cargo/shared';
-import { decodePolyline, encodePolyline, isInIndia, pathLengthKm, type LatLng } from '@rural-cargo/shared/geo';
+import {
+  decodePolyline,
+  encodePolyline,
+  isInIndia,
+  pathLengthKm,
+  type LatLng,
+} from '@rural-cargo/shared/geo';
 import { Refusal } from '../platform/errors';
 
 export interface RouteInput {

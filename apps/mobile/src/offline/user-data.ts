@@ -5,6 +5,7 @@ import { sendUnsentPosition } from '../services/position.service';
 import { openSocket, reconnectSocket } from '../services/socket.service';
 import { useConnection } from '../store/connection.store';
 import { openDrafts } from '../store/draft.store';
+import { openKeptPlaces } from '../store/places.store';
 import { EMPTY_QUEUE, useQueue } from '../store/queue.store';
 import { rememberUser } from '../store/session.store';
 import { declarationOf, linksOf } from './actions';
@@ -81,7 +82,12 @@ async function openUserData(session: Session): Promise<UserData> {
   const stored = new StoredCache(client, user.id);
   const queue = createQueue(session, cache, stored);
 
-  await Promise.all([wipeUserStorage(user.id), stored.open(), openDrafts(user.id)]);
+  await Promise.all([
+    wipeUserStorage(user.id),
+    stored.open(),
+    openDrafts(user.id),
+    openKeptPlaces(user.id),
+  ]);
   client.setQueryData(['me'], user);
   await queue.open();
   refresher.soon();

@@ -11,4 +11,3 @@ export function nearestFirst<Point extends LatLng>(
     .sort((a, b) => a.km - b.km)
     .map(({ point }) => point);
 }
-

@@ -12,5 +12,13 @@ export function addressAt(address: string, place: ListedPlace): ListedPlace {
   const within = (name: string): string =>
     address.toLowerCase().includes(name.toLowerCase()) ? address : `${address}, ${name}`;
   const devanagari = place.devanagari && within(place.devanagari);
-  return { kind: 'village', label: within(place.label), devanagari, lat, lng, area, areaDevanagari };
+  return {
+    kind: 'village',
+    label: within(place.label),
+    devanagari,
+    lat,
+    lng,
+    area,
+    areaDevanagari,
+  };
 }

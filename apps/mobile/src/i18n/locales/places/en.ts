@@ -1,5 +1,9 @@
 export const en = {
-  choose: { pickup: 'Choose a place', destination: 'Choose a market or place', stop: 'Choose a place' },
+  choose: {
+    pickup: 'Choose a place',
+    destination: 'Choose a market or place',
+    stop: 'Choose a place',
+  },
   search: 'Village, market or PIN',
   hint: 'Type a name in English, Hindi or Marathi, or a PIN code.',
   typeMore: 'Type more of the name, or all 6 digits of the PIN code.',
