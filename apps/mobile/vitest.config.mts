@@ -17,7 +17,8 @@ export default defineProject({
   },
   test: {
     name: 'mobile',
-    include: ['test/unit/**/*.test.ts'],
+    include: ['test/**/*.test.ts'],
+    exclude: ['test/native/**'],
     globalSetup: '../api/test/support/setup-pglite.ts',
     testTimeout: 120_000,
     hookTimeout: 120_000,

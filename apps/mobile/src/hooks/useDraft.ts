@@ -2,7 +2,7 @@ import { useRoute } from '@react-navigation/native';
 import type { FormikProps } from 'formik';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import type { FormLink } from '../offline/queue/types';
-import { clearDraft, findDraft, saveDraft, useDrafts } from '../store/draft.store';
+import { clearDraft, findDraft, saveDraft } from '../store/draft.store';
 
 const SAVE_DELAY_MS = 300;
 
@@ -28,11 +28,7 @@ export function useDraft<Values extends object>(name: string, form: Form<Values>
   });
   useEffect(() => {
     restore();
-    const unsubscribe = useDrafts.subscribe(({ drafts: [newest] }, before) => {
-      if (newest?.name === name && newest.reopened && !before.drafts.includes(newest)) restore();
-    });
     return () => {
-      unsubscribe();
       if (unsaved.current) saveDraft({ name, values: unsaved.current });
       unsaved.current = null;
       edited.current = false;

@@ -11,12 +11,10 @@ interface Draft {
   name: string;
   values: unknown;
   savedAt: number;
-  /** Set when a refusal put the values back, so that a form that is already open takes them. */
-  reopened?: boolean;
 }
 
 /** Half-written forms, newest first. */
-export const useDrafts = create(
+const useDrafts = create(
   persist(() => ({ drafts: [] as Draft[] }), {
     ...persistedAs('drafts'),
     merge: (stored) => ({

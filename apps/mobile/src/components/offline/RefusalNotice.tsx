@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { useUserData } from '../../hooks/useUserData';
 import { isLostRace } from '../../offline/actions';
 import type { FormLink, Refusal } from '../../offline/queue/types';
-import { saveDraft } from '../../store/draft.store';
+import { findDraft, saveDraft } from '../../store/draft.store';
 import { CallButton } from '../booking/CallButton';
-import { Banner, Button, Text } from '../ui';
+import { Banner, Button, confirm, Text } from '../ui';
 import { refusalReason, refusalTitle } from './action-text';
 import { useActionSubject } from './useActionSubject';
 
@@ -25,8 +25,14 @@ export function RefusalNotice({
   const { id, form } = refusal.action;
 
   const dismiss = (): void => void queue.dismiss([id]);
-  const reopen = ({ route, params, draft }: FormLink): void => {
-    saveDraft({ ...draft, reopened: true });
+  const reopen = async ({ route, params, draft }: FormLink): Promise<void> => {
+    const question = {
+      title: t('offline.replaceTitle'),
+      message: t('offline.replaceMessage'),
+      confirmLabel: t('offline.reopen'),
+    };
+    if (findDraft(draft.name) && !(await confirm(question))) return;
+    saveDraft(draft);
     navigation.dispatch(StackActions.push(route, params));
     dismiss();
   };
@@ -48,7 +54,7 @@ export function RefusalNotice({
           variant="secondary"
           icon="edit"
           label={t('offline.reopen')}
-          onPress={() => reopen(form)}
+          onPress={() => void reopen(form)}
         />
       )}
     </Banner>

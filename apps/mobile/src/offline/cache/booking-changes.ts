@@ -1,14 +1,6 @@
 import { isLive, isOpenRequest } from '@rural-cargo/shared';
 import type { Booking, Offer, Position, StageEvent } from '@rural-cargo/shared/wire';
 
-/** A position does not raise the version, so the newer of the two is kept apart from the rest. */
-export function newerBooking(cached: Booking | undefined, arrived: Booking): Booking {
-  if (!cached) return arrived;
-  if (arrived.version < cached.version) return cached;
-  const sameDriver = cached.driverId === arrived.driverId;
-  return cached.position && sameDriver ? withPosition(arrived, cached.position) : arrived;
-}
-
 export function withPosition(booking: Booking, position: Position): Booking {
   const isNewer = !booking.position || position.at > booking.position.at;
   return isNewer && isLive(booking.status) ? { ...booking, position } : booking;
@@ -27,8 +19,21 @@ export function withStage(booking: Booking, event: Omit<StageEvent, 'id'>): Book
 export function withOffer(booking: Booking, offer: Offer): Booking {
   const offers = [...booking.offers.filter(({ id }) => id !== offer.id), offer];
   offers.sort((a, b) => a.amount - b.amount);
-  const quoted = offer.status === 'pending' && isOpenRequest(booking.status);
-  return { ...booking, offers, status: quoted ? 'quoted' : booking.status };
+  if (!isOpenRequest(booking.status)) return { ...booking, offers };
+  if (offer.status !== 'accepted') {
+    return { ...booking, offers, status: offer.status === 'pending' ? 'quoted' : booking.status };
+  }
+  const { driver, driverId, vehicle, vehicleId, amount: fareEstimate } = offer;
+  return {
+    ...booking,
+    offers,
+    status: 'confirmed',
+    driver,
+    driverId,
+    vehicle,
+    vehicleId,
+    fareEstimate,
+  };
 }
 
 export function withDeclined(booking: Booking): Booking {

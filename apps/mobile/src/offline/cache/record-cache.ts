@@ -12,7 +12,7 @@ import type {
   WeeklySchedule,
 } from '@rural-cargo/shared/wire';
 import type { QueryClient } from '@tanstack/react-query';
-import { newerBooking, withDeclined, withOffer } from './booking-changes';
+import { withDeclined, withOffer, withPosition } from './booking-changes';
 import { readUpTo, withNotification } from './inbox-changes';
 import type { BookingFilter, CacheKey, IdPages, Pages, TripFilter } from './keys';
 import { bookingFits, tripFits } from './list-rules';
@@ -47,9 +47,12 @@ export class RecordCache {
   /** Keeps the higher version, so that a slow reply never moves a screen backwards. */
   putBooking(arrived: Booking): Booking {
     const cached = this.booking(arrived.id);
-    const kept = newerBooking(cached, arrived);
-    if (kept !== cached) this.client.setQueryData(['booking', arrived.id], kept);
-    return kept;
+    if (cached && cached.version > arrived.version) return cached;
+    // A position does not raise the version, so the newer one is kept apart from the rest.
+    const position = cached?.driverId === arrived.driverId ? cached.position : null;
+    const booking = position ? withPosition(arrived, position) : arrived;
+    this.client.setQueryData(['booking', booking.id], booking);
+    return booking;
   }
 
   /** Lists leave the route out, so the one already known is kept while its places stand. */

@@ -21,6 +21,8 @@ export const en = {
   retryNow: 'Retry now',
   stillOffline: 'There is still no network. It will be sent by itself.',
   reopen: 'Open the form again',
+  replaceTitle: 'Replace your half-written form?',
+  replaceMessage: 'What you have typed there since will be lost.',
   discard: 'Discard',
   discardTitle: 'Discard this?',
   discardMessage: '“{{action}}” will not be sent, nor any step that depends on it.',

@@ -24,6 +24,8 @@ export const hi: Translation<typeof en> = {
   retryNow: 'अभी भेजें',
   stillOffline: 'अभी भी नेटवर्क नहीं है। आने पर अपने आप चला जाएगा।',
   reopen: 'फ़ॉर्म फिर खोलें',
+  replaceTitle: 'अधूरा फ़ॉर्म बदल दें?',
+  replaceMessage: 'उसके बाद उसमें जो लिखा है, वह मिट जाएगा।',
   discard: 'हटाएँ',
   discardTitle: 'इसे हटा दें?',
   discardMessage: '“{{action}}” भेजा नहीं जाएगा, और इससे जुड़े आगे के काम भी नहीं।',

@@ -24,6 +24,8 @@ export const mr: Translation<typeof en> = {
   retryNow: 'आता पाठवा',
   stillOffline: 'अजून नेटवर्क नाही. आल्यावर आपोआप जाईल.',
   reopen: 'फॉर्म पुन्हा उघडा',
+  replaceTitle: 'अर्धवट फॉर्म बदलायचा?',
+  replaceMessage: 'त्यानंतर त्यात जे लिहिले आहे ते पुसले जाईल.',
   discard: 'काढून टाका',
   discardTitle: 'हे काढून टाकायचे?',
   discardMessage: '“{{action}}” पाठवले जाणार नाही, आणि त्यावर अवलंबून असलेली पुढची कामेही नाही.',
