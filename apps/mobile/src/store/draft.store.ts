@@ -11,6 +11,8 @@ interface Draft {
   name: string;
   values: unknown;
   savedAt: number;
+  /** Set when a refusal put the values back, so that a form inside a sheet opens by itself. */
+  reopened?: boolean;
 }
 
 /** Half-written forms, newest first. */

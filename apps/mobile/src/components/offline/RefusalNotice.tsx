@@ -32,7 +32,7 @@ export function RefusalNotice({
       confirmLabel: t('offline.reopen'),
     };
     if (findDraft(draft.name) && !(await confirm(question))) return;
-    saveDraft(draft);
+    saveDraft({ ...draft, reopened: true });
     navigation.dispatch(StackActions.push(route, params));
     dismiss();
   };
