@@ -9,13 +9,17 @@ interface FormField<Value> {
   touch: () => void;
 }
 
+/** An empty field is not scolded on leaving it: the note would move the control being tapped. */
+export function showsError(touched: unknown, value: unknown, submitCount: number): boolean {
+  return !!touched && (submitCount > 0 || value !== '');
+}
+
 export function useFormField<Value>(name: string): FormField<Value> {
   const { values, errors, touched, submitCount, setFieldValue, setFieldTouched } =
     useFormikContext();
   const error: unknown = getIn(errors, name);
   const value: Value = getIn(values, name);
-  // An empty field is not scolded on leaving it: the note would move the control being tapped.
-  const shown = getIn(touched, name) && (submitCount > 0 || value !== '');
+  const shown = showsError(getIn(touched, name), value, submitCount);
   return {
     value,
     error: shown && typeof error === 'string' ? error : undefined,

@@ -1,77 +1,87 @@
 import { UNITS } from '@rural-cargo/shared';
-import { memo, useState, type ReactElement } from 'react';
+import { memo, useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/useFormat';
-import { NumberField, TextField } from '../form';
-import type { TextFieldProps } from '../form/TextField';
+import { Input, type InputHandle, type InputProps } from '../form/Input';
 import { Card, ChipGroup, IconButton, Row, Text } from '../ui';
 import { isGuessed, usualKg, withQuantity, withUnit, withWeight, type ItemRow } from './item-rows';
 import { PRODUCE, type Produce } from './produce';
 import { ProduceChips } from './ProduceChips';
+import type { RowActions, RowState, TypedField } from './useItemRows';
 
-interface Props {
+interface Props extends RowState {
   row: ItemRow;
   index: number;
-  onChange: (index: number, row: ItemRow) => void;
-  /** Left out for the only row. */
-  onRemove?: (index: number) => void;
+  actions: RowActions;
+  removable: boolean;
 }
 
 /** Memoised, so that a key in one row of forty redraws no other. */
 export const ItemRowCard = memo(function ItemRowCard(props: Props): ReactElement {
-  const { row, index, onChange, onRemove } = props;
+  const { row, index, actions, removable, wrong, focusField, focusAfterSubmit } = props;
   const { t } = useTranslation();
   const format = useFormat();
-  const [picks, setPicks] = useState(0);
-  const number = index + 1;
-  const inRow = (field: string): string => t('customer.items.inRow', { field, number });
-  const field = (name: string, label: string): TextFieldProps => ({
-    name: `items.${index}.${name}`,
+  const name = useRef<InputHandle>(null);
+  const quantity = useRef<InputHandle>(null);
+  const weightKg = useRef<InputHandle>(null);
+  useEffect(() => {
+    if (focusField) ({ name, quantity, weightKg })[focusField].current?.focus();
+  }, [focusField, focusAfterSubmit]);
+
+  const change = (changed: ItemRow): void => actions.change(index, changed, wrong);
+  const inRow = (field: string): string => t('customer.items.inRow', { field, number: index + 1 });
+  const box = (field: TypedField, label: string): InputProps => ({
     label,
     'aria-label': inRow(label),
+    value: row[field],
+    error: props[`${field}Error`],
+    autoComplete: 'off',
+    onBlur: () => actions.leave(index, field),
   });
 
   const pick = (kind: Produce): void => {
     const named = { ...row, name: t(`produce.${kind}`) };
-    const counted = row.quantity !== '';
-    onChange(index, counted ? named : withUnit(named, PRODUCE[kind].unit));
-    if (!counted) setPicks(picks + 1);
+    if (row.quantity !== '') return change(named);
+    change(withUnit(named, PRODUCE[kind].unit));
+    quantity.current?.focus();
   };
   const guessed = isGuessed(row.unit) && row.kgEach === usualKg(row.unit) && row.weightKg !== '';
 
   return (
     <Card testID="item-row">
-      <TextField
-        {...field('name', t('customer.items.name'))}
+      <Input
+        ref={name}
+        {...box('name', t('customer.items.name'))}
         placeholder={t('customer.items.namePrompt')}
-        autoComplete="off"
+        onChangeText={(typed) => change({ ...row, name: typed })}
         right={
-          onRemove && (
+          removable && (
             <IconButton
               plain
               icon="delete"
               color="secondary"
               label={inRow(t('common.remove'))}
-              onPress={() => onRemove(index)}
+              onPress={() => actions.remove(index)}
             />
           )
         }
       />
       {row.name === '' && <ProduceChips onPick={pick} />}
       <Row gap="md">
-        {/* Mounted afresh after a chip, which puts the cursor in it and saves a tap. */}
-        <NumberField
-          key={picks}
+        <Input
+          ref={quantity}
           grow
-          autoFocus={picks > 0}
-          {...field('quantity', t('customer.items.quantity'))}
-          onChangeText={(typed) => onChange(index, withQuantity(row, typed))}
+          inputMode="decimal"
+          {...box('quantity', t('customer.items.quantity'))}
+          onChangeText={(typed) => change(withQuantity(row, typed))}
         />
-        <NumberField
+        <Input
+          ref={weightKg}
           grow
-          {...field('weightKg', t('customer.items.weight'))}
+          inputMode="decimal"
+          {...box('weightKg', t('customer.items.weight'))}
           suffix={t('common.unit.kg')}
-          onChangeText={(typed) => onChange(index, withWeight(row, typed))}
+          onChangeText={(typed) => change(withWeight(row, typed))}
         />
       </Row>
       <ChipGroup
@@ -79,7 +89,7 @@ export const ItemRowCard = memo(function ItemRowCard(props: Props): ReactElement
         label={inRow(t('customer.items.unit'))}
         options={UNITS.map((value) => ({ value, label: t(`common.unit.${value}`) }))}
         value={row.unit}
-        onChange={(unit) => onChange(index, withUnit(row, unit))}
+        onChange={(unit) => actions.change(index, withUnit(row, unit), true)}
       />
       {guessed && (
         <Text variant="caption" color="secondary">

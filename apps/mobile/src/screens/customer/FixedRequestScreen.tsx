@@ -2,7 +2,8 @@ import { useFormikContext } from 'formik';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DraftForm, SubmitButton } from '../../components/form';
-import { ItemRows, NoteField } from '../../components/items/LoadFields';
+import { ItemRows } from '../../components/items/ItemRows';
+import { NoteField } from '../../components/items/NoteField';
 import {
   FIXED_REQUEST_DRAFT,
   fixedSchema,

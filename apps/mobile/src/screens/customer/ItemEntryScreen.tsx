@@ -8,7 +8,8 @@ import {
   SHARED_LOAD_DRAFT,
   wireItems,
 } from '../../components/items/load-form';
-import { ItemRows, NoteField } from '../../components/items/LoadFields';
+import { ItemRows } from '../../components/items/ItemRows';
+import { NoteField } from '../../components/items/NoteField';
 import { ChosenTrip } from '../../components/search/ChosenTrip';
 import { Screen } from '../../components/ui';
 import { useAction } from '../../hooks/useAction';

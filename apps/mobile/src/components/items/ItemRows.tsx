@@ -1,14 +1,12 @@
 import { LIMITS, toKg, totalGrams } from '@rural-cargo/shared';
-import { useFormikContext, type FormikErrors } from 'formik';
-import { useCallback, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLastBooking } from '../../hooks/useLastBooking';
 import { useFormat } from '../../i18n/useFormat';
-import { TextField } from '../form';
 import { Button, Card, ListRow, Stack, Text } from '../ui';
 import { blankRow, isBlank, rowsOf, type ItemRow } from './item-rows';
 import { ItemRowCard } from './ItemRowCard';
-import type { LoadForm } from './load-form';
+import { useItemRows } from './useItemRows';
 import { useItemSummary } from './useItemSummary';
 
 function SameAsLastTime({ onPick }: { onPick: (rows: ItemRow[]) => void }): ReactElement | null {
@@ -29,35 +27,9 @@ function SameAsLastTime({ onPick }: { onPick: (rows: ItemRow[]) => void }): Reac
   );
 }
 
-function without<Entry>(list: Entry[] | undefined, index: number): Entry[] {
-  return Array.from(list ?? []).filter((_, each) => each !== index);
-}
-
 export function ItemRows(): ReactElement {
   const { t } = useTranslation();
-  const { values, setFieldValue, setFormikState } = useFormikContext<LoadForm>();
-  const rows = values.items;
-  const setRows = (items: ItemRow[]): void => void setFieldValue('items', items);
-
-  const change = useCallback(
-    (index: number, row: ItemRow) => void setFieldValue(`items.${index}`, row),
-    [setFieldValue],
-  );
-  const remove = useCallback(
-    (index: number) =>
-      setFormikState((form) => {
-        const { items: rowErrors, ...errors } = form.errors;
-        const left = without(rowErrors as FormikErrors<ItemRow>[] | undefined, index);
-        return {
-          ...form,
-          values: { ...form.values, items: without(form.values.items, index) },
-          touched: { ...form.touched, items: without(form.touched.items, index) },
-          errors: left.some(Boolean) ? { ...errors, items: left } : errors,
-        };
-      }),
-    [setFormikState],
-  );
-
+  const { rows, setRows, actions, stateOf } = useItemRows();
   return (
     <Stack>
       {rows.every(isBlank) && <SameAsLastTime onPick={setRows} />}
@@ -66,8 +38,9 @@ export function ItemRows(): ReactElement {
           key={row.key}
           row={row}
           index={index}
-          onChange={change}
-          onRemove={rows.length > 1 ? remove : undefined}
+          actions={actions}
+          removable={rows.length > 1}
+          {...stateOf(row, index)}
         />
       ))}
       {rows.length < LIMITS.itemRows ? (
@@ -83,17 +56,5 @@ export function ItemRows(): ReactElement {
         </Text>
       )}
     </Stack>
-  );
-}
-
-export function NoteField(): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <TextField
-      multiline
-      name="note"
-      label={t('customer.items.note')}
-      placeholder={t('customer.items.notePrompt')}
-    />
   );
 }

@@ -1,0 +1,15 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextField } from '../form';
+
+export function NoteField(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <TextField
+      multiline
+      name="note"
+      label={t('customer.items.note')}
+      placeholder={t('customer.items.notePrompt')}
+    />
+  );
+}
