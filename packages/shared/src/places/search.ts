@@ -20,7 +20,7 @@ const COST = {
   ignoredWords: 1,
   wanted: -4,
 };
-const TWIN_KM = 3;
+const TWIN_KM = { market: 15, other: 3 };
 
 /** The more is typed, the surer it is that a name that goes on is not the one meant. */
 function nameCost(name: IndexedName<ListedPlace>, reading: Reading): number | null {
@@ -43,7 +43,11 @@ export function areaKeys(area: string): string[] {
 
 function contextCost(place: ListedPlace, reading: Reading, isWhole: boolean): number | null {
   const { areaKey } = reading;
-  if (areaKey) return areaKeys(place.area).some((key) => key.startsWith(areaKey)) ? 0 : null;
+  if (areaKey) {
+    if (!areaKeys(place.area).some((key) => key.startsWith(areaKey))) return null;
+    // A letter or two more likely start the name's next word than its district.
+    return areaKey.length > 2 ? 0 : 2 * COST.loose;
+  }
   if (reading.wantsMarket && place.kind === 'market') return COST.wanted;
   return isWhole ? 0 : COST.ignoredWords;
 }
@@ -74,7 +78,7 @@ function matchesIn<Entry extends ListedPlace>(
 export function areTwins(one: ListedPlace, other: ListedPlace): boolean {
   return (
     (one.kind === 'market') === (other.kind === 'market') &&
-    distanceKm(one, other) <= TWIN_KM &&
+    distanceKm(one, other) <= (one.kind === 'market' ? TWIN_KM.market : TWIN_KM.other) &&
     looseKey(nameKey(one.label)) === looseKey(nameKey(other.label))
   );
 }

@@ -1,0 +1,114 @@
+import { LIMITS, parseNumber, toLatinDigits } from '@rural-cargo/shared';
+import { isInIndia } from '@rural-cargo/shared/geo';
+import { areaKeys, keyOf, looseKey, wordsOf } from '@rural-cargo/shared/places';
+import { LRUCache } from 'lru-cache';
+import { transact, type Context } from '../platform/context';
+import { OperatorError } from '../platform/errors';
+import { cellOf } from './grid';
+import { analysePlaces, beginImport, upsertPlaces } from './import.sql';
+import { forEachRow, type PlaceCells } from './place-file';
+import type { ImportedKind, ImportedRow } from './places.sql';
+
+const BATCH_ROWS = 5000;
+/** Leaves room in a label for the word "Market". */
+const MOST_CHARS = LIMITS.labelChars - 10;
+
+export interface ImportOptions {
+  kind: ImportedKind;
+  /** Removes the places of this kind that earlier imports added. */
+  replace?: boolean;
+  onProgress?: (done: number, total: number) => void;
+}
+
+const keysOfArea = new LRUCache<string, string>({
+  max: 1000,
+  memoMethod: (area) => ` ${areaKeys(area).join(' ')}`,
+});
+
+function degrees(cells: PlaceCells, column: 'lat' | 'lng'): number {
+  // No coordinate has thousands, so a comma can only be a decimal one.
+  const number = parseNumber(cells(column).replace(',', '.'));
+  if (!number.ok) throw new OperatorError(`${column} "${cells(column)}" is not in decimal degrees`);
+  return Number(number.value.toFixed(5));
+}
+
+function pinOf(cell: string): string | null {
+  const pin = toLatinDigits(cell)
+    .replace(/[.,]0{1,2}$/, '')
+    .replace(/[\s,.']/g, '');
+  if (!/^([1-9]\d{5})?$/.test(pin)) throw new OperatorError(`the PIN "${cell}" is not six digits`);
+  return pin || null;
+}
+
+function toRow(cells: PlaceCells, kind: ImportedKind): ImportedRow {
+  const [name, district, taluka] = [cells('name'), cells('district'), cells('taluka')];
+  const words = wordsOf(name);
+  if (words.length === 0) throw new OperatorError(`the name "${name}" has no letters or digits`);
+  if (district === '') throw new OperatorError('the district is empty');
+  const point = { lat: degrees(cells, 'lat'), lng: degrees(cells, 'lng') };
+  if (!isInIndia(point)) {
+    throw new OperatorError(`lat ${point.lat}, lng ${point.lng} is outside India`);
+  }
+  const hasTaluka = taluka !== '' && taluka.toLowerCase() !== district.toLowerCase();
+  const area = (hasTaluka ? [taluka, district] : [district, cells('state')])
+    .filter(Boolean)
+    .join(', ');
+  const devanagari = cells('devanagari');
+  if ([name, area, devanagari].some((text) => text.length > MOST_CHARS || text.includes('\0'))) {
+    throw new OperatorError(`a name is over ${MOST_CHARS} characters long, or holds a NUL`);
+  }
+  const key = keyOf(words);
+  return {
+    cell: cellOf(point),
+    key,
+    ...point,
+    kind,
+    tailKey: keyOf(words.slice(1)) || null,
+    looseKey: looseKey(key),
+    name,
+    devanagari: devanagari || null,
+    area,
+    areaKeys: keysOfArea.memo(area),
+    pin: pinOf(cells('pin')),
+  };
+}
+
+/** Checks the whole file first. Batches wait as JSON, which takes a third of the memory. */
+function readBatches(text: string, kind: ImportedKind): { batches: string[]; rows: number } {
+  const batches: string[] = [];
+  // One statement cannot write a row twice.
+  const batch = new Map<string, ImportedRow>();
+  let rows = 0;
+  const seal = (): void => {
+    batches.push(JSON.stringify([...batch.values()]));
+    batch.clear();
+  };
+  forEachRow(text, (cells) => {
+    const row = toRow(cells, kind);
+    batch.set(`${row.key} ${row.lat} ${row.lng}`, row);
+    if (++rows % BATCH_ROWS === 0) seal();
+  });
+  if (batch.size > 0) seal();
+  if (rows === 0) throw new OperatorError('The file has a header but no rows.');
+  return { batches, rows };
+}
+
+/** All of the file or none of it. A place is known by its name and point, so a repeat adds nothing. */
+export async function importPlaces(
+  ctx: Context,
+  text: string,
+  { kind, replace = false, onProgress }: ImportOptions,
+): Promise<{ rows: number; changed: number }> {
+  const { batches, rows } = readBatches(text, kind);
+  const changed = await transact(ctx, async ({ db }) => {
+    await beginImport(db, replace ? kind : null);
+    let written = 0;
+    for (const [index, batch] of batches.entries()) {
+      written += await upsertPlaces(db, batch);
+      onProgress?.(Math.min((index + 1) * BATCH_ROWS, rows), rows);
+    }
+    await analysePlaces(db);
+    return written;
+  });
+  return { rows, changed };
+}

@@ -1,0 +1,64 @@
+import type { ListedPlace } from '@rural-cargo/shared/wire';
+import { expect, test } from 'vitest';
+import { importPlaces } from '../src/places/import.service';
+import { nearestPlace } from '../src/places/places.service';
+import { serverForFile } from './support/file-server';
+
+const server = await serverForFile();
+const farmer = await server.signIn();
+const NEAR = { lat: 20.1, lng: 74.1 };
+const search = async (q: string): Promise<ListedPlace[]> =>
+  (await farmer.get('/places', { q, ...NEAR })).items;
+const importVillages = (text: string) =>
+  importPlaces(server.ctx, text, { kind: 'village', replace: true });
+
+const CLEAN = `name,block,district,lat,lng,pin
+Zendewadi Khurd,Niphad,Nashik,20.21,74.31,422399
+Lasalgaon,Niphad,Nashik,20.145,74.23,
+`;
+const ZENDEWADI = { label: 'Zendewadi Khurd', area: 'Niphad, Nashik', lat: 20.21, lng: 74.31 };
+
+test('imported villages are found at once, beside the bundled ones and never twice', async () => {
+  await importVillages(CLEAN);
+  for (const typed of ['zendew', 'झेंडेवाडी खुर्द', 'Zendewadi Niphad', '422399']) {
+    expect((await search(typed))[0], typed).toMatchObject(ZENDEWADI);
+  }
+  expect((await search('Lasalgaon')).filter(({ label }) => label === 'Lasalgaon')).toHaveLength(1);
+  expect(await nearestPlace(server.ctx, ZENDEWADI)).toMatchObject({ label: ZENDEWADI.label });
+  expect(await importPlaces(server.ctx, CLEAN, { kind: 'village' })).toEqual({
+    rows: 2,
+    changed: 0,
+  });
+});
+
+test('a file as a spreadsheet saves it gives the same places', async () => {
+  await importVillages(
+    'Villages, 2026;;;;\n\nLatitude;PIN Code;NAME;Longitude;District;Taluka\n;;;;;\n' +
+      '20,21;422 399; Zendewadi  Khurd ;74,31;Nashik;Niphad\n\n',
+  );
+  expect(await search('422399')).toMatchObject([ZENDEWADI]);
+});
+
+test.each([
+  ['Stray,Niphad,Nashik,74.3,20.2,', 'Line 5: lat 74.3, lng 20.2 is outside India'],
+  ['Stray,Niphad,Nashik,,74.3,', 'Line 5: lat "" is not in decimal degrees'],
+  ['Stray,Niphad,Nashik,20.2,74.3,4223', 'Line 5: the PIN "4223" is not six digits'],
+  ['"Stray,Niphad,Nashik,20.2,74.3,', 'Line 5: quoted field unterminated'],
+])('the bad row %s is named, and the earlier import stands', async (row, message) => {
+  await importVillages(CLEAN);
+  await expect(importVillages(`${CLEAN.replace('422399', '422398')}\n${row}`)).rejects.toThrow(
+    message,
+  );
+  expect(await search('422398')).toEqual([]);
+  expect(await search('422399')).toMatchObject([ZENDEWADI]);
+});
+
+test('an imported market is told from its town, and a bundled one is not doubled', async () => {
+  const text = 'market,district,lat,lng\nKalwan,Nashik,20.49,74.03\nSinnar,Nashik,19.85,74.06';
+  await importPlaces(server.ctx, text, { kind: 'market' });
+  expect((await search('कळवण'))[0]).toMatchObject({
+    label: 'Kalwan Market',
+    marketId: 'kalwan-nashik',
+  });
+  expect((await search('Sinnar')).filter(({ label }) => label === 'Sinnar Market')).toHaveLength(1);
+});
