@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { CHANNELS } from '../vocabulary';
-import { instant, pageOf, pageQuery } from './common';
+import { instant, instantInput, pageOf, pageQuery } from './common';
 
 export const notificationSchema = z.object({
   id: z.string(),
@@ -21,6 +21,6 @@ export const inboxSchema = pageOf(notificationSchema).extend({ unread: z.number(
 export type Inbox = z.infer<typeof inboxSchema>;
 
 export const readMarkSchema = z.object({
-  upTo: z.iso.datetime().describe('The newest sentAt seen'),
+  upTo: instantInput.describe('The newest sentAt seen'),
 });
 export type ReadMark = z.infer<typeof readMarkSchema>;
