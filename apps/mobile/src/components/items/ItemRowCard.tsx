@@ -7,7 +7,6 @@ import { Card, ChipGroup, IconButton, Row, Text } from '../ui';
 import { isGuessed, usualKg, withQuantity, withUnit, withWeight, type ItemRow } from './item-rows';
 import { PRODUCE, type Produce } from './produce';
 import { ProduceChips } from './ProduceChips';
-import { ROW_STYLE } from './row-style';
 import type { RowActions, RowState, TypedField } from './useItemRows';
 
 interface Props extends RowState {
@@ -49,7 +48,7 @@ export const ItemRowCard = memo(function ItemRowCard(props: Props): ReactElement
   const guessed = isGuessed(row.unit) && row.kgEach === usualKg(row.unit) && row.weightKg !== '';
 
   return (
-    <Card testID="item-row" style={ROW_STYLE}>
+    <Card testID="item-row">
       <Input
         ref={name}
         {...box('name', t('customer.items.name'))}

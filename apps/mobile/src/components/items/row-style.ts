@@ -1,3 +1,0 @@
-import type { ViewStyle } from 'react-native';
-
-export const ROW_STYLE: ViewStyle | undefined = undefined;
