@@ -1,15 +1,16 @@
 import { encodePolyline, type LatLng } from '@rural-cargo/shared/geo';
-import type { ViaSuggestions } from '@rural-cargo/shared/wire';
-import { useQuery } from '@tanstack/react-query';
+import type { Place } from '@rural-cargo/shared/wire';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { fetchViaSuggestions } from '../services/places.service';
 
-/** Towns on the way, in travel order. One goes into a route with `via.splice(leg, 0, place)`. */
-export function useViaSuggestions(stops: readonly LatLng[]): ViaSuggestions['towns'] {
+/** Towns on the way, in travel order. The last ones stay while a slow network fetches the next. */
+export function useViaSuggestions(stops: readonly LatLng[]): Place[] {
   const { data } = useQuery({
     queryKey: ['places', 'along', encodePolyline(stops)],
     queryFn: () => fetchViaSuggestions(stops),
     enabled: stops.length > 1,
     staleTime: Infinity,
+    placeholderData: keepPreviousData,
   });
-  return data?.towns ?? [];
+  return data?.towns.map(({ place }) => place) ?? [];
 }

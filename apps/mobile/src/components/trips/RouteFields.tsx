@@ -53,7 +53,8 @@ export function RouteFields(): ReactElement {
       {stops.length > 0 && (
         <>
           <RoutePreview stops={stops} />
-          <ViaPlaces stops={stops} />
+          {/* New ends start afresh, so that no town of the old route is suggested. */}
+          <ViaPlaces key={JSON.stringify([origin.value, destination.value])} stops={stops} />
         </>
       )}
     </Section>

@@ -21,9 +21,9 @@ export function ViaPlaces({ stops }: { stops: Place[] }): ReactElement {
   const routeName = useRouteName();
   const { value: via, setValue: setVia } = useFormField<Place[]>('via');
   const [picking, setPicking] = useState(false);
-  const towns = useViaSuggestions(stops)
-    .map(({ place }) => place)
-    .filter((town) => stops.every((stop) => distanceKm(stop, town) > 0));
+  const towns = useViaSuggestions(stops).filter((town) =>
+    stops.every((stop) => distanceKm(stop, town) > 0),
+  );
   const long = longLeg(stops);
   const add = (place: Place): void => setVia(withVia(via, place, bestLeg(stops, place)));
   const hasRoom = via.length < LIMITS.viaPlaces;
@@ -68,10 +68,7 @@ export function ViaPlaces({ stops }: { stops: Place[] }): ReactElement {
           title={t('owner.route.addVia')}
           purpose="stop"
           near={long?.from ?? stops[0]}
-          onPick={(place) => {
-            setPicking(false);
-            add(place);
-          }}
+          onPick={add}
           onClose={() => setPicking(false)}
         />
       )}
