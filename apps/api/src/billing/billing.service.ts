@@ -74,7 +74,7 @@ export async function* invoiceSeries(
   ctx: Context,
   series: Pick<invoices.InvoiceRow, 'kind' | 'financialYear'>,
 ): AsyncGenerator<invoices.InvoiceRow[]> {
-  for (let after = 0; ; ) {
+  for (let after = 0; ;) {
     const batch = await invoices.selectSeries(ctx.db, series, after, EXPORT_BATCH);
     const last = batch.at(-1);
     if (!last) return;

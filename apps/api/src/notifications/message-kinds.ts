@@ -84,7 +84,11 @@ export const SMS_RULES: { [Kind in MessageKind]: SmsRule<Kind> } = {
 
 const TEXTS = { ...SMS_TEXTS, ...PUSH_ONLY_TEXTS };
 
-export function messageText(kind: MessageKind, language: Language, ref: number | undefined): string {
+export function messageText(
+  kind: MessageKind,
+  language: Language,
+  ref: number | undefined,
+): string {
   return fillIn(TEXTS[kind][language], String(ref ?? ''));
 }
 

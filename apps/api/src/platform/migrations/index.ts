@@ -6,6 +6,8 @@ import { fleet } from './02-fleet';
 import { routes } from './03-routes';
 import { trips } from './04-trips';
 import { bookings } from './05-bookings';
+import { invoices } from './08-invoices';
+import { notifications } from './09-notifications';
 import { matching } from './06-matching';
 import { places } from './07-places';
 
@@ -18,6 +20,8 @@ const MIGRATIONS: Record<string, string[]> = {
   '05-bookings': bookings,
   '06-matching': matching,
   '07-places': places,
+  '08-invoices': invoices,
+  '09-notifications': notifications,
 };
 
 export async function migrate(db: Db): Promise<void> {
