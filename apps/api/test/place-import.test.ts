@@ -53,6 +53,13 @@ test.each([
   expect(await search('422399')).toMatchObject([ZENDEWADI]);
 });
 
+test('a bad row far down a long file is named by its line', async () => {
+  const rows = 'Zendewadi,Niphad,Nashik,2.021E+01,74.31,\n'.repeat(6000);
+  await expect(importVillages(`${CLEAN}${rows}Stray,,,20,74,\n${rows}`)).rejects.toThrow(
+    'Line 6004: the district is empty',
+  );
+});
+
 test('an imported market is told from its town, and a bundled one is not doubled', async () => {
   const text = 'market,district,lat,lng\nKalwan,Nashik,20.49,74.03\nSinnar,Nashik,19.85,74.06';
   await importPlaces(server.ctx, text, { kind: 'market' });

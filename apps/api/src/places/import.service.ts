@@ -1,7 +1,8 @@
-import { LIMITS, parseNumber, toLatinDigits } from '@rural-cargo/shared';
+import { LIMITS, toLatinDigits } from '@rural-cargo/shared';
 import { isInIndia } from '@rural-cargo/shared/geo';
 import { areaKeys, keyOf, looseKey, wordsOf } from '@rural-cargo/shared/places';
 import { LRUCache } from 'lru-cache';
+import { deflateSync, inflateSync } from 'node:zlib';
 import { transact, type Context } from '../platform/context';
 import { OperatorError } from '../platform/errors';
 import { cellOf } from './grid';
@@ -27,9 +28,11 @@ const keysOfArea = new LRUCache<string, string>({
 
 function degrees(cells: PlaceCells, column: 'lat' | 'lng'): number {
   // No coordinate has thousands, so a comma can only be a decimal one.
-  const number = parseNumber(cells(column).replace(',', '.'));
-  if (!number.ok) throw new OperatorError(`${column} "${cells(column)}" is not in decimal degrees`);
-  return Number(number.value.toFixed(5));
+  const text = toLatinDigits(cells(column).normalize('NFKC')).replace(',', '.');
+  if (!/^-?\d+(\.\d*)?(e[+-]?\d+)?$/i.test(text)) {
+    throw new OperatorError(`${column} "${cells(column)}" is not in decimal degrees`);
+  }
+  return Number(Number(text).toFixed(5));
 }
 
 function pinOf(cell: string): string | null {
@@ -43,7 +46,8 @@ function pinOf(cell: string): string | null {
 function toRow(cells: PlaceCells, kind: ImportedKind): ImportedRow {
   const [name, district, taluka] = [cells('name'), cells('district'), cells('taluka')];
   const words = wordsOf(name);
-  if (words.length === 0) throw new OperatorError(`the name "${name}" has no letters or digits`);
+  if (words.length === 0)
+    throw new OperatorError(`the name "${name}" has no Latin or Indian letters`);
   if (district === '') throw new OperatorError('the district is empty');
   const point = { lat: degrees(cells, 'lat'), lng: degrees(cells, 'lng') };
   if (!isInIndia(point)) {
@@ -73,17 +77,20 @@ function toRow(cells: PlaceCells, kind: ImportedKind): ImportedRow {
   };
 }
 
-/** Checks the whole file first. Batches wait as JSON, which takes a third of the memory. */
-function readBatches(text: string, kind: ImportedKind): { batches: string[]; rows: number } {
-  const batches: string[] = [];
+/** Checks the whole file first. Batches wait as compressed JSON, to save memory. */
+async function readBatches(
+  text: string,
+  kind: ImportedKind,
+): Promise<{ batches: Buffer[]; rows: number }> {
+  const batches: Buffer[] = [];
   // One statement cannot write a row twice.
   const batch = new Map<string, ImportedRow>();
   let rows = 0;
   const seal = (): void => {
-    batches.push(JSON.stringify([...batch.values()]));
+    batches.push(deflateSync(JSON.stringify([...batch.values()]), { level: 1 }));
     batch.clear();
   };
-  forEachRow(text, (cells) => {
+  await forEachRow(text, (cells) => {
     const row = toRow(cells, kind);
     batch.set(`${row.key} ${row.lat} ${row.lng}`, row);
     if (++rows % BATCH_ROWS === 0) seal();
@@ -99,12 +106,12 @@ export async function importPlaces(
   text: string,
   { kind, replace = false, onProgress }: ImportOptions,
 ): Promise<{ rows: number; changed: number }> {
-  const { batches, rows } = readBatches(text, kind);
+  const { batches, rows } = await readBatches(text, kind);
   const changed = await transact(ctx, async ({ db }) => {
     await beginImport(db, replace ? kind : null);
     let written = 0;
     for (const [index, batch] of batches.entries()) {
-      written += await upsertPlaces(db, batch);
+      written += await upsertPlaces(db, inflateSync(batch).toString());
       onProgress?.(Math.min((index + 1) * BATCH_ROWS, rows), rows);
     }
     await analysePlaces(db);

@@ -1,4 +1,6 @@
 import { readFile } from 'node:fs/promises';
+import { Readable } from 'node:stream';
+import { setImmediate } from 'node:timers/promises';
 import { gunzipSync } from 'node:zlib';
 import Papa from 'papaparse';
 import { OperatorError } from '../platform/errors';
@@ -16,6 +18,7 @@ const HEADINGS = {
 };
 const REQUIRED = ['name', 'lat', 'lng', 'district'] as const;
 const MOST_TITLE_LINES = 20;
+const PIECE_CHARS = 64 * 1024;
 
 type Column = keyof typeof HEADINGS;
 export type PlaceCells = (column: Column) => string;
@@ -42,8 +45,15 @@ function findHeader(text: string): { line: number; delimiter: string; headings: 
   throw new OperatorError(`No header row has all the columns ${REQUIRED.join(', ')}.`);
 }
 
+/** Pauses between pieces, or database connections would time out while a long file is read. */
+async function* piecesOf(text: string): AsyncGenerator<string> {
+  for (let start = 0; start < text.length; start += PIECE_CHARS) {
+    yield await setImmediate(text.slice(start, start + PIECE_CHARS));
+  }
+}
+
 /** Calls `take` for each row under the header. What it throws is reported with the row's line. */
-export function forEachRow(text: string, take: (cells: PlaceCells) => void): void {
+export async function forEachRow(text: string, take: (cells: PlaceCells) => void): Promise<void> {
   const { line: headerLine, delimiter, headings } = findHeader(text);
   const positionOf = (names: string[]): number =>
     headings.indexOf(names.find((name) => headings.includes(name)) ?? ' ');
@@ -52,23 +62,23 @@ export function forEachRow(text: string, take: (cells: PlaceCells) => void): voi
   );
   const body = text.slice(text.split('\n', headerLine).join('\n').length + 1);
   let rowStart = 0;
-  Papa.parse<string[]>(body, {
-    delimiter,
-    newline: '\n',
-    step({ data, errors, meta }) {
-      try {
-        if (errors[0]) throw new OperatorError(errors[0].message.toLowerCase());
-        const filled = data.findLastIndex((cell) => cell.trim() !== '') + 1;
-        if (filled > headings.length) throw new OperatorError('it has more cells than the header');
-        if (filled > 0) {
-          take((column) => (data[positions.get(column) ?? -1] ?? '').replace(/\s+/g, ' ').trim());
-        }
-      } catch (error) {
-        if (!(error instanceof OperatorError)) throw error;
-        const line = headerLine + body.slice(0, rowStart).split('\n').length;
-        throw new OperatorError(`Line ${line}: ${error.message}. Nothing was imported.`);
-      }
-      rowStart = meta.cursor;
-    },
-  });
+  const step = ({ data, errors, meta }: Papa.ParseStepResult<string[]>): void => {
+    if (errors[0]) throw new OperatorError(errors[0].message.toLowerCase());
+    const filled = data.findLastIndex((cell) => cell.trim() !== '') + 1;
+    if (filled > headings.length) throw new OperatorError('it has more cells than the header');
+    if (filled > 0) {
+      take((column) => (data[positions.get(column) ?? -1] ?? '').replace(/\s+/g, ' ').trim());
+    }
+    rowStart = meta.cursor;
+  };
+  try {
+    await new Promise((complete, error) => {
+      const pieces = Readable.from(piecesOf(body));
+      Papa.parse<string[]>(pieces, { delimiter, newline: '\n', step, complete, error });
+    });
+  } catch (error) {
+    if (!(error instanceof OperatorError)) throw error;
+    const line = headerLine + body.slice(0, rowStart).split('\n').length;
+    throw new OperatorError(`Line ${line}: ${error.message}. Nothing was imported.`);
+  }
 }
