@@ -2,6 +2,7 @@ import { UNITS } from '@rural-cargo/shared';
 import { memo, useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/useFormat';
+import { space } from '../../theme';
 import { Input, type InputHandle, type InputProps } from '../form/Input';
 import { Card, ChipGroup, IconButton, Row, Text } from '../ui';
 import { isGuessed, usualKg, withQuantity, withUnit, withWeight, type ItemRow } from './item-rows';
@@ -48,7 +49,7 @@ export const ItemRowCard = memo(function ItemRowCard(props: Props): ReactElement
   const guessed = isGuessed(row.unit) && row.kgEach === usualKg(row.unit) && row.weightKg !== '';
 
   return (
-    <Card testID="item-row">
+    <Card testID="item-row" style={{ marginBottom: space.md }}>
       <Input
         ref={name}
         {...box('name', t('customer.items.name'))}

@@ -1,11 +1,14 @@
 import { LIMITS, toKg, totalGrams } from '@rural-cargo/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useLastBooking } from '../../hooks/useLastBooking';
 import { useFormat } from '../../i18n/useFormat';
+import { space } from '../../theme';
 import { Button, Card, ListRow, Stack, Text } from '../ui';
 import { blankRow, isBlank, rowsOf, type ItemRow } from './item-rows';
 import { ItemRowCard } from './ItemRowCard';
+import { ROWS_LAYOUT } from './rows-layout';
 import { useItemRows } from './useItemRows';
 import { useItemSummary } from './useItemSummary';
 
@@ -33,16 +36,18 @@ export function ItemRows(): ReactElement {
   return (
     <Stack>
       {rows.every(isBlank) && <SameAsLastTime onPick={setRows} />}
-      {rows.map((row, index) => (
-        <ItemRowCard
-          key={row.key}
-          row={row}
-          index={index}
-          actions={actions}
-          removable={rows.length > 1}
-          {...stateOf(row, index)}
-        />
-      ))}
+      <View style={[ROWS_LAYOUT, styles.rows]}>
+        {rows.map((row, index) => (
+          <ItemRowCard
+            key={row.key}
+            row={row}
+            index={index}
+            actions={actions}
+            removable={rows.length > 1}
+            {...stateOf(row, index)}
+          />
+        ))}
+      </View>
       {rows.length < LIMITS.itemRows ? (
         <Button
           variant="secondary"
@@ -58,3 +63,8 @@ export function ItemRows(): ReactElement {
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  // Takes back the margin of the last row.
+  rows: { marginBottom: -space.md },
+});
