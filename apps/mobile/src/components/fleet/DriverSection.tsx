@@ -103,9 +103,6 @@ export function DriverSection({ vehicle }: { vehicle: Vehicle }): ReactElement {
   );
 }
 
-/** The call button moves below a name that it would squeeze. */
-const NAME = { flexGrow: 1, flexBasis: 180 };
-
 interface DriverLineProps {
   driver: Contact;
   name: string;
@@ -114,8 +111,8 @@ interface DriverLineProps {
 
 function DriverLine({ driver, name, isMe }: DriverLineProps): ReactElement {
   return (
-    <Row wrap gap="md">
-      <Row gap="md" style={NAME}>
+    <>
+      <Row gap="md">
         <Avatar name={driver.name} />
         <Stack gap="none" grow>
           <Text variant="label">{name}</Text>
@@ -126,7 +123,7 @@ function DriverLine({ driver, name, isMe }: DriverLineProps): ReactElement {
           ) : null}
         </Stack>
       </Row>
-      {!isMe && <CallButton compact contact={driver} />}
-    </Row>
+      {!isMe && <CallButton contact={driver} />}
+    </>
   );
 }
