@@ -37,7 +37,7 @@ export const en = {
     noBase: 'Set your base place',
   },
   allowance: {
-    title: 'Free bookings',
+    title: 'Free bookings used',
     figure: '{{used}} of {{free}}',
     used: 'free bookings used',
     left_one: '{{count}} free booking left',

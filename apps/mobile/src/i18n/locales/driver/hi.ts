@@ -40,8 +40,8 @@ export const hi: Translation<typeof en> = {
     noBase: 'अपना ठिकाना चुनें',
   },
   allowance: {
-    title: 'मुफ़्त बुकिंग',
-    figure: '{{free}} में से {{used}}',
+    title: 'मुफ़्त बुकिंग हो चुकीं',
+    figure: '{{used}}/{{free}}',
     used: 'मुफ़्त बुकिंग हो चुकीं',
     left_one: '{{count}} मुफ़्त बुकिंग बाकी',
     left_other: '{{count}} मुफ़्त बुकिंग बाकी',
@@ -144,7 +144,7 @@ export const hi: Translation<typeof en> = {
     pickupDetail: '{{load}}। इसे बाद में बदला नहीं जा सकता।',
     pickupYes: 'हाँ, लद गया',
     watching: '{{name}} यह गाड़ी चलाते हैं और पड़ाव दर्ज करते हैं।',
-    release: 'बुकिंग छोड़ें',
+    release: 'बुकिंग रद्द करें',
     releaseWhy: 'माल क्यों नहीं ले सकते?',
     releaseDetail: '{{name}} की बुकिंग रद्द होगी और उन्हें कारण बताया जाएगा।',
   },
@@ -162,7 +162,7 @@ export const hi: Translation<typeof en> = {
     inOrder: 'रास्ते के क्रम में माल',
     unsent: 'अभी भेजा नहीं: {{stage}}',
     details: 'ब्योरा',
-    release: 'छोड़ें',
+    release: 'रद्द करें',
     all: {
       in_transit: 'सभी {{count}} माल लेकर निकले',
       arrived: 'सभी {{count}} माल लेकर पहुँचे',

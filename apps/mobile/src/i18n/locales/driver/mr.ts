@@ -40,8 +40,8 @@ export const mr: Translation<typeof en> = {
     noBase: 'तुमचे ठिकाण निवडा',
   },
   allowance: {
-    title: 'मोफत बुकिंग',
-    figure: '{{free}} पैकी {{used}}',
+    title: 'मोफत बुकिंग वापरली',
+    figure: '{{used}}/{{free}}',
     used: 'मोफत बुकिंग वापरली',
     left_one: '{{count}} मोफत बुकिंग बाकी',
     left_other: '{{count}} मोफत बुकिंग बाकी',
@@ -144,7 +144,7 @@ export const mr: Translation<typeof en> = {
     pickupDetail: '{{load}}. हे नंतर बदलता येणार नाही.',
     pickupYes: 'हो, भरला',
     watching: '{{name}} ही गाडी चालवतात आणि टप्पे नोंदवतात.',
-    release: 'बुकिंग सोडा',
+    release: 'बुकिंग रद्द करा',
     releaseWhy: 'माल का घेता येत नाही?',
     releaseDetail: '{{name}} यांचे बुकिंग रद्द होईल आणि त्यांना कारण कळवले जाईल.',
   },
@@ -162,7 +162,7 @@ export const mr: Translation<typeof en> = {
     inOrder: 'रस्त्याच्या क्रमाने माल',
     unsent: 'अजून पाठवले नाही: {{stage}}',
     details: 'तपशील',
-    release: 'सोडा',
+    release: 'रद्द करा',
     all: {
       in_transit: 'सर्व {{count}} माल घेऊन निघालो',
       arrived: 'सर्व {{count}} माल घेऊन पोहोचलो',
