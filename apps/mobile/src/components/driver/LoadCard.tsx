@@ -84,7 +84,9 @@ export function LoadCard({ booking, number, drives, isNext }: Props): ReactEleme
         />
       )}
       {booking.refusals.length > 0 && <PendingNotice kind="booking" id={booking.id} />}
-      <EndNotice booking={booking} />
+      <EndNotice booking={booking}>
+        <CallButton compact variant="secondary" contact={customer} />
+      </EndNotice>
       {!ended && (
         <Stack gap="sm">
           <Row>

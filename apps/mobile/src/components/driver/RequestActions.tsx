@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/useAction';
 import { useFormat } from '../../i18n/useFormat';
 import type { BookingView } from '../../offline/views';
-import { Button, confirm, Row } from '../ui';
+import { Button, confirm, Row, toast } from '../ui';
 import { OfferRefusal } from './OfferRefusal';
 import { presetAmount } from './request-state';
 
@@ -58,6 +58,12 @@ export function RequestActions({ booking, vehicle, offerId, ...props }: Props): 
     });
     if (sure && !('error' in (await decline.run({ bookingId })))) props.onRejected();
   };
+  const accept = async (expectedAmount: number): Promise<void> => {
+    const offer = { kind: 'preset', vehicleId: vehicle?.id, expectedAmount } as const;
+    const { status } = await send.run({ bookingId, offer }, { inPlace: true });
+    if (status === 'applied' && !booking.request?.direct)
+      toast.success(t('driver.request.offered'));
+  };
   const amount = presetAmount(booking, vehicle);
   return (
     <>
@@ -68,14 +74,7 @@ export function RequestActions({ booking, vehicle, offerId, ...props }: Props): 
           label={t('driver.request.acceptAt', { amount: format.rupees(amount) })}
           loading={send.busy}
           disabled={busy || props.blocked}
-          onPress={() => {
-            const offer = {
-              kind: 'preset',
-              vehicleId: vehicle?.id,
-              expectedAmount: amount,
-            } as const;
-            void send.run({ bookingId, offer }, { inPlace: true });
-          }}
+          onPress={() => void accept(amount)}
         />
       )}
       <Row>

@@ -8,7 +8,7 @@ import { RequestCard } from '../../components/driver/RequestCard';
 import { TodaysWork } from '../../components/driver/TodaysWork';
 import { VehicleNotices } from '../../components/driver/VehicleNotices';
 import { PendingNotice } from '../../components/offline/PendingNotice';
-import { EmptyState, ListScreen, Pill, QueryState, Section, Skeleton } from '../../components/ui';
+import { EmptyState, ListScreen, Pill, QueryState, Screen, Section } from '../../components/ui';
 import { useAction } from '../../hooks/useAction';
 import { useDriverProfile } from '../../hooks/useDriverProfile';
 import { useDriverWork } from '../../hooks/useDriverWork';
@@ -30,13 +30,21 @@ export function DriverHomeScreen({ navigation }: ScreenProps<'DriverHome'>): Rea
   const seePlans = (): void => navigation.navigate('Subscription');
   const refresh = (): void => [driver, requests, work].forEach((read) => read.refresh());
 
+  if (!driver.data) {
+    return (
+      <Screen title={t('driver.home.title')}>
+        <QueryState query={{ ...driver, refresh }}>{() => null}</QueryState>
+      </Screen>
+    );
+  }
+  const profile = driver.data;
   return (
     <ListScreen
       title={t('driver.home.title')}
       query={{ ...requests, refresh }}
       renderItem={(booking) => <RequestCard booking={booking} />}
       empty={
-        driver.data?.available === false ? (
+        !profile.available ? (
           <EmptyState
             icon="power"
             title={t('driver.home.notAvailable')}
@@ -51,32 +59,19 @@ export function DriverHomeScreen({ navigation }: ScreenProps<'DriverHome'>): Rea
         )
       }
     >
-      <QueryState query={driver} skeleton={<Skeleton cards={2} />}>
-        {(profile) => (
-          <>
-            <HomeHero
-              profile={profile}
-              newRequests={requests.unanswered}
-              onAvailable={setAvailable}
-            />
-            <PendingNotice kind="driver" />
-            <VehicleNotices profile={profile} />
-            <AllowanceWarning allowance={profile} onSeePlans={seePlans} />
-            <HomeTiles
-              profile={profile}
-              onCoverage={() => setSheet('edit')}
-              onAllowance={seePlans}
-            />
-            {sheet && (
-              <AreaSheet
-                profile={profile}
-                goAvailable={sheet === 'goAvailable'}
-                onClose={() => setSheet(null)}
-              />
-            )}
-          </>
-        )}
-      </QueryState>
+      <HomeHero profile={profile} newRequests={requests.unanswered} onAvailable={setAvailable} />
+      <PendingNotice kind="driver" />
+      <VehicleNotices profile={profile} />
+      <AllowanceWarning allowance={profile} onSeePlans={seePlans} />
+      <HomeTiles profile={profile} onCoverage={() => setSheet('edit')} onAllowance={seePlans} />
+      {sheet && (
+        <AreaSheet
+          profile={profile}
+          goAvailable={sheet === 'goAvailable'}
+          onClose={() => setSheet(null)}
+        />
+      )}
+
       <TodaysWork upcoming={work.data ?? []} />
       <Section
         title={t('driver.home.requests')}

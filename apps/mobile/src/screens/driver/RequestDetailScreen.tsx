@@ -79,7 +79,9 @@ export function RequestDetailScreen({
       <QueryState query={query}>
         {(shown) => (
           <>
-            <PendingNotice kind="booking" id={bookingId} />
+            {(!shown.pendingOffer || shown.refusals.length > 0) && (
+              <PendingNotice kind="booking" id={bookingId} />
+            )}
             {!open && !isMine && <ClosedRequest booking={shown} />}
             {open && profile?.blocked && (
               <AllowanceWarning

@@ -13,7 +13,7 @@ import {
   SubmitButton,
   TextField,
 } from '../../components/form';
-import { Fact, Screen } from '../../components/ui';
+import { Fact, Screen, toast } from '../../components/ui';
 import { useAction } from '../../hooks/useAction';
 import { useBooking } from '../../hooks/useBooking';
 import { useFormat } from '../../i18n/useFormat';
@@ -38,6 +38,7 @@ export function SendQuoteScreen({ navigation, route }: ScreenProps<'SendQuote'>)
       onSubmit={async (quote, draft) => {
         const offer = { ...quote, kind: 'custom', vehicleId } as const;
         const outcome = await send.run({ bookingId, offer }, { draft });
+        if (outcome.status === 'applied') toast.success(t('driver.request.offered'));
         if (!('error' in outcome) && navigation.isFocused())
           navigation.popTo('RequestDetail', { bookingId });
       }}

@@ -138,7 +138,7 @@ export const hi: Translation<typeof en> = {
       picked_up: 'माल लाद लिया',
       in_transit: 'गाड़ी निकली',
       arrived: 'पहुँच गए',
-      delivered: 'माल सौंपकर काम पूरा करें',
+      delivered: 'काम पूरा करें',
     },
     pickupSure: '{{name}} का माल गाड़ी में लद गया?',
     pickupDetail: '{{load}}। इसे बाद में बदला नहीं जा सकता।',

@@ -138,7 +138,7 @@ export const mr: Translation<typeof en> = {
       picked_up: 'माल भरला',
       in_transit: 'गाडी निघाली',
       arrived: 'पोहोचलो',
-      delivered: 'माल देऊन काम संपवा',
+      delivered: 'काम पूर्ण करा',
     },
     pickupSure: '{{name}} यांचा माल गाडीत भरला?',
     pickupDetail: '{{load}}. हे नंतर बदलता येणार नाही.',
