@@ -71,7 +71,7 @@ test('towns on the way come in travel order', async () => {
   const along = (stops: string) => farmer.get('/places/along', { stops });
   const { towns }: ViaSuggestions = await along(encodePolyline([NASHIK, PUNE]));
   const onHighway = ['Sinnar', 'Sangamner', 'Chakan'];
-  const labels = towns.map(({ place }) => place.label);
+  const labels = towns.map(({ label }) => label);
   expect(
     labels.filter((label) => onHighway.includes(label)),
     labels.join(),

@@ -1,6 +1,5 @@
 import { readFile } from 'node:fs/promises';
 import { Readable } from 'node:stream';
-import { setImmediate } from 'node:timers/promises';
 import { gunzipSync } from 'node:zlib';
 import Papa from 'papaparse';
 import { OperatorError } from '../platform/errors';
@@ -45,10 +44,10 @@ function findHeader(text: string): { line: number; delimiter: string; headings: 
   throw new OperatorError(`No header row has all the columns ${REQUIRED.join(', ')}.`);
 }
 
-/** Pauses between pieces, or database connections would time out while a long file is read. */
-async function* piecesOf(text: string): AsyncGenerator<string> {
+/** Given the whole text, the parser would hold every line of it at once. */
+function* piecesOf(text: string): Generator<string> {
   for (let start = 0; start < text.length; start += PIECE_CHARS) {
-    yield await setImmediate(text.slice(start, start + PIECE_CHARS));
+    yield text.slice(start, start + PIECE_CHARS);
   }
 }
 

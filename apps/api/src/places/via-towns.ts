@@ -56,5 +56,5 @@ export function townsAlong(encodedStops: string): ViaSuggestions['towns'] {
     if (taken.every((other) => distanceKm(other, candidate.place) >= gapKm)) chosen.push(candidate);
     if (chosen.length === MOST_SUGGESTIONS) break;
   }
-  return chosen.sort((a, b) => a.leg - b.leg || a.fromKm - b.fromKm);
+  return chosen.sort((a, b) => a.leg - b.leg || a.fromKm - b.fromKm).map(({ place }) => place);
 }

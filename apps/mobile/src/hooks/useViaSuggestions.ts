@@ -12,5 +12,5 @@ export function useViaSuggestions(stops: readonly LatLng[]): Place[] {
     staleTime: Infinity,
     placeholderData: keepPreviousData,
   });
-  return data?.towns.map(({ place }) => place) ?? [];
+  return data?.towns ?? [];
 }

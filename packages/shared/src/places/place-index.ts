@@ -16,7 +16,8 @@ export interface PlaceIndex<Entry extends ListedPlace = ListedPlace> {
   shelves: Map<string, IndexedName<Entry>[]>;
 }
 
-export const shelfOf = (key: string): string => looseKey(key.charAt(0));
+/** A lone c may yet become Cuttack or Chakan. */
+export const shelfOf = (key: string): string => looseKey(key.charAt(0)).replace('c', 'k');
 
 export function indexPlaces<Entry extends ListedPlace>(
   places: readonly Entry[],
@@ -29,9 +30,10 @@ export function indexPlaces<Entry extends ListedPlace>(
         const part = words.slice(start);
         const key = keyOf(part);
         const loose = looseKey(key);
-        const shelf = shelves.get(loose.charAt(0)) ?? [];
+        const letter = shelfOf(key);
+        const shelf = shelves.get(letter) ?? [];
         shelf.push({ place, spelling: part.join(''), key, loose, isTail: start > 0 });
-        shelves.set(loose.charAt(0), shelf);
+        shelves.set(letter, shelf);
       }
     }
   }

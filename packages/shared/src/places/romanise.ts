@@ -11,6 +11,8 @@ const VOWELS = new Map(pairs('अआइईउऊऋऍऎएऐऑऒओऔॲ',
 const VOWEL_SIGNS = new Map([...pairs('ािीुूृॅॆेैॉॊोौ', 'a i i u u ri e e e ai o o o au'), ['्', '']]);
 const NASAL_SIGNS = 'ँं';
 const NUKTA = '़';
+/** A consonant's own "a" sounds before another letter. At the end, a vowel sign may yet be typed. */
+const FOLLOWS_A = /[\u0901-\u0939]/;
 
 /** The other Indian scripts repeat Devanagari's layout, 128 code points apart. */
 function toDevanagari(text: string): string {
@@ -19,7 +21,7 @@ function toDevanagari(text: string): string {
   );
 }
 
-/** Spells Indian scripts in Latin letters, with every inherent "a". Other text passes through. */
+/** Spells Indian scripts in Latin letters. Other text passes through. */
 export function romanise(text: string): string {
   const letters = toDevanagari(text)
     // Latin spellings write these two flaps as r: Rewari, Aligarh.
@@ -32,8 +34,7 @@ export function romanise(text: string): string {
   for (let index = 0; index < letters.length; index += 1) {
     const letter = letters.charAt(index);
     const consonant = CONSONANTS.get(letter);
-    if (consonant)
-      latin += VOWEL_SIGNS.has(letters.charAt(index + 1)) ? consonant : `${consonant}a`;
+    if (consonant) latin += FOLLOWS_A.test(letters.charAt(index + 1)) ? `${consonant}a` : consonant;
     else if (NASAL_SIGNS.includes(letter)) latin += 'n';
     else latin += VOWEL_SIGNS.get(letter) ?? VOWELS.get(letter) ?? letter;
   }

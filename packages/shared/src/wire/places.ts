@@ -32,12 +32,5 @@ export const viaQuery = z.object({
   stops: z.string().max(400).describe('Origin, via-places and destination as an encoded polyline'),
 });
 
-export const viaSuggestionsSchema = z.object({
-  towns: z.array(
-    z.object({
-      place: placeSchema,
-      leg: z.number().describe('It lies after the stop of this index'),
-    }),
-  ),
-});
+export const viaSuggestionsSchema = z.object({ towns: z.array(placeSchema) });
 export type ViaSuggestions = z.infer<typeof viaSuggestionsSchema>;
