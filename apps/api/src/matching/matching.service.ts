@@ -1,12 +1,4 @@
-import {
-  addIndiaDays,
-  indiaDate,
-  indiaInstant,
-  PAGE_SIZE,
-  toGrams,
-  toKg,
-  toRupees,
-} from '@rural-cargo/shared';
+import { indiaDate, indiaInstant, PAGE_SIZE, toGrams, toKg, toRupees } from '@rural-cargo/shared';
 import {
   decodePolyline,
   findRide,
@@ -15,11 +7,19 @@ import {
   type LatLng,
 } from '@rural-cargo/shared/geo';
 import type { TripMatch, TripSearchQuery, TripSearchResult } from '@rural-cargo/shared/wire';
-import type { Context } from '../platform/context';
+import { perServer, type Context } from '../platform/context';
 import { Refusal } from '../platform/errors';
 import { decodeCursor, encodeCursor } from '../platform/paging';
 import { polylineOf } from '../roads/roads.service';
-import { selectTripsOnRoad } from './matching.sql';
+import { Calendar, DAYS_KEPT_AHEAD, type OpenDay } from './calendar';
+import { deleteOldChanges } from './changes.sql';
+import type { Match, Wanted } from './day-index';
+import { dayOf, startOfDay } from './days';
+
+const NEAREST_DATES = 3;
+const DAYS_EITHER_SIDE = 7;
+
+const calendarOf = perServer((ctx) => new Calendar(ctx));
 
 /** The booking transaction's check of the route, by the same rule as search. */
 export async function locateOnTrip(
@@ -35,53 +35,74 @@ export async function locateOnTrip(
   return { pickupAt: new Date(ride.pickupAt) };
 }
 
-async function matchesOn(ctx: Context, query: TripSearchQuery, date: string): Promise<TripMatch[]> {
-  const now = ctx.clock.now();
-  const journey = journeyBetween(
-    { lat: query.pickupLat, lng: query.pickupLng },
-    { lat: query.dropLat, lng: query.dropLng },
-  );
-  const trips = await selectTripsOnRoad(
-    ctx.db,
-    indiaInstant(date),
-    indiaInstant(addIndiaDays(date, 1)),
-  );
-  return trips.flatMap((trip) => {
-    if (now >= trip.listedUntil || trip.freeGrams < toGrams(query.weightKg ?? 0)) return [];
-    const route = packRoute(decodePolyline(trip.polyline));
-    const ride = findRide(route, journey, trip.departAt.getTime(), now.getTime());
-    if (typeof ride === 'string') return [];
-    if (![trip.departAt, ride.pickupAt].map(indiaDate).includes(date)) return [];
-    return {
-      ...ride,
-      id: trip.id,
-      vehicleType: trip.vehicleType,
-      departAt: trip.departAt.toISOString(),
-      pickupAt: new Date(ride.pickupAt).toISOString(),
-      freeKg: toKg(trip.freeGrams),
-      ratePerKg: toRupees(trip.paisePerKg),
-    };
-  });
+function toTripMatch({ trip, ride }: Match): TripMatch {
+  return {
+    id: trip.id,
+    vehicleType: trip.vehicleType,
+    departAt: new Date(trip.departAt).toISOString(),
+    pickupAt: new Date(ride.pickupAt).toISOString(),
+    freeKg: toKg(trip.freeGrams),
+    ratePerKg: toRupees(trip.paisePerKg),
+    pickupOffKm: ride.pickupOffKm,
+    dropOffKm: ride.dropOffKm,
+  };
 }
 
-export async function searchTrips(ctx: Context, query: TripSearchQuery): Promise<TripSearchResult> {
-  const after = query.cursor === undefined ? undefined : decodeCursor(query.cursor);
-  const matches = (await matchesOn(ctx, query, query.date)).filter(
-    ({ departAt, id }) => !after || departAt + id > after.at.toISOString() + after.id,
-  );
-  if (matches.length === 0 && !after) {
-    const nearestDates: string[] = [];
-    for (let days = 1; days <= 14; days++) {
-      for (const date of [addIndiaDays(query.date, -days), addIndiaDays(query.date, days)]) {
-        if (nearestDates.length < 3 && (await matchesOn(ctx, query, date)).length > 0)
-          nearestDates.push(date);
-      }
-    }
-    return { items: [], nextCursor: null, nearestDates: nearestDates.sort() };
+/** The days that schedules fill and the week on either side of the day asked for, nearest first. */
+function daysAround(asked: number, today: number): number[] {
+  const days = new Set<number>();
+  for (let day = today; day <= today + DAYS_KEPT_AHEAD; day++) days.add(day);
+  const first = Math.max(today, asked - DAYS_EITHER_SIDE);
+  for (let day = first; day <= asked + DAYS_EITHER_SIDE; day++) days.add(day);
+  days.delete(asked);
+  return [...days].sort((a, b) => Math.abs(a - asked) - Math.abs(b - asked) || a - b);
+}
+
+async function nearestDates(open: OpenDay, asked: number, wanted: Wanted): Promise<string[]> {
+  const dates: string[] = [];
+  for (const day of daysAround(asked, dayOf(wanted.now))) {
+    if ((await open(day)).find(wanted, 1).length > 0) dates.push(indiaDate(startOfDay(day)));
+    if (dates.length === NEAREST_DATES) break;
   }
-  const last = matches.length > PAGE_SIZE ? matches[PAGE_SIZE - 1] : undefined;
+  return dates.sort();
+}
+
+async function findPage(open: OpenDay, day: number, wanted: Wanted): Promise<TripSearchResult> {
+  const matches = (await open(day)).find(wanted, PAGE_SIZE + 1);
+  if (matches.length === 0 && !wanted.after) {
+    return { items: [], nextCursor: null, nearestDates: await nearestDates(open, day, wanted) };
+  }
+  const last = matches.length > PAGE_SIZE ? matches[PAGE_SIZE - 1]?.trip : undefined;
   return {
-    items: matches.slice(0, PAGE_SIZE),
+    items: matches.slice(0, PAGE_SIZE).map(toTripMatch),
     nextCursor: last ? encodeCursor({ at: new Date(last.departAt), id: last.id }) : null,
   };
+}
+
+/** Never call it inside a transaction. */
+export async function searchTrips(ctx: Context, query: TripSearchQuery): Promise<TripSearchResult> {
+  const cursor = query.cursor === undefined ? undefined : decodeCursor(query.cursor);
+  const wanted: Wanted = {
+    journey: journeyBetween(
+      { lat: query.pickupLat, lng: query.pickupLng },
+      { lat: query.dropLat, lng: query.dropLng },
+    ),
+    grams: toGrams(query.weightKg ?? 0),
+    now: ctx.clock.now().getTime(),
+    after: cursor && { departAt: cursor.at.getTime(), id: cursor.id },
+  };
+  const day = dayOf(indiaInstant(query.date).getTime());
+  return findPage(calendarOf(ctx).asOf(wanted.now), day, wanted);
+}
+
+/** Loads the coming days, today first, so that few searches have to wait for one. */
+export async function loadComingDays(ctx: Context, stop?: AbortSignal): Promise<void> {
+  const now = ctx.clock.now().getTime();
+  for (let ahead = 0; ahead <= DAYS_KEPT_AHEAD && !stop?.aborted; ahead++) {
+    await calendarOf(ctx).asOf(now)(dayOf(now) + ahead);
+  }
+}
+
+export function forgetOldChanges(ctx: Context): Promise<void> {
+  return deleteOldChanges(ctx.db);
 }

@@ -20,6 +20,9 @@ export const HALF_METRE_KM = 0.0005;
 /** A route that draws away by less than this has only taken a bend; it has not left and returned. */
 const BEND = 0.5 / EARTH_RADIUS_KM;
 
+/** On a road driven twice, rounding error must not make the second time seem the nearer. */
+const TIE = 1e-9 / EARTH_RADIUS_KM;
+
 /**
  * The ground within some distance of a place. Legs are measured in the gnomonic projection round
  * the place, where every great circle is a straight line, so flat geometry is exact at any length.
@@ -71,7 +74,11 @@ export class Surroundings {
       const x = from.x + share * dx;
       const y = from.y + share * dy;
       const off = Math.sqrt(x * x + y * y);
-      if (off < nearest.off && off <= this.reach && farthestSincePass > this.edgeOfPass(off)) {
+      if (
+        off < nearest.off - TIE &&
+        off <= this.reach &&
+        farthestSincePass > this.edgeOfPass(off)
+      ) {
         nearest.x = x;
         nearest.y = y;
         nearest.off = off;
