@@ -1,7 +1,6 @@
 import { LIMITS, toLatinDigits } from '@rural-cargo/shared';
 import { isInIndia } from '@rural-cargo/shared/geo';
 import { areaKeys, keyOf, looseKey, wordsOf } from '@rural-cargo/shared/places';
-import { LRUCache } from 'lru-cache';
 import { deflateSync, inflateSync } from 'node:zlib';
 import { transact, type Context } from '../platform/context';
 import { OperatorError } from '../platform/errors';
@@ -20,11 +19,6 @@ export interface ImportOptions {
   replace?: boolean;
   onProgress?: (done: number, total: number) => void;
 }
-
-const keysOfArea = new LRUCache<string, string>({
-  max: 1000,
-  memoMethod: (area) => ` ${areaKeys(area).join(' ')}`,
-});
 
 function degrees(cells: PlaceCells, column: 'lat' | 'lng'): number {
   // No coordinate has thousands, so a comma can only be a decimal one.
@@ -72,7 +66,7 @@ function toRow(cells: PlaceCells, kind: ImportedKind): ImportedRow {
     name,
     devanagari: devanagari || null,
     area,
-    areaKeys: keysOfArea.memo(area),
+    areaKeys: ` ${areaKeys(area).join(' ')}`,
     pin: pinOf(cells('pin')),
   };
 }

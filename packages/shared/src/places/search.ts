@@ -36,9 +36,14 @@ function nameCost(name: IndexedName<ListedPlace>, reading: Reading): number | nu
   return !name.isTail && name.loose === reading.loose ? COST.loose : null;
 }
 
+/** Areas come from the place lists, so there are only some thousands. */
+const keysByArea = new Map<string, string[]>();
+
 /** The key of each word of a place's taluka and district. */
 export function areaKeys(area: string): string[] {
-  return wordsOf(area).map((word) => keyOf([word]));
+  const keys = keysByArea.get(area) ?? wordsOf(area).map((word) => keyOf([word]));
+  keysByArea.set(area, keys);
+  return keys;
 }
 
 function contextCost(place: ListedPlace, reading: Reading, isWhole: boolean): number | null {
@@ -89,17 +94,21 @@ export function searchPlaces<Entry extends ListedPlace>(
   query: PlaceQuery,
   { near, limit, marketsFirst = false }: SearchOptions,
 ): Entry[] {
-  const hits = indexes
-    .flatMap((index, list) =>
-      Array.from(matchesIn(index, query), ([place, cost]) => {
-        const ofKind =
-          marketsFirst && place.kind === 'market' ? COST.wanted : KIND_COST[place.kind];
-        const ofDistance = near ? Math.log2(2 + distanceKm(near, place)) : 0;
-        return { place, list, cost: cost + ofKind + ofDistance };
-      }),
-    )
+  const matches: { place: Entry; list: number; cost: number }[] = [];
+  indexes.forEach((index, list) =>
+    matchesIn(index, query).forEach((cost, place) => {
+      const ofKind = marketsFirst && place.kind === 'market' ? COST.wanted : KIND_COST[place.kind];
+      const ofDistance = near ? Math.log2(2 + distanceKm(near, place)) : 0;
+      matches.push({ place, list, cost: cost + ofKind + ofDistance });
+    }),
+  );
+  const most = limit * indexes.length;
+  // One letter matches thousands, and bare numbers sort far faster than objects.
+  const highestCost = new Float64Array(matches.map(({ cost }) => cost)).sort()[most] ?? Infinity;
+  const hits = matches
+    .filter(({ cost }) => cost <= highestCost)
     .sort((a, b) => a.cost - b.cost || a.place.lat - b.place.lat || a.place.lng - b.place.lng)
-    .slice(0, limit * indexes.length);
+    .slice(0, most);
   return hits
     .filter((hit) => !hits.some(({ list, place }) => list < hit.list && areTwins(place, hit.place)))
     .slice(0, limit)
