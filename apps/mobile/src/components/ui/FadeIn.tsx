@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { Animated, Platform, type ViewProps } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 import { motion } from '../../theme';
+import { useReducedMotion } from '../../theme/reduced-motion';
 
 export const NATIVE_DRIVER = { useNativeDriver: Platform.OS !== 'web' };
 

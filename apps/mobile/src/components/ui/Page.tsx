@@ -7,15 +7,16 @@ import { Glow } from './Glow';
 interface Props {
   children: ReactNode;
   footer?: ReactNode;
+  backdrop?: ReactNode;
 }
 
 /** Keeps its content clear of the status bar, the home bar and the keyboard. */
-export function Page({ children, footer }: Props): ReactElement {
+export function Page({ children, footer, backdrop }: Props): ReactElement {
   const insets = useSafeAreaInsets();
   return (
     // Android draws edge to edge and no longer resizes the window, so both systems need padding.
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
-      <Glow color={colors.accent} opacity={0.08} x={1} y={0} reach={0.7} />
+      {backdrop ?? <Glow color={colors.accent} opacity={0.08} x={1} y={0} reach={0.7} />}
       <View style={[styles.column, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
         {children}
         {footer ? <View style={styles.footer}>{footer}</View> : null}

@@ -1,8 +1,8 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, StyleSheet, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 import { colors, motion, radius, space } from '../../theme';
+import { useReducedMotion } from '../../theme/reduced-motion';
 import { Card } from './Card';
 import { NATIVE_DRIVER } from './FadeIn';
 

@@ -1,0 +1,34 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { Role } from '@rural-cargo/shared';
+import type { ComponentType, ReactElement } from 'react';
+import { OfflineBanner } from '../components/offline/OfflineBanner';
+import { Bell } from '../components/shell/Bell';
+import { ErrorBoundary } from '../components/shell/ErrorBoundary';
+import { ScreenChrome } from '../components/ui/screen-chrome';
+import { useReducedMotion } from '../theme/reduced-motion';
+import { ALL_SCREENS, ROLE_SCREENS } from './screen-tables';
+
+const Stack = createNativeStackNavigator();
+
+const CHROME = { bell: <Bell />, banner: <OfflineBanner /> };
+
+/** One flat stack under the drawer, so that any screen can open any other by name. */
+export function MainStack({ role }: { role: Role }): ReactElement {
+  const still = useReducedMotion();
+  const { home } = ROLE_SCREENS[role];
+  return (
+    <ScreenChrome value={CHROME}>
+      <Stack.Navigator
+        initialRouteName={home in ALL_SCREENS ? home : undefined}
+        screenOptions={{ headerShown: false, animation: still ? 'none' : 'default' }}
+        screenLayout={({ children, navigation, route }) => (
+          <ErrorBoundary onLeave={route.name === home ? undefined : navigation.goBack}>{children}</ErrorBoundary>
+        )}
+      >
+        {Object.entries(ALL_SCREENS).map(([name, { component }]) => (
+          <Stack.Screen key={name} name={name} component={component as ComponentType} />
+        ))}
+      </Stack.Navigator>
+    </ScreenChrome>
+  );
+}
