@@ -1,7 +1,13 @@
 import type { ExpoConfig } from 'expo/config';
 
 const PAGE_COLOR = '#0A0E14';
-const { API_URL, PORT, ANDROID_MAPS_KEY, APP_ID = 'org.ruralcargo.app', WEB_BASE_URL } = process.env;
+const {
+  API_URL,
+  PORT,
+  ANDROID_MAPS_KEY,
+  APP_ID = 'org.ruralcargo.app',
+  WEB_BASE_URL,
+} = process.env;
 
 const config: ExpoConfig = {
   name: 'Rural Cargo',

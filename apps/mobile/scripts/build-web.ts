@@ -45,7 +45,7 @@ async function main(): Promise<void> {
     flags: ['--platform', 'web', ...(quick ? ['--no-minify'] : [])],
     folder: DRAFT,
     shake: !quick,
-    env: { WEB_BASE_URL: BASE },
+    env: { WEB_BASE_URL: BASE, API_URL: '' },
   });
   await addServiceWorker();
   if (!quick) compress();

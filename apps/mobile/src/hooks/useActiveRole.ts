@@ -1,11 +1,11 @@
 import type { Role } from '@rural-cargo/shared';
-import { useSession } from '../store/session.store';
 import { useSettings } from '../store/settings.store';
+import { useUser } from './useUser';
 
-/** The role on screen. Null when signed out, or until the first sign-in is finished. */
+/** The role on screen. Null until the first sign-in is finished. */
 export function useActiveRole(): Role | null {
-  const user = useSession((state) => state.session?.user);
-  const role = useSettings((state) => state.role);
-  if (!user?.name) return null;
-  return role ?? user.roles[0] ?? null;
+  const { name, roles } = useUser();
+  const chosen = useSettings((state) => state.role);
+  if (!name) return null;
+  return roles.find((role) => role === chosen) ?? roles[0] ?? null;
 }

@@ -1,8 +1,9 @@
 import { useMemo } from 'react';
+import { serverNow } from '../store/clock.store';
 import { createFormats, type Formats } from './format';
 import { useLanguage } from './index';
 
 export function useFormat(): Formats {
   const language = useLanguage();
-  return useMemo(() => createFormats(language, Date.now), [language]);
+  return useMemo(() => createFormats(language, serverNow), [language]);
 }

@@ -18,7 +18,11 @@ import { navigationRef } from './navigation-ref';
 import type { RouteName } from './routes';
 import { COMMON_MENU, ROLE_SCREENS } from './screen-tables';
 
-export function DrawerMenu({ role, state, navigation }: DrawerContentComponentProps & { role: Role }): ReactElement {
+export function DrawerMenu({
+  role,
+  state,
+  navigation,
+}: DrawerContentComponentProps & { role: Role }): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const user = useUser();
@@ -29,9 +33,12 @@ export function DrawerMenu({ role, state, navigation }: DrawerContentComponentPr
   const open = (name: RouteName): void => {
     navigation.closeDrawer();
     const stack = navigationRef.getRootState()?.routes[0]?.state;
-    const first = stack?.routes[0]?.name === home ? stack.routes[0] : { name: home };
+    const first = { name: home, key: stack?.routes.find((route) => route.name === home)?.key };
     const routes = name === home ? [first] : [first, { name, key: MENU_ROUTE_PREFIX + name }];
-    navigationRef.dispatch({ ...CommonActions.reset({ index: routes.length - 1, routes }), target: stack?.key });
+    navigationRef.dispatch({
+      ...CommonActions.reset({ index: routes.length - 1, routes }),
+      target: stack?.key,
+    });
   };
   const switchTo = (other: Role): void => {
     navigation.closeDrawer();
@@ -39,7 +46,13 @@ export function DrawerMenu({ role, state, navigation }: DrawerContentComponentPr
   };
 
   return (
-    <ScrollView role="navigation" contentContainerStyle={[styles.drawer, { paddingTop: insets.top + space.xl, paddingBottom: insets.bottom + space.md }]}>
+    <ScrollView
+      role="navigation"
+      contentContainerStyle={[
+        styles.drawer,
+        { paddingTop: insets.top + space.xl, paddingBottom: insets.bottom + space.md },
+      ]}
+    >
       <Stack gap="lg" style={styles.head}>
         <Wordmark size={38} />
         <Pill tone="accent" icon={ROLE_ICONS[role]} label={t(`common.role.${role}`)} />
@@ -47,21 +60,36 @@ export function DrawerMenu({ role, state, navigation }: DrawerContentComponentPr
           <Avatar name={user.name} />
           <Stack gap="none" grow>
             <Text variant="label">{user.name}</Text>
-            <Text variant="caption" color="secondary">{formatPhone(user.phone)}</Text>
+            <Text variant="caption" color="secondary">
+              {formatPhone(user.phone)}
+            </Text>
           </Stack>
         </Row>
       </Stack>
       <Divider />
       <Stack gap="none" style={styles.rows}>
         {[...menu, ...COMMON_MENU].map(({ route, icon, label }) => (
-          <DrawerRow key={route} icon={icon} label={t(label)} active={route === active} onPress={() => open(route)} />
+          <DrawerRow
+            key={route}
+            icon={icon}
+            label={t(label)}
+            active={route === active}
+            onPress={() => open(route)}
+          />
         ))}
       </Stack>
       <Divider />
       <Stack gap="none">
-        {user.roles.filter((other) => other !== role).map((other) => (
-          <DrawerRow key={other} icon="switch" label={t(`account.switchTo.${other}`)} onPress={() => switchTo(other)} />
-        ))}
+        {user.roles
+          .filter((other) => other !== role)
+          .map((other) => (
+            <DrawerRow
+              key={other}
+              icon="switch"
+              label={t(`account.switchTo.${other}`)}
+              onPress={() => switchTo(other)}
+            />
+          ))}
         <DrawerRow
           icon="sign-out"
           label={t('account.signOut.label')}

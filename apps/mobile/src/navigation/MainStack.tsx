@@ -19,10 +19,12 @@ export function MainStack({ role }: { role: Role }): ReactElement {
   return (
     <ScreenChrome value={CHROME}>
       <Stack.Navigator
-        initialRouteName={home in ALL_SCREENS ? home : undefined}
+        initialRouteName={home}
         screenOptions={{ headerShown: false, animation: still ? 'none' : 'default' }}
         screenLayout={({ children, navigation, route }) => (
-          <ErrorBoundary onLeave={route.name === home ? undefined : navigation.goBack}>{children}</ErrorBoundary>
+          <ErrorBoundary onLeave={route.name === home ? undefined : navigation.goBack}>
+            {children}
+          </ErrorBoundary>
         )}
       >
         {Object.entries(ALL_SCREENS).map(([name, { component }]) => (

@@ -10,7 +10,7 @@ const PATHS: Record<string, string> = Object.fromEntries(
 );
 
 /** The addresses of the web build. A link opens its screen above the role's home. */
-export function linksFor(home: RouteName | undefined): LinkingOptions<RouteParams> {
+export function linksFor(home: RouteName): LinkingOptions<RouteParams> {
   const config = { path: BASE, screens: { Main: { initialRouteName: home, screens: PATHS } } };
   return {
     enabled: Platform.OS === 'web',

@@ -4,3 +4,5 @@ import type { Language } from '@rural-cargo/shared';
 export function keepForOffline(): void {}
 
 export function declareLanguage(_language: Language): void {}
+
+export function forgetAddress(): void {}

@@ -11,3 +11,8 @@ export function keepForOffline(): void {
 export function declareLanguage(language: Language): void {
   document.documentElement.lang = language;
 }
+
+/** So that the next person starts at home, and not on the last one's screen. */
+export function forgetAddress(): void {
+  history.replaceState(null, '', '/app/');
+}

@@ -92,5 +92,7 @@ export const regNoRule = typedRule(parseRegNo, 'form.regNo');
 
 /** Anything that is picked and not typed: a chip, a date, a time, a place. */
 export function choiceRule<Value extends NonNullable<unknown>>(): MixedSchema<Value> {
-  return mixed<Value>().transform((value: unknown) => (value === '' ? undefined : value)).required(() => i18n.t('form.choose')) as MixedSchema<Value>;
+  return mixed<Value>()
+    .transform((value: unknown) => (value === '' ? undefined : value))
+    .required(() => i18n.t('form.choose')) as MixedSchema<Value>;
 }

@@ -28,12 +28,30 @@ export function AccountDeletion(): ReactElement {
   };
 
   if (!deletionRequestedAt) {
-    return <Button variant="danger" icon="person-remove" label={t('account.deletion.request')} loading={request.busy} onPress={() => void ask()} />;
+    return (
+      <Button
+        variant="danger"
+        icon="person-remove"
+        label={t('account.deletion.request')}
+        loading={request.busy}
+        onPress={() => void ask()}
+      />
+    );
   }
   const date = format.date(Date.parse(deletionRequestedAt) + ERASURE_DELAY_MS);
   return (
-    <Banner tone="warning" title={t('account.deletion.requested')} message={t('account.deletion.requestedMessage', { date })}>
-      <Button variant="secondary" icon="undo" label={t('account.deletion.callOff')} loading={callOff.busy} onPress={() => void keep()} />
+    <Banner
+      tone="warning"
+      title={t('account.deletion.requested')}
+      message={t('account.deletion.requestedMessage', { date })}
+    >
+      <Button
+        variant="secondary"
+        icon="undo"
+        label={t('account.deletion.callOff')}
+        loading={callOff.busy}
+        onPress={() => void keep()}
+      />
     </Banner>
   );
 }

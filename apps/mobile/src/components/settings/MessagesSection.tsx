@@ -29,7 +29,9 @@ export function MessagesSection(): ReactElement {
   return (
     <Section title={t('account.settings.messages')}>
       <Card gap="sm">
-        {MESSAGE_PREFERENCES.filter((preference) => READERS[preference].some((role) => roles.includes(role))).map((preference) => (
+        {MESSAGE_PREFERENCES.filter((preference) =>
+          READERS[preference].some((role) => roles.includes(role)),
+        ).map((preference) => (
           <PreferenceSwitch key={preference} preference={preference} />
         ))}
         <Divider />

@@ -23,8 +23,24 @@ export function ProfileHero(): ReactElement {
 
   return (
     <>
-      <Hero icon="person" title={user.name} subtitle={formatPhone(user.phone)} right={<IconButton plain icon="edit" label={t('account.settings.changeName')} onPress={() => setEditing(true)} />} />
-      <Sheet visible={editing} title={t('account.settings.changeName')} onClose={() => setEditing(false)}>
+      <Hero
+        icon="person"
+        title={user.name}
+        subtitle={formatPhone(user.phone)}
+        right={
+          <IconButton
+            plain
+            icon="edit"
+            label={t('account.settings.changeName')}
+            onPress={() => setEditing(true)}
+          />
+        }
+      />
+      <Sheet
+        visible={editing}
+        title={t('account.settings.changeName')}
+        onClose={() => setEditing(false)}
+      >
         <Form initialValues={{ name: user.name }} schema={schema} onSubmit={save}>
           <TextField name="name" label={t('account.name')} autoCapitalize="words" autoFocus />
           <SubmitButton label={t('common.save')} />

@@ -31,11 +31,26 @@ export function RolesSection(): ReactElement {
       <Card gap="sm">
         <Stack gap="sm" role="radiogroup" aria-label={t('account.settings.role')}>
           {ROLES.filter((role) => roles.includes(role)).map((role) => (
-            <ListRow key={role} icon={ROLE_ICONS[role]} title={t(`common.role.${role}`)} subtitle={t(`account.roleHint.${role}`)} selected={role === active} onPress={() => setRole(role)} />
+            <ListRow
+              key={role}
+              icon={ROLE_ICONS[role]}
+              title={t(`common.role.${role}`)}
+              subtitle={t(`account.roleHint.${role}`)}
+              selected={role === active}
+              onPress={() => setRole(role)}
+            />
           ))}
         </Stack>
         {ROLES.filter((role) => !roles.includes(role)).map((role) => (
-          <ListRow key={role} icon={ROLE_ICONS[role]} tone="neutral" title={t('account.settings.addRole', { role: t(`common.role.${role}`) })} subtitle={t(`account.roleHint.${role}`)} right={<Icon name="plus" size={24} />} onPress={() => void add(role)} />
+          <ListRow
+            key={role}
+            icon={ROLE_ICONS[role]}
+            tone="neutral"
+            title={t('account.settings.addRole', { role: t(`common.role.${role}`) })}
+            subtitle={t(`account.roleHint.${role}`)}
+            right={<Icon name="plus" size={24} />}
+            onPress={() => void add(role)}
+          />
         ))}
       </Card>
     </Section>

@@ -12,7 +12,7 @@ const MOST_SHOWN = 9;
 export function Bell(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const unread = useInbox().unread ?? 0;
+  const unread = useInbox().unread;
   const label = unread > 0 ? t('account.inbox.bell', { unread }) : t('account.inbox.title');
   return (
     <View>

@@ -25,7 +25,13 @@ export class ErrorBoundary extends Component<Props, { failed: boolean }> {
     return (
       <Page>
         <Stack grow justify="center" style={{ padding: space.lg }} testID="crash">
-          <EmptyState icon="warning" tone="error" title={i18n.t('account.crash.title')} message={i18n.t('account.crash.message')} action={action} />
+          <EmptyState
+            icon="warning"
+            tone="error"
+            title={i18n.t('account.crash.title')}
+            message={i18n.t('account.crash.message')}
+            action={action}
+          />
         </Stack>
       </Page>
     );

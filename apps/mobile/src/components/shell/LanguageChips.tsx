@@ -9,5 +9,13 @@ const OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] 
 
 export function LanguageChips(): ReactElement {
   const { t } = useTranslation();
-  return <ChipGroup fill label={t('account.language')} options={OPTIONS} value={useLanguage()} onChange={(language) => void changeLanguage(language)} />;
+  return (
+    <ChipGroup
+      fill
+      label={t('account.language')}
+      options={OPTIONS}
+      value={useLanguage()}
+      onChange={(language) => void changeLanguage(language)}
+    />
+  );
 }

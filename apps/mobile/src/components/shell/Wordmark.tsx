@@ -11,7 +11,9 @@ export function Wordmark({ size }: { size: number }): ReactElement {
       <View aria-hidden>
         <Svg width={size} height={size} viewBox="0 0 48 48">
           <Rect width={48} height={48} rx={13} fill={colors.accent} />
-          {LOGO_PATHS.map((path) => <Path key={path} d={path} fill={colors.onAccent} fillRule="evenodd" />)}
+          {LOGO_PATHS.map((path) => (
+            <Path key={path} d={path} fill={colors.onAccent} fillRule="evenodd" />
+          ))}
         </Svg>
       </View>
       <Text allowFontScaling={false} style={[styles.name, { fontSize: size * 0.54 }]}>

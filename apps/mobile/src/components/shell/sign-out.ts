@@ -1,4 +1,5 @@
 import { i18n } from '../../i18n';
+import { forgetAddress } from '../../platform/page';
 import { signOut } from '../../store/account';
 import { confirm } from '../ui';
 
@@ -9,5 +10,7 @@ export async function askAndSignOut(): Promise<void> {
     message: i18n.t('account.signOut.message'),
     confirmLabel: i18n.t('account.signOut.label'),
   });
-  if (sure) await signOut();
+  if (!sure) return;
+  await signOut();
+  forgetAddress();
 }

@@ -28,8 +28,18 @@ export function CodeInput({ label, value, error, onChange }: Props): ReactElemen
       <View>
         <Row aria-hidden>
           {Array.from({ length: SIGN_IN.codeDigits }, (_, place) => (
-            <View key={place} style={[inputBox.box, styles.box, !!error && inputBox.wrong, focused && place === next && inputBox.focused]}>
-              <Text variant="title" maxFontSizeMultiplier={1.4}>{value[place] ?? ''}</Text>
+            <View
+              key={place}
+              style={[
+                inputBox.box,
+                styles.box,
+                !!error && inputBox.wrong,
+                focused && place === next && inputBox.focused,
+              ]}
+            >
+              <Text variant="title" maxFontSizeMultiplier={1.4}>
+                {value[place] ?? ''}
+              </Text>
             </View>
           ))}
         </Row>
@@ -52,7 +62,19 @@ export function CodeInput({ label, value, error, onChange }: Props): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  box: { flex: 1, minHeight: size.control + 4, paddingHorizontal: 0, alignItems: 'center', justifyContent: 'center' },
+  box: {
+    flex: 1,
+    minHeight: size.control + 4,
+    paddingHorizontal: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   // iOS sends no touches to a view that is wholly clear.
-  input: { opacity: 0.02, color: 'transparent', fontSize: 16, outlineWidth: 0, outlineStyle: 'solid' },
+  input: {
+    opacity: 0.02,
+    color: 'transparent',
+    fontSize: 16,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
 });

@@ -30,8 +30,16 @@ export function ResendButton({ phone }: { phone: string }): ReactElement {
 
   const seconds = Math.ceil((SIGN_IN.resendAfterMs - Math.max(0, now - sentAt)) / 1000);
   return seconds > 0 ? (
-    <Text variant="caption" color="secondary" align="center">{t('account.code.resendIn', { seconds })}</Text>
+    <Text variant="caption" color="secondary" align="center">
+      {t('account.code.resendIn', { seconds })}
+    </Text>
   ) : (
-    <Button variant="secondary" icon="refresh" label={t('account.code.resend')} loading={sending} onPress={() => void resend()} />
+    <Button
+      variant="secondary"
+      icon="refresh"
+      label={t('account.code.resend')}
+      loading={sending}
+      onPress={() => void resend()}
+    />
   );
 }

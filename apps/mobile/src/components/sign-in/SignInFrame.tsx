@@ -30,12 +30,16 @@ export function SignInFrame({ title, subtitle, children, above, below }: Props):
         <FadeIn style={styles.content}>
           <Stack align="center" style={styles.brand}>
             <Wordmark size={52} />
-            <Text color="neutral" align="center">{t('account.tagline')}</Text>
+            <Text color="neutral" align="center">
+              {t('account.tagline')}
+            </Text>
           </Stack>
           {above}
           <Card gap="lg" style={styles.card}>
             <Stack gap="xs">
-              <Text variant="title" role="heading" aria-level={1}>{title}</Text>
+              <Text variant="title" role="heading" aria-level={1}>
+                {title}
+              </Text>
               <Text color="secondary">{subtitle}</Text>
             </Stack>
             {children}
@@ -51,5 +55,8 @@ const styles = StyleSheet.create({
   scroll: { flexGrow: 1, justifyContent: 'center' },
   content: { gap: space.lg, padding: space.lg },
   brand: { paddingVertical: space.md },
-  card: { backgroundColor: withOpacity(colors.card, 0.72), borderColor: withOpacity(colors.text, 0.1) },
+  card: {
+    backgroundColor: withOpacity(colors.card, 0.72),
+    borderColor: withOpacity(colors.text, 0.1),
+  },
 });

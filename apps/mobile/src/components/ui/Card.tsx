@@ -43,7 +43,13 @@ export function Card({
       </View>
     );
   return (
-    <Touchable label={props.label} onPress={() => props.onPress()} style={style} testID={testID}>
+    <Touchable
+      namedByContent
+      label={props.label}
+      onPress={() => props.onPress()}
+      style={style}
+      testID={testID}
+    >
       {children}
     </Touchable>
   );

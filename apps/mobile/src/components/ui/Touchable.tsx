@@ -1,11 +1,19 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Platform,
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { motion, size } from '../../theme';
 import { useReducedMotion } from '../../theme/reduced-motion';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
   /** What a screen reader says. */
   label: string;
+  /** For rich content: a browser then reads all its words. Phones still read the label. */
+  namedByContent?: boolean;
   children: ReactNode;
   style?: StyleProp<ViewStyle>;
   pressedStyle?: StyleProp<ViewStyle>;
@@ -18,6 +26,7 @@ const DISABLED = { opacity: 0.45 };
 
 export function Touchable({
   label,
+  namedByContent,
   style,
   pressedStyle = DIMMED,
   ...rest
@@ -26,7 +35,7 @@ export function Touchable({
   return (
     <Pressable
       role="button"
-      aria-label={label}
+      aria-label={namedByContent && Platform.OS === 'web' ? undefined : label}
       {...rest}
       style={({ pressed }) => [
         BASE,

@@ -38,11 +38,27 @@ export function InboxScreen(): ReactElement {
       title={t('account.inbox.title')}
       headerRight={null}
       query={inbox}
-      renderItem={(notification) => <NotificationRow notification={notification} fresh={fresh.includes(notification.id)} />}
-      empty={<EmptyState icon="bell" title={t('account.inbox.empty')} message={t('account.inbox.emptyHint')} />}
+      renderItem={(notification) => (
+        <NotificationRow notification={notification} fresh={fresh.includes(notification.id)} />
+      )}
+      empty={
+        <EmptyState
+          icon="bell"
+          title={t('account.inbox.empty')}
+          message={t('account.inbox.emptyHint')}
+        />
+      }
     >
       {smsIsStandIn && (
-        <Tabs label={t('account.inbox.title')} value={channel} onChange={setChannel} options={[{ value: 'push', label: t('account.inbox.inApp') }, { value: 'sms', label: 'SMS' }]} />
+        <Tabs
+          label={t('account.inbox.title')}
+          value={channel}
+          onChange={setChannel}
+          options={[
+            { value: 'push', label: t('account.inbox.inApp') },
+            { value: 'sms', label: 'SMS' },
+          ]}
+        />
       )}
       {channel === 'sms' && <Banner icon="sms" message={t('account.inbox.standIn')} />}
     </ListScreen>

@@ -16,12 +16,19 @@ export function SettingsScreen(): ReactElement {
   return (
     <Screen title={t('account.settings.title')}>
       <ProfileHero />
-      <Section title={t('account.language')}><LanguageChips /></Section>
+      <Section title={t('account.language')}>
+        <LanguageChips />
+      </Section>
       <RolesSection />
       <MessagesSection />
       <Credits />
       <Section title={t('account.settings.account')}>
-        <Button variant="secondary" icon="sign-out" label={t('account.signOut.label')} onPress={() => void askAndSignOut()} />
+        <Button
+          variant="secondary"
+          icon="sign-out"
+          label={t('account.signOut.label')}
+          onPress={() => void askAndSignOut()}
+        />
         <PendingNotice kind="me" id={useUser().id} />
         <AccountDeletion />
       </Section>

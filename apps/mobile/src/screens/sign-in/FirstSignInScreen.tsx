@@ -2,7 +2,15 @@ import { LIMITS, ROLES, type Role } from '@rural-cargo/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
-import { choiceRule, Field, Form, SubmitButton, TextField, textRule, useFormField } from '../../components/form';
+import {
+  choiceRule,
+  Field,
+  Form,
+  SubmitButton,
+  TextField,
+  textRule,
+  useFormField,
+} from '../../components/form';
 import { LanguageChips } from '../../components/shell/LanguageChips';
 import { ROLE_ICONS } from '../../components/shell/roles';
 import { SignInFrame } from '../../components/sign-in/SignInFrame';
@@ -23,7 +31,15 @@ function RoleField(): ReactElement {
     <Field label={label} error={error} hint={t('account.first.roleHint')}>
       <Stack gap="xs" role="radiogroup" aria-label={label}>
         {ROLES.map((role) => (
-          <ListRow key={role} icon={ROLE_ICONS[role]} tone={role === value ? 'accent' : 'neutral'} title={t(`common.role.${role}`)} subtitle={t(`account.roleHint.${role}`)} selected={role === value} onPress={() => setValue(role)} />
+          <ListRow
+            key={role}
+            icon={ROLE_ICONS[role]}
+            tone={role === value ? 'accent' : 'neutral'}
+            title={t(`common.role.${role}`)}
+            subtitle={t(`account.roleHint.${role}`)}
+            selected={role === value}
+            onPress={() => setValue(role)}
+          />
         ))}
       </Stack>
     </Field>
@@ -48,10 +64,23 @@ export function FirstSignInScreen(): ReactElement {
       <SignInFrame
         title={t('account.first.title')}
         subtitle={t('account.first.subtitle')}
-        below={<Button variant="ghost" label={t('account.code.changeNumber')} onPress={() => void signOut()} />}
+        below={
+          <Button
+            variant="ghost"
+            label={t('account.code.changeNumber')}
+            onPress={() => void signOut()}
+          />
+        }
       >
-        <TextField name="name" label={t('account.name')} autoComplete="name" autoCapitalize="words" />
-        <Field label={t('account.language')}><LanguageChips /></Field>
+        <TextField
+          name="name"
+          label={t('account.name')}
+          autoComplete="name"
+          autoCapitalize="words"
+        />
+        <Field label={t('account.language')}>
+          <LanguageChips />
+        </Field>
         <RoleField />
         <SubmitButton label={t('common.continue')} />
       </SignInFrame>

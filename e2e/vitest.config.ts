@@ -1,0 +1,17 @@
+import { defineProject } from 'vitest/config';
+import { reportMissing } from '../apps/api/test/support/requirements';
+import { findChromium, INSTALL_CHROMIUM } from './support/chromium';
+
+const hasChromium = findChromium() !== undefined;
+if (!hasChromium) reportMissing('Chromium', INSTALL_CHROMIUM);
+
+export default defineProject({
+  test: {
+    name: 'e2e',
+    include: hasChromium ? ['**/*.test.ts'] : [],
+    globalSetup: '../apps/api/test/support/setup-pglite.ts',
+    testTimeout: 240_000,
+    hookTimeout: 120_000,
+    expect: { poll: { timeout: 30_000, interval: 100 } },
+  },
+});
