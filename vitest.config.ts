@@ -5,6 +5,7 @@ export default defineConfig({
     projects: [
       { test: { name: 'shared', include: ['packages/shared/test/**/*.test.ts'] } },
       'apps/*/vitest*.config.{ts,mts}',
+      'e2e/vitest.config.ts',
     ],
   },
 });

@@ -1,6 +1,6 @@
 import { defineProject } from 'vitest/config';
-import { reportMissing } from '../apps/api/test/support/requirements';
-import { findChromium, INSTALL_CHROMIUM } from './support/chromium';
+import { reportMissing } from '../apps/api/test/support/requirements.ts';
+import { findChromium, INSTALL_CHROMIUM } from './support/chromium.ts';
 
 const hasChromium = findChromium() !== undefined;
 if (!hasChromium) reportMissing('Chromium', INSTALL_CHROMIUM);

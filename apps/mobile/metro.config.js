@@ -6,7 +6,7 @@ const config = getDefaultConfig(__dirname);
 const ICON_SET = require.resolve('./src/components/ui/icon-set.ts');
 
 config.resolver.resolveRequest = (context, name, platform) =>
-  name === '@expo/vector-icons/MaterialCommunityIcons'
+  name.endsWith('vector-icons/MaterialCommunityIcons')
     ? { type: 'sourceFile', filePath: ICON_SET }
     : context.resolveRequest(context, name, platform);
 

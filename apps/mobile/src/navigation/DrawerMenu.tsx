@@ -1,10 +1,11 @@
-import type { DrawerContentComponentProps } from '@react-navigation/drawer';
+import { useDrawerStatus, type DrawerContentComponentProps } from '@react-navigation/drawer';
 import { CommonActions, findFocusedRoute } from '@react-navigation/native';
 import { formatPhone, type Role } from '@rural-cargo/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDebounce } from 'use-debounce';
 import { ROLE_ICONS } from '../components/shell/roles';
 import { askAndSignOut } from '../components/shell/sign-out';
 import { Wordmark } from '../components/shell/Wordmark';
@@ -12,7 +13,7 @@ import { Avatar, Divider, Pill, Row, Stack, Text } from '../components/ui';
 import { MENU_ROUTE_PREFIX } from '../components/ui/screen-chrome';
 import { useUser } from '../hooks/useUser';
 import { setRole } from '../store/settings.store';
-import { space } from '../theme';
+import { motion, space } from '../theme';
 import { DrawerRow } from './DrawerRow';
 import { navigationRef } from './navigation-ref';
 import type { RouteName } from './routes';
@@ -22,10 +23,15 @@ export function DrawerMenu({
   role,
   state,
   navigation,
-}: DrawerContentComponentProps & { role: Role }): ReactElement {
+}: DrawerContentComponentProps & { role: Role }): ReactElement | null {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const user = useUser();
+  const isOpen = useDrawerStatus() === 'open';
+  const [wasOpen] = useDebounce(isOpen, motion.fadeMs);
+  // A closed drawer is only moved off the screen, where the Tab key would still reach its rows.
+  if (!isOpen && !wasOpen) return null;
+
   const { home, menu } = ROLE_SCREENS[role];
   const focused = findFocusedRoute(state)?.name ?? 'Main';
   const active = focused === 'Main' ? home : focused;
