@@ -1,4 +1,4 @@
-import type { VehicleType } from '@rural-cargo/shared';
+import type { Language, VehicleType } from '@rural-cargo/shared';
 import type { Contact, Invoice, NewItem, Place } from '@rural-cargo/shared/wire';
 import { sql, type Insertable, type Selectable } from 'kysely';
 import type { Db } from '../platform/database';
@@ -7,6 +7,8 @@ import { anyOf, type Json } from '../platform/sql';
 /** What an invoice shows besides its amounts. Only erasure changes it. */
 export interface Snapshot {
   ref: number;
+  /** The customer's. */
+  language: Language;
   customer: Contact;
   carrier: Contact;
   driver: Contact;

@@ -2,7 +2,7 @@ import { groupDigits } from '@rural-cargo/shared';
 import { Argument, Command } from 'commander';
 import { importPlaces } from '../places/import.service';
 import { readPlaceFile } from '../places/place-file';
-import type { Context } from '../platform/context';
+import { withContext } from './with-context';
 
 const KINDS = { villages: 'village', markets: 'market' } as const;
 const REPORT_EVERY_ROWS = 50_000;
@@ -17,21 +17,17 @@ function reportProgress(done: number, total: number): void {
   if (done % REPORT_EVERY_ROWS === 0) console.error(`${count(done)} of ${count(total)} rows`);
 }
 
-export function importCommand(
-  withContext: (work: (ctx: Context) => Promise<void>) => Promise<void>,
-): Command {
-  return new Command('import')
-    .description('Add villages or markets to the place search')
-    .addArgument(new Argument('<kind>', 'what the file lists').choices(Object.keys(KINDS)))
-    .argument('<file>', 'a UTF-8 .csv or .csv.gz file')
-    .option('--replace', 'remove the places of this kind that earlier imports added')
-    .addHelpText('after', COLUMNS_HELP)
-    .action((kind: keyof typeof KINDS, file: string, { replace }: { replace?: boolean }) =>
-      withContext(async (ctx) => {
-        console.error(`Checking ${file}`);
-        const options = { kind: KINDS[kind], replace, onProgress: reportProgress };
-        const { rows, changed } = await importPlaces(ctx, await readPlaceFile(file), options);
-        console.log(`Imported ${count(rows)} rows; ${count(changed)} were new or changed.`);
-      }),
-    );
-}
+export const importCommand = new Command('import')
+  .description('Add villages or markets to the place search')
+  .addArgument(new Argument('<kind>', 'what the file lists').choices(Object.keys(KINDS)))
+  .argument('<file>', 'a UTF-8 .csv or .csv.gz file')
+  .option('--replace', 'remove the places of this kind that earlier imports added')
+  .addHelpText('after', COLUMNS_HELP)
+  .action((kind: keyof typeof KINDS, file: string, { replace }: { replace?: boolean }) =>
+    withContext(async (ctx) => {
+      console.error(`Checking ${file}`);
+      const options = { kind: KINDS[kind], replace, onProgress: reportProgress };
+      const { rows, changed } = await importPlaces(ctx, await readPlaceFile(file), options);
+      console.log(`Imported ${count(rows)} rows; ${count(changed)} were new or changed.`);
+    }),
+  );
