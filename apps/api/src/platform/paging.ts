@@ -51,3 +51,11 @@ export function pageOfList<Item>(items: Item[], cursor: string | undefined): Pag
   const end = start + PAGE_SIZE;
   return { items: items.slice(start, end), nextCursor: end < items.length ? String(end) : null };
 }
+
+export async function mapPage<Row, Item>(
+  page: Page<Row> | Promise<Page<Row>>,
+  toItems: (rows: Row[]) => Promise<Item[]>,
+): Promise<Page<Item>> {
+  const { items, nextCursor } = await page;
+  return { items: await toItems(items), nextCursor };
+}

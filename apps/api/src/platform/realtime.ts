@@ -13,7 +13,8 @@ export type Realtime = Server<ClientEvents, ServerEvents, NoEvents, SocketData>;
 export type ClientSocket = Socket<ClientEvents, ServerEvents, NoEvents, SocketData>;
 
 export const userRoom = (userId: string): string => `user:${userId}`;
-export const bookingRoom = (bookingId: string): string => `booking:${bookingId}`;
+/** A booking's room has a part for each person, so one who stops being a party hears no more. */
+export const bookingRoom = (bookingId: string, userId: string): string => `booking:${bookingId}:${userId}`;
 export const sessionRoom = (tokenHash: string): string => `session:${tokenHash}`;
 
 export function createRealtime({ engine }: Database, log: Logger): Realtime {

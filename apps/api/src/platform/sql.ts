@@ -8,6 +8,19 @@ export function anyOf(ids: Iterable<string>): RawBuilder<string> {
   return sql`any(${[...new Set(ids)]}::uuid[])`;
 }
 
+export interface Hours {
+  from: Date;
+  to: Date;
+}
+
+export function rangeOf({ from, to }: Hours): RawBuilder<string> {
+  return sql`tstzrange(${from}, ${to})`;
+}
+
+export function present<Value>(values: (Value | null | undefined)[]): Value[] {
+  return values.filter((value) => value !== null && value !== undefined);
+}
+
 export function byId<Row extends { id: string }>(rows: Row[]): Map<string, Row> {
   return new Map(rows.map((row) => [row.id, row]));
 }

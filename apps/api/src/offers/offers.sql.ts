@@ -1,0 +1,81 @@
+import type { OfferKind, OfferStatus } from '@rural-cargo/shared';
+import type { Page } from '@rural-cargo/shared/wire';
+import { sql, type RawBuilder } from 'kysely';
+import type { Pairing } from '../fleet/reservations.service';
+import type { Db } from '../platform/database';
+import { refuseBreach } from '../platform/errors';
+import { pageBy } from '../platform/paging';
+import { anyOf, rangeOf, type Hours } from '../platform/sql';
+
+export interface OfferRow extends Pairing {
+  id: string;
+  bookingId: string;
+  ownerId: string;
+  kind: OfferKind;
+  paise: number;
+  note: string;
+  /** May still say `pending` after `expiresAt`; read it through `offerStatus`. */
+  status: OfferStatus;
+  expiresAt: Date;
+  createdAt: Date;
+}
+
+declare module '../platform/database' {
+  interface Tables {
+    offers: OfferRow & { hours: string };
+  }
+}
+
+export type OfferFilter =
+  | { by: 'id' | 'bookingId' | 'driverId' | 'vehicleId' | 'ownerId'; ids: string[] }
+  | { clashingWith: Pairing; hours: Hours }
+  | { expiredBy: Date };
+
+function matches(filter: OfferFilter): RawBuilder<boolean> {
+  if ('by' in filter) return sql`${sql.ref(filter.by)} = ${anyOf(filter.ids)}`;
+  if ('expiredBy' in filter) return sql`expires_at <= ${filter.expiredBy}`;
+  const { vehicleId, driverId } = filter.clashingWith;
+  return sql`(vehicle_id = ${vehicleId} or driver_id = ${driverId}) and hours && ${rangeOf(filter.hours)}`;
+}
+
+const PENDING = sql<boolean>`status = 'pending'`;
+
+export async function insertOffer(db: Db, offer: OfferRow, hours: Hours): Promise<void> {
+  await db
+    .insertInto('offers')
+    .values({ ...offer, hours: rangeOf(hours) })
+    .execute()
+    .catch(refuseBreach({ offers_pkey: 'id_taken' }));
+}
+
+export function selectOffers(db: Db, filter: OfferFilter, pendingOnly: boolean): Promise<OfferRow[]> {
+  return db
+    .selectFrom('offers')
+    .selectAll()
+    .where(matches(filter))
+    .$if(pendingOnly, (query) => query.where(PENDING))
+    .orderBy('paise')
+    .orderBy('createdAt')
+    .orderBy('id')
+    .execute();
+}
+
+export async function selectOfferingDrivers(db: Db): Promise<string[]> {
+  const rows = await db.selectFrom('offers').select('driverId').distinct().where(PENDING).execute();
+  return rows.map(({ driverId }) => driverId);
+}
+
+/** An offer that had already run out is recorded as expired, whatever closes it. */
+export function closePending(db: Db, ids: string[], status: OfferStatus, now: Date): Promise<OfferRow[]> {
+  return db
+    .updateTable('offers')
+    .set({ status: sql`case when expires_at <= ${now} then 'expired' else ${status} end` })
+    .where('id', '=', anyOf(ids))
+    .where(PENDING)
+    .returningAll()
+    .execute();
+}
+
+export function pageOffers(db: Db, side: 'driver' | 'owner', userId: string, cursor: string | undefined): Promise<Page<OfferRow>> {
+  return pageBy(db.selectFrom('offers').selectAll().where(`${side}Id`, '=', userId), 'createdAt', 'desc', cursor);
+}

@@ -1,0 +1,70 @@
+import type { NewSchedule, Page, ScheduleChange, WeeklySchedule } from '@rural-cargo/shared/wire';
+import { randomUUID } from 'node:crypto';
+import { lockCrew, requireReady } from '../fleet/crew.service';
+import { vehiclesById, type VehicleRow } from '../fleet/vehicles.service';
+import type { Context, Tx } from '../platform/context';
+import { found } from '../platform/errors';
+import { mapPage } from '../platform/paging';
+import { follow } from '../platform/sql';
+import { changeOffering, makeOffering, presentOffering, toOfferingColumns } from '../trips/offering';
+import { saveTrips, upcomingTrips } from '../trips/trips.service';
+import { generateTrips } from './generation.service';
+import * as schedules from './schedules.sql';
+import type { ScheduleRow } from './schedules.sql';
+
+function toSchedule(row: ScheduleRow, vehicle: VehicleRow): WeeklySchedule {
+  const { id, weekdays, departTime, active, skipped } = row;
+  return { id, ...presentOffering(row, vehicle), weekdays, departTime, active, skipped };
+}
+
+const inOrder = (weekdays: number[]): number[] => [...new Set(weekdays)].sort();
+
+export function listSchedules(ctx: Context, ownerId: string, cursor: string | undefined): Promise<Page<WeeklySchedule>> {
+  return mapPage(schedules.pageSchedules(ctx.db, ownerId, cursor), async (rows) => {
+    const vehicles = await vehiclesById(ctx, rows.map(({ vehicleId }) => vehicleId));
+    return rows.map((row) => toSchedule(row, follow(vehicles, row.vehicleId)));
+  });
+}
+
+export async function addSchedule(tx: Tx, ownerId: string, input: NewSchedule): Promise<WeeklySchedule> {
+  const crew = await lockCrew(tx, input.vehicleId);
+  const vehicle = found(crew.owner.id === ownerId && !crew.vehicle.deletedAt && crew.vehicle);
+  requireReady(tx, crew, ownerId);
+  const offering = await makeOffering(tx, vehicle, input);
+  const now = tx.clock.now();
+  const schedule = await schedules.insertSchedule(tx.db, {
+    ...toOfferingColumns(offering),
+    id: input.id ?? randomUUID(),
+    weekdays: inOrder(input.weekdays),
+    departTime: input.departTime,
+    travelMs: offering.travelMs,
+    dueAt: now,
+    createdAt: now,
+  });
+  return toSchedule(await generateTrips(tx, schedule, crew), vehicle);
+}
+
+/** Trips with bookings stay as they are; the empty ones are made again on the new terms. */
+export async function changeSchedule(tx: Tx, ownerId: string, id: string, change: ScheduleChange): Promise<WeeklySchedule> {
+  const load = async (): Promise<ScheduleRow> =>
+    found((await schedules.selectSchedules(tx.db, 'id', id)).find((row) => row.ownerId === ownerId));
+  const crew = await lockCrew(tx, (await load()).vehicleId);
+  const before = await load();
+  const offering = await changeOffering(tx, crew.vehicle, before, change);
+  const empty = (await upcomingTrips(tx, before.vehicleId)).filter(
+    (trip) => trip.scheduleId === id && trip.bookedGrams === 0 && trip.departAt > tx.clock.now(),
+  );
+  await saveTrips(tx, empty, { state: 'withdrawn' });
+  const after = await schedules.updateSchedule(tx.db, id, {
+    ...toOfferingColumns(offering),
+    weekdays: inOrder(change.weekdays ?? before.weekdays),
+    departTime: change.departTime,
+    travelMs: offering.travelMs,
+    active: change.active,
+  });
+  return toSchedule(await generateTrips(tx, after, crew), crew.vehicle);
+}
+
+export function removeSchedulesOf(tx: Tx, vehicleId: string): Promise<void> {
+  return schedules.deleteSchedulesOf(tx.db, vehicleId);
+}
