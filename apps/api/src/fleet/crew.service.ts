@@ -1,9 +1,15 @@
 import type { ErrorCode } from '@rural-cargo/shared';
-import { holdUser, isInGoodStanding, requireGoodStanding, type UserRow } from '../auth/users.service';
+import {
+  holdUser,
+  isInGoodStanding,
+  requireGoodStanding,
+  type UserRow,
+} from '../auth/users.service';
 import type { Context, Tx } from '../platform/context';
 import { Refusal } from '../platform/errors';
 import { isBlocked } from './allowance.service';
 import { lockDriver, type DriverRow } from './drivers.service';
+import type { Pairing } from './reservations.service';
 import { getVehicle, type VehicleRow } from './vehicles.service';
 import { lockVehicleRow } from './vehicles.sql';
 
@@ -40,9 +46,17 @@ export function obstacleTo(ctx: Context, { vehicle, owner, driver }: Crew): Erro
 }
 
 /** The crew is told the cause. A customer is told only that the driver is not available. */
-export function requireReady(ctx: Context, crew: Crew, askerId: string): asserts crew is DrivenCrew {
+export function requireReady(
+  ctx: Context,
+  crew: Crew,
+  askerId: string,
+): asserts crew is DrivenCrew {
   const asker = [crew.owner, crew.driver?.user].find((user) => user?.id === askerId);
   if (asker) requireGoodStanding(asker);
   const obstacle = obstacleTo(ctx, crew);
   if (obstacle) throw new Refusal(asker ? obstacle : 'driver_unavailable');
+}
+
+export function pairingOf({ vehicle, driver }: DrivenCrew): Pairing {
+  return { vehicleId: vehicle.id, driverId: driver.user.id };
 }

@@ -4,13 +4,21 @@ import type { Context } from '../platform/context';
 import { follow } from '../platform/sql';
 import { toAllowance } from './allowance.service';
 import { getDriver, ratingOf } from './drivers.service';
-import { presentVehicles, toVehicleBrief, vehiclesDrivenBy, vehiclesInviting } from './vehicles.service';
+import {
+  presentVehicles,
+  toVehicleBrief,
+  vehiclesDrivenBy,
+  vehiclesInviting,
+} from './vehicles.service';
 
 export async function driverProfile(ctx: Context, userId: string): Promise<DriverProfile> {
   const driver = await getDriver(ctx, userId);
   const { phone } = await getUser(ctx, userId);
   const inviting = await vehiclesInviting(ctx, phone ?? '');
-  const owners = await usersById(ctx, inviting.map(({ ownerId }) => ownerId));
+  const owners = await usersById(
+    ctx,
+    inviting.map(({ ownerId }) => ownerId),
+  );
   const { available, baseLat, baseLng, baseLabel, coverageKm } = driver;
   return {
     ...toAllowance(ctx, driver),

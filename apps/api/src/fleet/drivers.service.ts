@@ -3,7 +3,7 @@ import type { DriverChange, DriverContact, Rating } from '@rural-cargo/shared/wi
 import { toContact, type UserRow } from '../auth/users.service';
 import type { Context, Tx } from '../platform/context';
 import { Refusal } from '../platform/errors';
-import { byId } from '../platform/sql';
+import { boxAround, byId } from '../platform/sql';
 import * as drivers from './drivers.sql';
 import type { DriverRow, PositionRow } from './drivers.sql';
 
@@ -25,7 +25,10 @@ export async function lockDriver(tx: Tx, id: string): Promise<DriverRow> {
   return driver ?? drivers.insertDriver(tx.db, id).then(() => lockDriver(tx, id));
 }
 
-export function baseOf({ baseLat, baseLng }: Pick<DriverRow, 'baseLat' | 'baseLng'>): LatLng | null {
+export function baseOf({
+  baseLat,
+  baseLng,
+}: Pick<DriverRow, 'baseLat' | 'baseLng'>): LatLng | null {
   return baseLat === null || baseLng === null ? null : { lat: baseLat, lng: baseLng };
 }
 
@@ -51,7 +54,7 @@ export async function changeDriver(tx: Tx, id: string, change: DriverChange): Pr
   await drivers.updateDriver(tx.db, id, {
     ...change,
     baseLabel: change.baseLabel ?? (change.baseLat === undefined ? before.baseLabel : null),
-    reach: base && drivers.boxAround(base, after.coverageKm),
+    reach: base && boxAround(base, after.coverageKm),
   });
 }
 
@@ -60,7 +63,11 @@ export function ratingOf({ ratingSum, ratingCount }: DriverRow): Rating | null {
   return { mean: Math.round((ratingSum / ratingCount) * 100) / 100, count: ratingCount };
 }
 
-export function toDriverContact(user: UserRow, driver: DriverRow, withPhone: boolean): DriverContact {
+export function toDriverContact(
+  user: UserRow,
+  driver: DriverRow,
+  withPhone: boolean,
+): DriverContact {
   return { ...toContact(user, withPhone), rating: ratingOf(driver) };
 }
 
@@ -72,6 +79,9 @@ export function savePosition(ctx: Context, position: PositionRow): Promise<boole
   return drivers.upsertPosition(ctx.db, position);
 }
 
-export async function positionsOf(ctx: Context, driverIds: string[]): Promise<Map<string, PositionRow>> {
+export async function positionsOf(
+  ctx: Context,
+  driverIds: string[],
+): Promise<Map<string, PositionRow>> {
   return byId(await drivers.selectPositions(ctx.db, driverIds));
 }

@@ -1,6 +1,6 @@
-import { boundsAround, type LatLng } from '@rural-cargo/shared/geo';
+import type { LatLng } from '@rural-cargo/shared/geo';
 import type { Place } from '@rural-cargo/shared/wire';
-import { sql, type Generated, type RawBuilder, type Selectable, type UpdateObject } from 'kysely';
+import { sql, type Generated, type Selectable, type UpdateObject } from 'kysely';
 import type { Db, Tables } from '../platform/database';
 import { anyOf, type Json } from '../platform/sql';
 
@@ -38,11 +38,6 @@ declare module '../platform/database' {
 export type DriverRow = Selectable<DriversTable>;
 export type PositionRow = Selectable<PositionsTable>;
 
-export function boxAround(centre: LatLng, km: number): RawBuilder<string> {
-  const { west, south, east, north } = boundsAround(centre, km);
-  return sql`box(point(${west}, ${south}), point(${east}, ${north}))`;
-}
-
 export async function selectDrivers(db: Db, ids: string[]): Promise<DriverRow[]> {
   if (ids.length === 0) return [];
   return db.selectFrom('drivers').selectAll().where('id', '=', anyOf(ids)).execute();
@@ -65,11 +60,25 @@ export async function insertDriver(db: Db, id: string): Promise<void> {
 }
 
 export function lockDriverRow(db: Db, id: string): Promise<DriverRow | undefined> {
-  return db.selectFrom('drivers').selectAll().where('id', '=', id).forNoKeyUpdate().executeTakeFirst();
+  return db
+    .selectFrom('drivers')
+    .selectAll()
+    .where('id', '=', id)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
 }
 
-export function updateDriver(db: Db, id: string, change: UpdateObject<Tables, 'drivers'>): Promise<DriverRow> {
-  return db.updateTable('drivers').set(change).where('id', '=', id).returningAll().executeTakeFirstOrThrow();
+export function updateDriver(
+  db: Db,
+  id: string,
+  change: UpdateObject<Tables, 'drivers'>,
+): Promise<DriverRow> {
+  return db
+    .updateTable('drivers')
+    .set(change)
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
 }
 
 export function addToCounts(

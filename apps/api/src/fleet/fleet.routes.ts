@@ -14,17 +14,34 @@ import { mapPage } from '../platform/paging';
 import { requestPlan } from './allowance.service';
 import { driverProfile } from './driver-profile.service';
 import { changeDriver } from './drivers.service';
-import { addVehicle, getVehicle, ownedVehicles, presentVehicle, presentVehicles, requireOperator } from './vehicles.service';
+import {
+  addVehicle,
+  getVehicle,
+  ownedVehicles,
+  presentVehicle,
+  presentVehicles,
+  requireOperator,
+} from './vehicles.service';
 
 export const fleetFeature: Feature = {
   routes(api, ctx) {
     const profile = { 200: driverProfileSchema };
 
-    api.get('/me/driver', { schema: { summary: "One's driver profile", response: profile } }, ({ userId }) => driverProfile(ctx, userId));
+    api.get(
+      '/me/driver',
+      { schema: { summary: "One's driver profile", response: profile } },
+      ({ userId }) => driverProfile(ctx, userId),
+    );
 
     api.patch(
       '/me/driver',
-      { schema: { summary: 'Set availability, base and coverage', body: driverChangeSchema, response: profile } },
+      {
+        schema: {
+          summary: 'Set availability, base and coverage',
+          body: driverChangeSchema,
+          response: profile,
+        },
+      },
       (request) =>
         write(request, async (tx) => {
           await changeDriver(tx, request.userId, request.body);
@@ -34,7 +51,13 @@ export const fleetFeature: Feature = {
 
     api.post(
       '/me/plan-request',
-      { schema: { summary: 'Ask the operator for a plan', body: planRequestSchema, response: profile } },
+      {
+        schema: {
+          summary: 'Ask the operator for a plan',
+          body: planRequestSchema,
+          response: profile,
+        },
+      },
       (request) =>
         write(request, async (tx) => {
           await requestPlan(tx, request.userId, request.body.planId);
@@ -44,20 +67,42 @@ export const fleetFeature: Feature = {
 
     api.post(
       '/vehicles',
-      { schema: { summary: 'Add a vehicle', body: newVehicleSchema, response: { 200: vehicleSchema } } },
+      {
+        schema: {
+          summary: 'Add a vehicle',
+          body: newVehicleSchema,
+          response: { 200: vehicleSchema },
+        },
+      },
       (request) => write(request, (tx) => addVehicle(tx, request.userId, request.body)),
     );
 
     api.get(
       '/vehicles',
-      { schema: { summary: 'The vehicles that one owns', querystring: pageQuery, response: { 200: pageOf(vehicleSchema) } } },
-      ({ userId, query }) => mapPage(ownedVehicles(ctx, userId, query.cursor), (rows) => presentVehicles(ctx, rows, userId)),
+      {
+        schema: {
+          summary: 'The vehicles that one owns',
+          querystring: pageQuery,
+          response: { 200: pageOf(vehicleSchema) },
+        },
+      },
+      ({ userId, query }) =>
+        mapPage(ownedVehicles(ctx, userId, query.cursor), (rows) =>
+          presentVehicles(ctx, rows, userId),
+        ),
     );
 
     api.get(
       '/vehicles/:id',
-      { schema: { summary: 'A vehicle that one owns or drives', params: idParams, response: { 200: vehicleSchema } } },
-      async ({ userId, params }) => presentVehicle(ctx, requireOperator(await getVehicle(ctx, params.id), userId), userId),
+      {
+        schema: {
+          summary: 'A vehicle that one owns or drives',
+          params: idParams,
+          response: { 200: vehicleSchema },
+        },
+      },
+      async ({ userId, params }) =>
+        presentVehicle(ctx, requireOperator(await getVehicle(ctx, params.id), userId), userId),
     );
   },
 };

@@ -1,6 +1,11 @@
 import type { Context, Tx } from '../platform/context';
 import type { Hours } from '../platform/sql';
-import { deleteReservation, insertReservation, selectReserved, type Pairing } from './reservations.sql';
+import {
+  deleteReservation,
+  insertReservation,
+  selectReserved,
+  type Pairing,
+} from './reservations.sql';
 
 export type { Pairing };
 

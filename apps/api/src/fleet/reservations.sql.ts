@@ -13,7 +13,12 @@ declare module '../platform/database' {
   }
 }
 
-export async function insertReservation(db: Db, bookingId: string, pairing: Pairing, hours: Hours): Promise<void> {
+export async function insertReservation(
+  db: Db,
+  bookingId: string,
+  pairing: Pairing,
+  hours: Hours,
+): Promise<void> {
   const { vehicleId, driverId } = pairing;
   await db
     .insertInto('reservations')

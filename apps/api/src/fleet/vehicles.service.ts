@@ -1,7 +1,13 @@
 import { presetFarePaise, toGrams, toKg, toPaise, toRupees } from '@rural-cargo/shared';
 import type { NewVehicle, Page, Vehicle, VehicleBrief } from '@rural-cargo/shared/wire';
 import { randomUUID } from 'node:crypto';
-import { addRole, holdUser, requireGoodStanding, toContact, usersById } from '../auth/users.service';
+import {
+  addRole,
+  holdUser,
+  requireGoodStanding,
+  toContact,
+  usersById,
+} from '../auth/users.service';
 import type { Context, Tx } from '../platform/context';
 import { found, Refusal } from '../platform/errors';
 import { emitToUsers } from '../platform/realtime';
@@ -16,8 +22,13 @@ export function toVehicleBrief({ id, regNo, type, capacityGrams }: VehicleRow): 
   return { id, regNo, type, capacityKg: toKg(capacityGrams) };
 }
 
-export function presetRatesOf(vehicle: VehicleRow): Pick<Vehicle, 'presetRatePerKm' | 'presetRatePerKg'> {
-  return { presetRatePerKm: toRupees(vehicle.paisePerKm), presetRatePerKg: toRupees(vehicle.paisePerKg) };
+export function presetRatesOf(
+  vehicle: VehicleRow,
+): Pick<Vehicle, 'presetRatePerKm' | 'presetRatePerKg'> {
+  return {
+    presetRatePerKm: toRupees(vehicle.paisePerKm),
+    presetRatePerKg: toRupees(vehicle.paisePerKg),
+  };
 }
 
 /** Null if the vehicle is too small, or its owner has set no rates. */
@@ -25,7 +36,11 @@ export function presetPaise(vehicle: VehicleRow, roadKm: number, grams: number):
   return (vehicle.capacityGrams >= grams && presetFarePaise(vehicle, roadKm, grams)) || null;
 }
 
-export async function presentVehicles(ctx: Context, rows: VehicleRow[], readerId: string): Promise<Vehicle[]> {
+export async function presentVehicles(
+  ctx: Context,
+  rows: VehicleRow[],
+  readerId: string,
+): Promise<Vehicle[]> {
   const users = await usersById(ctx, present(rows.map(({ driverId }) => driverId)));
   return rows.map((row) => ({
     ...toVehicleBrief(row),
@@ -38,7 +53,11 @@ export async function presentVehicles(ctx: Context, rows: VehicleRow[], readerId
   }));
 }
 
-export async function presentVehicle(ctx: Context, row: VehicleRow, readerId: string): Promise<Vehicle> {
+export async function presentVehicle(
+  ctx: Context,
+  row: VehicleRow,
+  readerId: string,
+): Promise<Vehicle> {
   return found((await presentVehicles(ctx, [row], readerId))[0]);
 }
 
@@ -52,7 +71,9 @@ export async function getVehicle(ctx: Context, id: string): Promise<VehicleRow> 
 
 /** The owner and the driver both run a vehicle; anyone else finds nothing. */
 export function requireOperator(vehicle: VehicleRow, userId: string): VehicleRow {
-  return found(!vehicle.deletedAt && [vehicle.ownerId, vehicle.driverId].includes(userId) && vehicle);
+  return found(
+    !vehicle.deletedAt && [vehicle.ownerId, vehicle.driverId].includes(userId) && vehicle,
+  );
 }
 
 /** Smallest first. */
@@ -64,7 +85,11 @@ export function vehiclesInviting(ctx: Context, phone: string): Promise<VehicleRo
   return vehicles.selectInvitations(ctx.db, phone);
 }
 
-export function ownedVehicles(ctx: Context, ownerId: string, cursor: string | undefined): Promise<Page<VehicleRow>> {
+export function ownedVehicles(
+  ctx: Context,
+  ownerId: string,
+  cursor: string | undefined,
+): Promise<Page<VehicleRow>> {
   return vehicles.pageOwnedVehicles(ctx.db, ownerId, cursor);
 }
 
@@ -73,7 +98,10 @@ export function announceFleetChange(tx: Tx, userIds: (string | null)[]): void {
 }
 
 type VehicleFields = Omit<NewVehicle, 'id' | 'driverId'>;
-type VehicleColumns = Pick<VehicleRow, 'regNo' | 'type' | 'capacityGrams' | 'paisePerKm' | 'paisePerKg'>;
+type VehicleColumns = Pick<
+  VehicleRow,
+  'regNo' | 'type' | 'capacityGrams' | 'paisePerKm' | 'paisePerKg'
+>;
 
 export function toVehicleColumns(fields: VehicleFields): VehicleColumns {
   return {
@@ -102,7 +130,11 @@ export async function addVehicle(tx: Tx, ownerId: string, input: NewVehicle): Pr
 }
 
 /** The caller holds the vehicle's lock, and sees to its trips, offers and bookings. */
-export async function saveVehicle(tx: Tx, before: VehicleRow, change: VehicleUpdate): Promise<VehicleRow> {
+export async function saveVehicle(
+  tx: Tx,
+  before: VehicleRow,
+  change: VehicleUpdate,
+): Promise<VehicleRow> {
   const after = await vehicles.updateVehicle(tx.db, before.id, change);
   announceFleetChange(tx, [before.ownerId, before.driverId, after.driverId]);
   return after;

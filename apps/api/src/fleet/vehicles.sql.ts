@@ -31,10 +31,18 @@ declare module '../platform/database' {
 export type VehicleRow = Selectable<VehiclesTable>;
 export type VehicleUpdate = Updateable<VehiclesTable>;
 
-const refuseDuplicate = refuseBreach({ vehicles_pkey: 'id_taken', vehicles_reg_no: 'reg_no_taken' });
+const refuseDuplicate = refuseBreach({
+  vehicles_pkey: 'id_taken',
+  vehicles_reg_no: 'reg_no_taken',
+});
 
 export function insertVehicle(db: Db, vehicle: Insertable<VehiclesTable>): Promise<VehicleRow> {
-  return db.insertInto('vehicles').values(vehicle).returningAll().executeTakeFirstOrThrow().catch(refuseDuplicate);
+  return db
+    .insertInto('vehicles')
+    .values(vehicle)
+    .returningAll()
+    .executeTakeFirstOrThrow()
+    .catch(refuseDuplicate);
 }
 
 export function updateVehicle(db: Db, id: string, change: VehicleUpdate): Promise<VehicleRow> {
@@ -48,10 +56,19 @@ export function updateVehicle(db: Db, id: string, change: VehicleUpdate): Promis
 }
 
 export function lockVehicleRow(db: Db, id: string): Promise<VehicleRow> {
-  return db.selectFrom('vehicles').selectAll().where('id', '=', id).forNoKeyUpdate().executeTakeFirstOrThrow();
+  return db
+    .selectFrom('vehicles')
+    .selectAll()
+    .where('id', '=', id)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow();
 }
 
-export async function selectVehicles(db: Db, by: 'id' | 'driverId', ids: string[]): Promise<VehicleRow[]> {
+export async function selectVehicles(
+  db: Db,
+  by: 'id' | 'driverId',
+  ids: string[],
+): Promise<VehicleRow[]> {
   if (ids.length === 0) return [];
   return db
     .selectFrom('vehicles')
@@ -63,10 +80,23 @@ export async function selectVehicles(db: Db, by: 'id' | 'driverId', ids: string[
 }
 
 export function selectInvitations(db: Db, phone: string): Promise<VehicleRow[]> {
-  return db.selectFrom('vehicles').selectAll().where('invitedPhone', '=', phone).orderBy('id').execute();
+  return db
+    .selectFrom('vehicles')
+    .selectAll()
+    .where('invitedPhone', '=', phone)
+    .orderBy('id')
+    .execute();
 }
 
-export function pageOwnedVehicles(db: Db, ownerId: string, cursor: string | undefined): Promise<Page<VehicleRow>> {
-  const owned = db.selectFrom('vehicles').selectAll().where('ownerId', '=', ownerId).where('deletedAt', 'is', null);
+export function pageOwnedVehicles(
+  db: Db,
+  ownerId: string,
+  cursor: string | undefined,
+): Promise<Page<VehicleRow>> {
+  const owned = db
+    .selectFrom('vehicles')
+    .selectAll()
+    .where('ownerId', '=', ownerId)
+    .where('deletedAt', 'is', null);
   return pageBy(owned, 'createdAt', 'asc', cursor);
 }

@@ -10,7 +10,9 @@ import type { OfferFilter, OfferRow } from './offers.sql';
 export type { OfferFilter, OfferRow };
 
 export function offerStatus(ctx: Context, offer: OfferRow): OfferStatus {
-  return offer.status === 'pending' && ctx.clock.now() >= offer.expiresAt ? 'expired' : offer.status;
+  return offer.status === 'pending' && ctx.clock.now() >= offer.expiresAt
+    ? 'expired'
+    : offer.status;
 }
 
 export function liveOffers(ctx: Context, rows: OfferRow[]): OfferRow[] {
@@ -62,7 +64,11 @@ export function driversWithOffers(ctx: Context): Promise<string[]> {
   return offers.selectOfferingDrivers(ctx.db);
 }
 
-export function offersSentBy(ctx: Context, userId: string, query: SentOffersQuery): Promise<Page<OfferRow>> {
+export function offersSentBy(
+  ctx: Context,
+  userId: string,
+  query: SentOffersQuery,
+): Promise<Page<OfferRow>> {
   return offers.pageOffers(ctx.db, query.as, userId, query.cursor);
 }
 
@@ -71,6 +77,20 @@ export function saveOffer(tx: Tx, offer: OfferRow, hours: Hours): Promise<void> 
 }
 
 /** The caller holds their bookings' locks, and took `asOf` before it judged them live. */
-export function closeOffers(tx: Tx, rows: OfferRow[], status: OfferStatus, asOf: Date): Promise<OfferRow[]> {
-  return offers.closePending(tx.db, rows.map(({ id }) => id), status, asOf);
+export function closeOffers(
+  tx: Tx,
+  rows: OfferRow[],
+  status: OfferStatus,
+  asOf: Date,
+): Promise<OfferRow[]> {
+  return offers.closePending(
+    tx.db,
+    rows.map(({ id }) => id),
+    status,
+    asOf,
+  );
+}
+
+export async function presentOffer(ctx: Context, row: OfferRow): Promise<Offer> {
+  return toOffer(ctx, row, await loadDirectory(ctx, [row]));
 }

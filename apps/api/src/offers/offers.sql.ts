@@ -48,7 +48,11 @@ export async function insertOffer(db: Db, offer: OfferRow, hours: Hours): Promis
     .catch(refuseBreach({ offers_pkey: 'id_taken' }));
 }
 
-export function selectOffers(db: Db, filter: OfferFilter, pendingOnly: boolean): Promise<OfferRow[]> {
+export function selectOffers(
+  db: Db,
+  filter: OfferFilter,
+  pendingOnly: boolean,
+): Promise<OfferRow[]> {
   return db
     .selectFrom('offers')
     .selectAll()
@@ -66,7 +70,12 @@ export async function selectOfferingDrivers(db: Db): Promise<string[]> {
 }
 
 /** An offer that had already run out is recorded as expired, whatever closes it. */
-export function closePending(db: Db, ids: string[], status: OfferStatus, now: Date): Promise<OfferRow[]> {
+export function closePending(
+  db: Db,
+  ids: string[],
+  status: OfferStatus,
+  now: Date,
+): Promise<OfferRow[]> {
   return db
     .updateTable('offers')
     .set({ status: sql`case when expires_at <= ${now} then 'expired' else ${status} end` })
@@ -76,6 +85,16 @@ export function closePending(db: Db, ids: string[], status: OfferStatus, now: Da
     .execute();
 }
 
-export function pageOffers(db: Db, side: 'driver' | 'owner', userId: string, cursor: string | undefined): Promise<Page<OfferRow>> {
-  return pageBy(db.selectFrom('offers').selectAll().where(`${side}Id`, '=', userId), 'createdAt', 'desc', cursor);
+export function pageOffers(
+  db: Db,
+  side: 'driver' | 'owner',
+  userId: string,
+  cursor: string | undefined,
+): Promise<Page<OfferRow>> {
+  return pageBy(
+    db.selectFrom('offers').selectAll().where(`${side}Id`, '=', userId),
+    'createdAt',
+    'desc',
+    cursor,
+  );
 }

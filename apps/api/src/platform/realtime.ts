@@ -14,7 +14,8 @@ export type ClientSocket = Socket<ClientEvents, ServerEvents, NoEvents, SocketDa
 
 export const userRoom = (userId: string): string => `user:${userId}`;
 /** A booking's room has a part for each person, so one who stops being a party hears no more. */
-export const bookingRoom = (bookingId: string, userId: string): string => `booking:${bookingId}:${userId}`;
+export const bookingRoom = (bookingId: string, userId: string): string =>
+  `booking:${bookingId}:${userId}`;
 export const sessionRoom = (tokenHash: string): string => `session:${tokenHash}`;
 
 export function createRealtime({ engine }: Database, log: Logger): Realtime {

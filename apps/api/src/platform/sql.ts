@@ -1,3 +1,4 @@
+import { boundsAround, type LatLng } from '@rural-cargo/shared/geo';
 import { sql, type ColumnType, type RawBuilder } from 'kysely';
 
 /** A jsonb column. It is written as text, because the driver would send an array as an SQL array. */
@@ -15,6 +16,11 @@ export interface Hours {
 
 export function rangeOf({ from, to }: Hours): RawBuilder<string> {
   return sql`tstzrange(${from}, ${to})`;
+}
+
+export function boxAround(centre: LatLng, km: number): RawBuilder<string> {
+  const { west, south, east, north } = boundsAround(centre, km);
+  return sql`box(point(${west}, ${south}), point(${east}, ${north}))`;
 }
 
 export function present<Value>(values: (Value | null | undefined)[]): Value[] {

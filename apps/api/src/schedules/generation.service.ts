@@ -1,11 +1,22 @@
-import { addIndiaDays, indiaDate, indiaInstant, indiaWeekday, SHARED_HIRE } from '@rural-cargo/shared';
+import {
+  addIndiaDays,
+  indiaDate,
+  indiaInstant,
+  indiaWeekday,
+  SHARED_HIRE,
+} from '@rural-cargo/shared';
 import type { WeeklySchedule } from '@rural-cargo/shared/wire';
 import { isInGoodStanding } from '../auth/users.service';
 import { lockCrew, type Crew } from '../fleet/crew.service';
 import { shifted } from '../platform/clock';
 import { transact, type Context, type Tx } from '../platform/context';
 import { addScheduledTrip, datesTaken } from '../trips/publishing.service';
-import { selectSchedules, selectVehiclesDue, updateSchedule, type ScheduleRow } from './schedules.sql';
+import {
+  selectSchedules,
+  selectVehiclesDue,
+  updateSchedule,
+  type ScheduleRow,
+} from './schedules.sql';
 
 type Skipped = WeeklySchedule['skipped'];
 
@@ -17,7 +28,12 @@ function nextDeparture({ weekdays, departTime }: ScheduleRow, after: Date): Date
 }
 
 /** Makes the trip, or says why not. */
-async function tryTrip(tx: Tx, schedule: ScheduleRow, crew: Crew, departAt: Date): Promise<Skipped[number]['reason'] | null> {
+async function tryTrip(
+  tx: Tx,
+  schedule: ScheduleRow,
+  crew: Crew,
+  departAt: Date,
+): Promise<Skipped[number]['reason'] | null> {
   const { vehicle, owner, driver } = crew;
   if (!vehicle.active || !isInGoodStanding(owner)) return 'vehicle_inactive';
   if (!driver || !isInGoodStanding(driver.user)) return 'vehicle_no_driver';
@@ -25,7 +41,11 @@ async function tryTrip(tx: Tx, schedule: ScheduleRow, crew: Crew, departAt: Date
 }
 
 /** Makes the trips that are missing from the next 14 days. The caller holds the crew's lock. */
-export async function generateTrips(tx: Tx, schedule: ScheduleRow, crew: Crew): Promise<ScheduleRow> {
+export async function generateTrips(
+  tx: Tx,
+  schedule: ScheduleRow,
+  crew: Crew,
+): Promise<ScheduleRow> {
   const now = tx.clock.now();
   const horizon = shifted(now, SHARED_HIRE.scheduleAheadMs);
   const taken = await datesTaken(tx, schedule.id);

@@ -1,4 +1,11 @@
-import { idParams, newScheduleSchema, pageOf, pageQuery, scheduleChangeSchema, scheduleSchema } from '@rural-cargo/shared/wire';
+import {
+  idParams,
+  newScheduleSchema,
+  pageOf,
+  pageQuery,
+  scheduleChangeSchema,
+  scheduleSchema,
+} from '@rural-cargo/shared/wire';
 import type { Feature } from '../platform/feature';
 import { write } from '../platform/http/api';
 import { generateDueTrips } from './generation.service';
@@ -9,20 +16,42 @@ export const schedulesFeature: Feature = {
   routes(api, ctx) {
     const response = { 200: scheduleSchema };
 
-    api.post('/schedules', { schema: { summary: 'Add a weekly schedule and its trips', body: newScheduleSchema, response } }, (request) =>
-      write(request, (tx) => addSchedule(tx, request.userId, request.body)),
+    api.post(
+      '/schedules',
+      {
+        schema: {
+          summary: 'Add a weekly schedule and its trips',
+          body: newScheduleSchema,
+          response,
+        },
+      },
+      (request) => write(request, (tx) => addSchedule(tx, request.userId, request.body)),
     );
 
     api.get(
       '/schedules',
-      { schema: { summary: "An owner's schedules", querystring: pageQuery, response: { 200: pageOf(scheduleSchema) } } },
+      {
+        schema: {
+          summary: "An owner's schedules",
+          querystring: pageQuery,
+          response: { 200: pageOf(scheduleSchema) },
+        },
+      },
       ({ userId, query }) => listSchedules(ctx, userId, query.cursor),
     );
 
     api.patch(
       '/schedules/:id',
-      { schema: { summary: 'Edit, pause or resume a schedule', params: idParams, body: scheduleChangeSchema, response } },
-      (request) => write(request, (tx) => changeSchedule(tx, request.userId, request.params.id, request.body)),
+      {
+        schema: {
+          summary: 'Edit, pause or resume a schedule',
+          params: idParams,
+          body: scheduleChangeSchema,
+          response,
+        },
+      },
+      (request) =>
+        write(request, (tx) => changeSchedule(tx, request.userId, request.params.id, request.body)),
     );
   },
 };

@@ -6,7 +6,12 @@ import type { Context, Tx } from '../platform/context';
 import { found } from '../platform/errors';
 import { mapPage } from '../platform/paging';
 import { follow } from '../platform/sql';
-import { changeOffering, makeOffering, presentOffering, toOfferingColumns } from '../trips/offering';
+import {
+  changeOffering,
+  makeOffering,
+  presentOffering,
+  toOfferingColumns,
+} from '../trips/offering';
 import { saveTrips, upcomingTrips } from '../trips/trips.service';
 import { generateTrips } from './generation.service';
 import * as schedules from './schedules.sql';
@@ -19,14 +24,25 @@ function toSchedule(row: ScheduleRow, vehicle: VehicleRow): WeeklySchedule {
 
 const inOrder = (weekdays: number[]): number[] => [...new Set(weekdays)].sort();
 
-export function listSchedules(ctx: Context, ownerId: string, cursor: string | undefined): Promise<Page<WeeklySchedule>> {
+export function listSchedules(
+  ctx: Context,
+  ownerId: string,
+  cursor: string | undefined,
+): Promise<Page<WeeklySchedule>> {
   return mapPage(schedules.pageSchedules(ctx.db, ownerId, cursor), async (rows) => {
-    const vehicles = await vehiclesById(ctx, rows.map(({ vehicleId }) => vehicleId));
+    const vehicles = await vehiclesById(
+      ctx,
+      rows.map(({ vehicleId }) => vehicleId),
+    );
     return rows.map((row) => toSchedule(row, follow(vehicles, row.vehicleId)));
   });
 }
 
-export async function addSchedule(tx: Tx, ownerId: string, input: NewSchedule): Promise<WeeklySchedule> {
+export async function addSchedule(
+  tx: Tx,
+  ownerId: string,
+  input: NewSchedule,
+): Promise<WeeklySchedule> {
   const crew = await lockCrew(tx, input.vehicleId);
   const vehicle = found(crew.owner.id === ownerId && !crew.vehicle.deletedAt && crew.vehicle);
   requireReady(tx, crew, ownerId);
@@ -45,9 +61,16 @@ export async function addSchedule(tx: Tx, ownerId: string, input: NewSchedule): 
 }
 
 /** Trips with bookings stay as they are; the empty ones are made again on the new terms. */
-export async function changeSchedule(tx: Tx, ownerId: string, id: string, change: ScheduleChange): Promise<WeeklySchedule> {
+export async function changeSchedule(
+  tx: Tx,
+  ownerId: string,
+  id: string,
+  change: ScheduleChange,
+): Promise<WeeklySchedule> {
   const load = async (): Promise<ScheduleRow> =>
-    found((await schedules.selectSchedules(tx.db, 'id', id)).find((row) => row.ownerId === ownerId));
+    found(
+      (await schedules.selectSchedules(tx.db, 'id', id)).find((row) => row.ownerId === ownerId),
+    );
   const crew = await lockCrew(tx, (await load()).vehicleId);
   const before = await load();
   const offering = await changeOffering(tx, crew.vehicle, before, change);

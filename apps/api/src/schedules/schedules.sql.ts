@@ -34,22 +34,50 @@ export function insertSchedule(db: Db, schedule: Insertable<SchedulesTable>): Pr
     .catch(refuseBreach({ schedules_pkey: 'id_taken' }));
 }
 
-export function updateSchedule(db: Db, id: string, change: Updateable<SchedulesTable>): Promise<ScheduleRow> {
-  return db.updateTable('schedules').set(change).where('id', '=', id).returningAll().executeTakeFirstOrThrow();
+export function updateSchedule(
+  db: Db,
+  id: string,
+  change: Updateable<SchedulesTable>,
+): Promise<ScheduleRow> {
+  return db
+    .updateTable('schedules')
+    .set(change)
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
 }
 
-export function selectSchedules(db: Db, by: 'id' | 'vehicleId', id: string): Promise<ScheduleRow[]> {
+export function selectSchedules(
+  db: Db,
+  by: 'id' | 'vehicleId',
+  id: string,
+): Promise<ScheduleRow[]> {
   return db.selectFrom('schedules').selectAll().where(by, '=', id).orderBy('createdAt').execute();
 }
 
 export function selectVehiclesDue(db: Db, now: Date): Promise<{ vehicleId: string }[]> {
-  return db.selectFrom('schedules').select('vehicleId').distinct().where('active', '=', true).where('dueAt', '<=', now).execute();
+  return db
+    .selectFrom('schedules')
+    .select('vehicleId')
+    .distinct()
+    .where('active', '=', true)
+    .where('dueAt', '<=', now)
+    .execute();
 }
 
 export async function deleteSchedulesOf(db: Db, vehicleId: string): Promise<void> {
   await db.deleteFrom('schedules').where('vehicleId', '=', vehicleId).execute();
 }
 
-export function pageSchedules(db: Db, ownerId: string, cursor: string | undefined): Promise<Page<ScheduleRow>> {
-  return pageBy(db.selectFrom('schedules').selectAll().where('ownerId', '=', ownerId), 'createdAt', 'asc', cursor);
+export function pageSchedules(
+  db: Db,
+  ownerId: string,
+  cursor: string | undefined,
+): Promise<Page<ScheduleRow>> {
+  return pageBy(
+    db.selectFrom('schedules').selectAll().where('ownerId', '=', ownerId),
+    'createdAt',
+    'asc',
+    cursor,
+  );
 }

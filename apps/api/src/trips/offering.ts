@@ -24,7 +24,9 @@ export type TimedOffering = Offering & { travelMs: number };
 
 type OfferingFields = Omit<NewTrip, 'id' | 'vehicleId' | 'departAt'>;
 
-export function toOfferingColumns(offering: Offering): Omit<Offering, Stops> & Record<Stops, string> {
+export function toOfferingColumns(
+  offering: Offering,
+): Omit<Offering, Stops> & Record<Stops, string> {
   const { vehicleId, ownerId, routeId, capacityGrams, paisePerKg } = offering;
   return {
     vehicleId,
@@ -60,12 +62,18 @@ function spaceAndRate(
 ): Pick<Offering, 'capacityGrams' | 'paisePerKg'> {
   const capacityGrams = toGrams(fields.capacityKg);
   if (capacityGrams > vehicle.capacityGrams) {
-    throw new Refusal('capacity_over_vehicle', { params: { capacityKg: toKg(vehicle.capacityGrams) } });
+    throw new Refusal('capacity_over_vehicle', {
+      params: { capacityKg: toKg(vehicle.capacityGrams) },
+    });
   }
   return { capacityGrams, paisePerKg: toPaise(fields.ratePerKg) };
 }
 
-export async function makeOffering(tx: Tx, vehicle: VehicleRow, fields: OfferingFields): Promise<TimedOffering> {
+export async function makeOffering(
+  tx: Tx,
+  vehicle: VehicleRow,
+  fields: OfferingFields,
+): Promise<TimedOffering> {
   const { origin, via = [], destination, routePolyline } = fields;
   const terms = spaceAndRate(vehicle, fields);
   const route = await storeRoute(tx, { origin, via, destination, routePolyline });

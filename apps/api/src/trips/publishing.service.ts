@@ -9,15 +9,29 @@ import type { Context, Tx } from '../platform/context';
 import { found, Refusal } from '../platform/errors';
 import type { Hours } from '../platform/sql';
 import { changeOffering, makeOffering, toOfferingColumns, type TimedOffering } from './offering';
-import { hoursOfTrip, isTakingLoads, lockTrip, presentTrip, requireOwnTrip, saveTrips, tripsDuring } from './trips.service';
+import {
+  hoursOfTrip,
+  isTakingLoads,
+  lockTrip,
+  presentTrip,
+  requireOwnTrip,
+  saveTrips,
+  tripsDuring,
+} from './trips.service';
 import { insertTrips, selectScheduledDates, type NewTripRow } from './trips.sql';
 
 export function requireNotTooFar(ctx: Context, instant: Date): void {
-  if (instant > shifted(ctx.clock.now(), LIMITS.daysAhead * DAY_MS)) throw new Refusal('time_too_far');
+  if (instant > shifted(ctx.clock.now(), LIMITS.daysAhead * DAY_MS))
+    throw new Refusal('time_too_far');
 }
 
 /** A trip that is already on the road may be published; one that has arrived may not. */
-async function requireFreeHours(tx: Tx, pairing: Pairing, hours: Hours, tripId: string): Promise<void> {
+async function requireFreeHours(
+  tx: Tx,
+  pairing: Pairing,
+  hours: Hours,
+  tripId: string,
+): Promise<void> {
   if (hours.to <= tx.clock.now()) throw new Refusal('time_in_past');
   requireNotTooFar(tx, hours.from);
   const others = await tripsDuring(tx, [pairing.vehicleId], hours);
@@ -25,8 +39,17 @@ async function requireFreeHours(tx: Tx, pairing: Pairing, hours: Hours, tripId: 
   if ((await reservedAmong(tx, [pairing], hours)).length > 0) throw new Refusal('vehicle_busy');
 }
 
-function tripColumns(offering: TimedOffering, driverId: string, departAt: Date): Omit<NewTripRow, 'id'> {
-  return { ...toOfferingColumns(offering), driverId, departAt, arriveAt: shifted(departAt, offering.travelMs) };
+function tripColumns(
+  offering: TimedOffering,
+  driverId: string,
+  departAt: Date,
+): Omit<NewTripRow, 'id'> {
+  return {
+    ...toOfferingColumns(offering),
+    driverId,
+    departAt,
+    arriveAt: shifted(departAt, offering.travelMs),
+  };
 }
 
 export async function publishTrip(tx: Tx, userId: string, input: NewTrip): Promise<Trip> {
@@ -41,7 +64,12 @@ export async function publishTrip(tx: Tx, userId: string, input: NewTrip): Promi
   return presentTrip(tx, found(trip));
 }
 
-export async function changeTrip(tx: Tx, userId: string, id: string, change: TripChange): Promise<Trip> {
+export async function changeTrip(
+  tx: Tx,
+  userId: string,
+  id: string,
+  change: TripChange,
+): Promise<Trip> {
   const { trip, crew } = await lockTrip(tx, id);
   requireOwnTrip(trip, userId);
   if (!isTakingLoads(tx, trip)) throw new Refusal('trip_closed');
@@ -49,7 +77,8 @@ export async function changeTrip(tx: Tx, userId: string, id: string, change: Tri
   const offering = await changeOffering(tx, crew.vehicle, { ...trip, travelMs }, change);
   const columns = tripColumns(offering, trip.driverId, new Date(change.departAt ?? trip.departAt));
   const moved = offering.routeId !== trip.routeId || +columns.departAt !== +trip.departAt;
-  if (trip.bookedGrams > 0 && (moved || offering.paisePerKg !== trip.paisePerKg)) throw new Refusal('trip_frozen');
+  if (trip.bookedGrams > 0 && (moved || offering.paisePerKg !== trip.paisePerKg))
+    throw new Refusal('trip_frozen');
   if (offering.capacityGrams < trip.bookedGrams) {
     throw new Refusal('capacity_below_booked', { params: { bookedKg: toKg(trip.bookedGrams) } });
   }

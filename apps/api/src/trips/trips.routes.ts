@@ -1,4 +1,11 @@
-import { idParams, newTripSchema, pageOf, tripChangeSchema, tripListQuery, tripSchema } from '@rural-cargo/shared/wire';
+import {
+  idParams,
+  newTripSchema,
+  pageOf,
+  tripChangeSchema,
+  tripListQuery,
+  tripSchema,
+} from '@rural-cargo/shared/wire';
 import type { Feature } from '../platform/feature';
 import { write } from '../platform/http/api';
 import { changeTrip, closeTrip, publishTrip } from './publishing.service';
@@ -16,20 +23,34 @@ export const tripsFeature: Feature = {
 
     api.get(
       '/trips',
-      { schema: { summary: 'The trips that one owns or drives', querystring: tripListQuery, response: { 200: pageOf(tripSchema) } } },
+      {
+        schema: {
+          summary: 'The trips that one owns or drives',
+          querystring: tripListQuery,
+          response: { 200: pageOf(tripSchema) },
+        },
+      },
       ({ userId, query }) => listTrips(ctx, userId, query),
     );
 
-    api.get('/trips/:id', { schema: { summary: 'A trip with its route', ...oneTrip } }, async ({ userId, params }) =>
-      presentTrip(ctx, requireOwnTrip(await getTrip(ctx, params.id), userId)),
+    api.get(
+      '/trips/:id',
+      { schema: { summary: 'A trip with its route', ...oneTrip } },
+      async ({ userId, params }) =>
+        presentTrip(ctx, requireOwnTrip(await getTrip(ctx, params.id), userId)),
     );
 
-    api.patch('/trips/:id', { schema: { summary: 'Edit a trip', body: tripChangeSchema, ...oneTrip } }, (request) =>
-      write(request, (tx) => changeTrip(tx, request.userId, request.params.id, request.body)),
+    api.patch(
+      '/trips/:id',
+      { schema: { summary: 'Edit a trip', body: tripChangeSchema, ...oneTrip } },
+      (request) =>
+        write(request, (tx) => changeTrip(tx, request.userId, request.params.id, request.body)),
     );
 
-    api.post('/trips/:id/close', { schema: { summary: 'Stop taking loads', ...oneTrip } }, (request) =>
-      write(request, (tx) => closeTrip(tx, request.userId, request.params.id)),
+    api.post(
+      '/trips/:id/close',
+      { schema: { summary: 'Stop taking loads', ...oneTrip } },
+      (request) => write(request, (tx) => closeTrip(tx, request.userId, request.params.id)),
     );
   },
 };

@@ -14,7 +14,10 @@ import type { TripRow, TripUpdate } from './trips.sql';
 
 export type { TripRow };
 
-export const hoursOfTrip = (trip: Pick<TripRow, 'departAt' | 'arriveAt'>): Hours => ({ from: trip.departAt, to: trip.arriveAt });
+export const hoursOfTrip = (trip: Pick<TripRow, 'departAt' | 'arriveAt'>): Hours => ({
+  from: trip.departAt,
+  to: trip.arriveAt,
+});
 
 export const freeGrams = (trip: TripRow): number => trip.capacityGrams - trip.bookedGrams;
 
@@ -31,7 +34,10 @@ export function isTakingLoads(ctx: Context, trip: TripRow): boolean {
 }
 
 export async function presentTrips(ctx: Context, rows: TripRow[]): Promise<Trip[]> {
-  const vehicles = await vehiclesById(ctx, rows.map(({ vehicleId }) => vehicleId));
+  const vehicles = await vehiclesById(
+    ctx,
+    rows.map(({ vehicleId }) => vehicleId),
+  );
   return rows.map((row) => ({
     id: row.id,
     ...presentOffering(row, follow(vehicles, row.vehicleId)),
@@ -65,7 +71,9 @@ export async function lockTrip(tx: Tx, id: string): Promise<{ trip: TripRow; cre
 }
 
 export function listTrips(ctx: Context, userId: string, query: TripListQuery): Promise<Page<Trip>> {
-  return mapPage(trips.pageTrips(ctx.db, userId, query, ctx.clock.now()), (rows) => presentTrips(ctx, rows));
+  return mapPage(trips.pageTrips(ctx.db, userId, query, ctx.clock.now()), (rows) =>
+    presentTrips(ctx, rows),
+  );
 }
 
 export function tripsDuring(ctx: Context, vehicleIds: string[], hours: Hours): Promise<TripRow[]> {
@@ -77,7 +85,11 @@ export function upcomingTrips(ctx: Context, vehicleId: string): Promise<TripRow[
 }
 
 export function saveTrips(tx: Tx, rows: TripRow[], change: TripUpdate): Promise<TripRow[]> {
-  return trips.updateTrips(tx.db, rows.map(({ id }) => id), change);
+  return trips.updateTrips(
+    tx.db,
+    rows.map(({ id }) => id),
+    change,
+  );
 }
 
 export function changeLoad(tx: Tx, tripId: string, grams: number, bookings: 1 | -1): Promise<void> {
@@ -85,8 +97,15 @@ export function changeLoad(tx: Tx, tripId: string, grams: number, bookings: 1 | 
 }
 
 /** Gives a test of whether a fixed hire or a booked trip holds a vehicle or its driver then. */
-export async function busyTest(ctx: Context, among: Pairing[], hours: Hours): Promise<(pairing: Pairing) => boolean> {
-  const held = [...(await reservedAmong(ctx, among, hours)), ...(await trips.selectLoaded(ctx.db, among, hours))];
+export async function busyTest(
+  ctx: Context,
+  among: Pairing[],
+  hours: Hours,
+): Promise<(pairing: Pairing) => boolean> {
+  const held = [
+    ...(await reservedAmong(ctx, among, hours)),
+    ...(await trips.selectLoaded(ctx.db, among, hours)),
+  ];
   const ids = new Set(held.flatMap(({ vehicleId, driverId }) => [vehicleId, driverId]));
   return ({ vehicleId, driverId }) => ids.has(vehicleId) || ids.has(driverId);
 }

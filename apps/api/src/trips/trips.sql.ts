@@ -1,5 +1,12 @@
 import type { Page, TripListQuery } from '@rural-cargo/shared/wire';
-import { sql, type Generated, type Insertable, type RawBuilder, type Selectable, type UpdateObject } from 'kysely';
+import {
+  sql,
+  type Generated,
+  type Insertable,
+  type RawBuilder,
+  type Selectable,
+  type UpdateObject,
+} from 'kysely';
 import type { Pairing } from '../fleet/reservations.service';
 import type { Db, Tables } from '../platform/database';
 import { refuseBreach } from '../platform/errors';
@@ -42,7 +49,12 @@ function overlaps({ from, to }: Hours): RawBuilder<boolean> {
 }
 
 export function insertTrips(db: Db, trips: NewTripRow[]): Promise<TripRow[]> {
-  return db.insertInto('trips').values(trips).returningAll().execute().catch(refuseBreach({ trips_pkey: 'id_taken' }));
+  return db
+    .insertInto('trips')
+    .values(trips)
+    .returningAll()
+    .execute()
+    .catch(refuseBreach({ trips_pkey: 'id_taken' }));
 }
 
 export function selectTrip(db: Db, id: string, lock = false): Promise<TripRow | undefined> {
@@ -59,7 +71,12 @@ export async function updateTrips(db: Db, ids: string[], change: TripUpdate): Pr
   return db.updateTable('trips').set(change).where('id', '=', anyOf(ids)).returningAll().execute();
 }
 
-export async function addToLoad(db: Db, id: string, grams: number, bookings: number): Promise<void> {
+export async function addToLoad(
+  db: Db,
+  id: string,
+  grams: number,
+  bookings: number,
+): Promise<void> {
   await updateTrips(db, [id], {
     bookedGrams: sql`booked_grams + ${grams}`,
     liveBookings: sql`live_bookings + ${bookings}`,
@@ -78,7 +95,12 @@ export function selectRunning(db: Db, vehicleIds: string[], hours: Hours): Promi
 }
 
 export function selectUpcoming(db: Db, vehicleId: string, now: Date): Promise<TripRow[]> {
-  return db.selectFrom('trips').selectAll().where('vehicleId', '=', vehicleId).where(isUpcoming(now)).execute();
+  return db
+    .selectFrom('trips')
+    .selectAll()
+    .where('vehicleId', '=', vehicleId)
+    .where(isUpcoming(now))
+    .execute();
 }
 
 export function selectLoaded(db: Db, among: Pairing[], hours: Hours): Promise<Pairing[]> {
@@ -87,12 +109,18 @@ export function selectLoaded(db: Db, among: Pairing[], hours: Hours): Promise<Pa
   return db
     .selectFrom('trips')
     .select(['vehicleId', 'driverId'])
-    .where(sql<boolean>`live_bookings > 0 and (vehicle_id = ${vehicleIds} or driver_id = ${driverIds})`)
+    .where(
+      sql<boolean>`live_bookings > 0 and (vehicle_id = ${vehicleIds} or driver_id = ${driverIds})`,
+    )
     .where(overlaps(hours))
     .execute();
 }
 
-export async function selectScheduledDates(db: Db, scheduleId: string, from: string): Promise<(string | null)[]> {
+export async function selectScheduledDates(
+  db: Db,
+  scheduleId: string,
+  from: string,
+): Promise<(string | null)[]> {
   const rows = await db
     .selectFrom('trips')
     .select('scheduleDate')
@@ -103,7 +131,12 @@ export async function selectScheduledDates(db: Db, scheduleId: string, from: str
   return rows.map(({ scheduleDate }) => scheduleDate);
 }
 
-export function pageTrips(db: Db, userId: string, query: TripListQuery, now: Date): Promise<Page<TripRow>> {
+export function pageTrips(
+  db: Db,
+  userId: string,
+  query: TripListQuery,
+  now: Date,
+): Promise<Page<TripRow>> {
   const { as, when, scheduleId, cursor } = query;
   const sides = as ? [as] : (['owner', 'driver'] as const);
   let trips = db

@@ -44,7 +44,7 @@ export const writeHeaders = z.looseObject({
   [HEADERS.waitedMs]: z.coerce.number().min(0).optional(),
 });
 
-type WriteRequest = Pick<
+export type WriteRequest = Pick<
   FastifyRequest,
   'server' | 'headers' | 'method' | 'url' | 'body' | 'userId'
 >;

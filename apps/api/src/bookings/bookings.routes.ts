@@ -1,0 +1,127 @@
+import {
+  bookingListQuery,
+  bookingSchema,
+  idParams,
+  invoiceSchema,
+  newRatingSchema,
+  pageOf,
+  releaseSchema,
+  stageChangeSchema,
+} from '@rural-cargo/shared/wire';
+import { bookingOfInvoice, invoicePdf, invoicesOf } from '../billing/billing.service';
+import { found } from '../platform/errors';
+import type { Feature } from '../platform/feature';
+import { tappedAt } from '../platform/http/api';
+import { mapPage } from '../platform/paging';
+import { getReadableBooking } from './access.service';
+import { oneBooking, writeBooking } from './booking-reply';
+import { presentBooking, presentBookings } from './booking-view';
+import { bookingsOf, getBooking, requireParty } from './bookings.service';
+import { cancelBooking, releaseBooking } from './cancellation.service';
+import { recordExpiries } from './expiry.service';
+import { rateBooking } from './rating.service';
+import { advanceStage } from './stages.service';
+
+export const bookingsFeature: Feature = {
+  chores: [{ name: 'record-expiries', cron: '* * * * *', run: recordExpiries }],
+  routes(api, ctx) {
+    api.get(
+      '/bookings',
+      {
+        schema: {
+          summary: "One's bookings and jobs",
+          querystring: bookingListQuery,
+          response: { 200: pageOf(bookingSchema) },
+        },
+      },
+      ({ userId, query }) =>
+        mapPage(bookingsOf(ctx, userId, query), (rows) => presentBookings(ctx, rows, userId)),
+    );
+
+    api.get(
+      '/bookings/:id',
+      { schema: { summary: 'A booking', ...oneBooking } },
+      async ({ userId, params }) =>
+        presentBooking(ctx, await getReadableBooking(ctx, params.id, userId), userId),
+    );
+
+    api.post(
+      '/bookings/:id/cancel',
+      { schema: { summary: 'Cancel, as the customer', ...oneBooking } },
+      (request) =>
+        writeBooking(request, (tx) =>
+          cancelBooking(tx, request.userId, request.params.id, tappedAt(request)),
+        ),
+    );
+
+    api.post(
+      '/bookings/:id/release',
+      {
+        schema: {
+          summary: 'Give up a booking, as driver or owner',
+          body: releaseSchema,
+          ...oneBooking,
+        },
+      },
+      (request) =>
+        writeBooking(request, (tx) =>
+          releaseBooking(
+            tx,
+            request.userId,
+            request.params.id,
+            request.body.reason,
+            tappedAt(request),
+          ),
+        ),
+    );
+
+    api.post(
+      '/bookings/:id/stage',
+      { schema: { summary: 'Move to the next stage', body: stageChangeSchema, ...oneBooking } },
+      (request) =>
+        writeBooking(request, (tx) =>
+          advanceStage(tx, request.userId, request.params.id, request.body, tappedAt(request)),
+        ),
+    );
+
+    api.post(
+      '/bookings/:id/rating',
+      { schema: { summary: 'Rate a delivered booking', body: newRatingSchema, ...oneBooking } },
+      (request) =>
+        writeBooking(request, (tx) =>
+          rateBooking(tx, request.userId, request.params.id, request.body.stars),
+        ),
+    );
+
+    api.get(
+      '/bookings/:id/invoices',
+      {
+        schema: {
+          summary: "A booking's proforma and invoice",
+          params: idParams,
+          response: { 200: pageOf(invoiceSchema) },
+        },
+      },
+      async ({ userId, params }) => {
+        const { id } = requireParty(await getBooking(ctx, params.id), userId);
+        return { items: (await invoicesOf(ctx, [id])).get(id) ?? [], nextCursor: null };
+      },
+    );
+
+    api.get(
+      '/invoices/:id/pdf',
+      {
+        compress: false,
+        schema: { summary: 'An invoice as a PDF', params: idParams, produces: ['application/pdf'] },
+      },
+      async ({ userId, params }, reply) => {
+        requireParty(await getBooking(ctx, found(await bookingOfInvoice(ctx, params.id))), userId);
+        const { fileName, bytes } = await invoicePdf(ctx, params.id);
+        return reply
+          .type('application/pdf')
+          .header('content-disposition', `attachment; filename="${fileName}"`)
+          .send(bytes);
+      },
+    );
+  },
+};

@@ -1,0 +1,44 @@
+import { holdUser, requireGoodStanding } from '../auth/users.service';
+import { isOpen } from '../bookings/booking-rules';
+import {
+  getBooking,
+  lockBooking,
+  requirePriceSeen,
+  type BookingRow,
+} from '../bookings/bookings.service';
+import { confirmBooking } from '../bookings/confirmation.service';
+import { settleOffers } from '../bookings/offer-changes.service';
+import { lockCrew, requireReady } from '../fleet/crew.service';
+import { getOffer, offerStatus } from '../offers/offers.service';
+import type { Tx } from '../platform/context';
+import { found, Refusal } from '../platform/errors';
+import { requireFree, requireRoom } from './crew-checks';
+
+export async function acceptOffer(
+  tx: Tx,
+  customerId: string,
+  offerId: string,
+  expectedAmount?: number,
+): Promise<BookingRow> {
+  const { bookingId, vehicleId } = await getOffer(tx, offerId);
+  found((await getBooking(tx, bookingId)).customerId === customerId);
+  requireGoodStanding(await holdUser(tx, customerId));
+  const crew = await lockCrew(tx, vehicleId);
+  const booking = await lockBooking(tx, bookingId);
+  const offer = await getOffer(tx, offerId);
+  if (offer.status === 'accepted' && booking.status !== 'cancelled') return booking;
+
+  const asOf = tx.clock.now();
+  const status = offerStatus(tx, offer);
+  if (status === 'expired') throw new Refusal('offer_expired');
+  if (!isOpen(tx, booking)) throw new Refusal('request_closed');
+  // These come before the offer's own state, because they are why an offer gets withdrawn.
+  await requireFree(tx, offer, booking);
+  requireReady(tx, crew, customerId);
+  if (status !== 'pending' || crew.driver.user.id !== offer.driverId)
+    throw new Refusal('offer_closed');
+  requireRoom(crew.vehicle, booking.weightGrams);
+  requirePriceSeen(expectedAmount, offer.paise);
+  await settleOffers(tx, { by: 'id', ids: [offerId] }, 'accepted', asOf);
+  return confirmBooking(tx, booking, crew, offer.paise);
+}

@@ -1,0 +1,71 @@
+import type { DriverRequests } from '@rural-cargo/shared/wire';
+import { isAsked, reaches } from '../bookings/access.service';
+import { directDriverOf, isOpen } from '../bookings/booking-rules';
+import { presentBookings } from '../bookings/booking-view';
+import {
+  announceBooking,
+  lockBooking,
+  openRequests,
+  saveBooking,
+} from '../bookings/bookings.service';
+import { settleOffers } from '../bookings/offer-changes.service';
+import { recipientsOf, recordAnswer } from '../bookings/recipients.service';
+import { baseOf, getDriver } from '../fleet/drivers.service';
+import { vehiclesDrivenBy } from '../fleet/vehicles.service';
+import { queueMessages } from '../notifications/notifications.service';
+import { liveOffers, offersOn, unclosedOffers } from '../offers/offers.service';
+import type { Context, Tx } from '../platform/context';
+import { found } from '../platform/errors';
+import { mapPage, pageOfList } from '../platform/paging';
+
+/** Direct requests first, then by pickup time. */
+export async function requestsFor(
+  ctx: Context,
+  driverId: string,
+  cursor: string | undefined,
+): Promise<DriverRequests> {
+  const driver = await getDriver(ctx, driverId);
+  const base = driver.available && baseOf(driver);
+  const [vehicles, named, around, offers] = await Promise.all([
+    vehiclesDrivenBy(ctx, [driverId]),
+    openRequests(ctx, { directDriverId: driverId }),
+    base ? openRequests(ctx, { around: base, km: driver.coverageKm }) : [],
+    unclosedOffers(ctx, { by: 'driverId', ids: [driverId] }),
+  ]);
+  const groups = [
+    named.filter(directDriverOf),
+    around.filter((row) => reaches(row, driver, vehicles)),
+  ];
+  const all = groups.flatMap((group) =>
+    group.sort((a, b) => +a.pickupAt - +b.pickupAt || a.ref - b.ref),
+  );
+  const answers = await recipientsOf(
+    ctx,
+    all.map(({ id }) => id),
+    driverId,
+  );
+  const hidden = new Set(
+    answers.filter(({ declined }) => declined).map(({ bookingId }) => bookingId),
+  );
+  const offered = new Set(liveOffers(ctx, offers).map(({ bookingId }) => bookingId));
+  const shown = all.filter(({ id }) => !hidden.has(id));
+  const page = await mapPage(pageOfList(shown, cursor), (rows) =>
+    presentBookings(ctx, rows, driverId),
+  );
+  return { ...page, unanswered: shown.filter(({ id }) => !offered.has(id)).length };
+}
+
+/** Hides the request from this driver, and takes back any offer of his on it. */
+export async function declineRequest(tx: Tx, driverId: string, bookingId: string): Promise<void> {
+  const before = await lockBooking(tx, bookingId);
+  found(await isAsked(tx, before, driverId));
+  const [answer] = await recipientsOf(tx, [bookingId], driverId);
+  if (!isOpen(tx, before) || answer?.declined) return;
+  const own = (await offersOn(tx, [bookingId])).filter((offer) => offer.driverId === driverId);
+  await settleOffers(tx, { by: 'id', ids: own.map(({ id }) => id) }, 'withdrawn');
+  await recordAnswer(tx, { bookingId, driverId, declined: true });
+  const booking = await saveBooking(tx, bookingId);
+  if (directDriverOf(booking))
+    await queueMessages(tx, { kind: 'direct_declined', to: [booking.customerId], booking });
+  announceBooking(tx, booking, [booking.customerId]);
+}
