@@ -1,9 +1,17 @@
 import { authFeature } from './auth/auth.routes';
+import { bookingsFeature } from './bookings/bookings.routes';
+import { fleetFeature } from './fleet/fleet.routes';
+import { hiringFeature } from './hiring/hiring.routes';
+import { offeringFeature } from './hiring/offering.routes';
 import { matchingFeature } from './matching/matching.routes';
-import { placesFeature } from './places/places.routes';
 import { notificationsFeature } from './notifications/notifications.routes';
+import { operationsFeature } from './operations/operations.routes';
+import { placesFeature } from './places/places.routes';
 import type { Feature } from './platform/feature';
 import { platformFeature } from './platform/platform.routes';
+import { schedulesFeature } from './schedules/schedules.routes';
+import { trackingFeature } from './tracking/tracking.routes';
+import { tripsFeature } from './trips/trips.routes';
 
 /** A feature calls only the services of those above it. */
 export const FEATURES: Feature[] = [
@@ -11,5 +19,13 @@ export const FEATURES: Feature[] = [
   authFeature,
   notificationsFeature,
   placesFeature,
+  fleetFeature,
+  tripsFeature,
+  schedulesFeature,
   matchingFeature,
+  bookingsFeature,
+  hiringFeature,
+  offeringFeature,
+  operationsFeature,
+  trackingFeature,
 ];

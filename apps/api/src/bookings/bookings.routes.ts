@@ -8,7 +8,8 @@ import {
   releaseSchema,
   stageChangeSchema,
 } from '@rural-cargo/shared/wire';
-import { bookingOfInvoice, invoicePdf, invoicesOf } from '../billing/billing.service';
+import { bookingOfInvoice, invoicesOf } from '../billing/billing.service';
+import { invoicePdf } from '../billing/invoice-pdf.service';
 import { found } from '../platform/errors';
 import type { Feature } from '../platform/feature';
 import { tappedAt } from '../platform/http/api';
