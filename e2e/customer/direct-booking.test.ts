@@ -1,0 +1,82 @@
+import { expect, test } from 'vitest';
+import { addOnions, seeStatus, startingWith, startJourney } from '../steps/customer';
+import { sendQuote } from '../steps/driver';
+import {
+  advance,
+  appForFile,
+  carrier,
+  LASALGAON,
+  PUNE,
+  type Carrier,
+  type Phone,
+} from '../support';
+
+const { server, openPhone } = await appForFile();
+
+async function askDirectly(phone: Phone, driverName: string) {
+  await phone.tap(startingWith(`Book this vehicle: ${driverName}`));
+  await phone.tap('Send');
+  await phone.see(`Waiting for ${driverName} to answer.`);
+}
+
+async function atNearbyVehicles(journey: [string, string]) {
+  const farmer = await server.signIn({ name: 'Test farmer' });
+  const phone = await openPhone({ as: farmer });
+  await startJourney(phone, 'fixed', journey);
+  await addOnions(phone, '8');
+  await phone.tap('Choose a vehicle myself');
+  return { farmer, phone };
+}
+
+const driverPhone = (as: Carrier) => openPhone({ as, role: 'driver' });
+
+test('a direct booking is accepted at the price shown, rated, and its driver booked again', async () => {
+  const driver = await carrier(server, { base: LASALGAON, profile: { name: 'Driver 1' } });
+  const cab = await driverPhone(driver);
+  const { farmer, phone } = await atNearbyVehicles(['Lasalgaon', 'Nashik']);
+  const [price = ''] = /₹[\d,.]+/.exec(await phone.byId('nearby-vehicle').innerText()) ?? [];
+  await askDirectly(phone, 'Driver 1');
+  await phone.button('Call Driver 1').waitFor();
+
+  await cab.text('Only for you').click();
+  await cab.tap(`Accept preset · ${price}`);
+  await seeStatus(phone, 'Confirmed');
+  await phone.tap('Track this booking');
+  expect(await phone.byId('bill').innerText()).toContain(price);
+
+  const [booking] = (await farmer.get('/bookings')).items;
+  await advance(driver, booking, 'delivered');
+  await phone.choose('4 stars');
+  await phone.tap('Send rating');
+  await phone.see('You gave 4 stars');
+  await phone.tap('Book this driver again');
+  await phone.tap("See Driver 1's price");
+  await expect
+    .poll(() => phone.byId('nearby-vehicle').innerText())
+    .toMatch(/4\.0 \(1\).*You hired before/s);
+});
+
+test('a declined direct booking goes to every nearby vehicle with one tap', async () => {
+  const driver = (name: string) => carrier(server, { base: PUNE, profile: { name } });
+  const [first, second] = [
+    await driverPhone(await driver('Driver 2')),
+    await driverPhone(await driver('Driver 3')),
+  ];
+  const { phone } = await atNearbyVehicles(['Pune', 'Baramati']);
+  await askDirectly(phone, 'Driver 2');
+
+  await first.text('Only for you').click();
+  await first.tap('Reject');
+  await first.page.getByRole('dialog').getByRole('button', { name: 'Reject' }).click();
+  await phone.see('Driver 2 declined.');
+  await second.see('No requests right now.');
+
+  await phone.tap('Send to all nearby vehicles');
+  await phone.see('Waiting for drivers.');
+  await second.byId('booking-card').click();
+  await sendQuote(second.page, '2,400');
+  await phone.tap('Accept ₹2,400 from Driver 3');
+  await phone.tap('Confirm');
+  await phone.see('Your booking with Driver 3 is confirmed.');
+  expect(await phone.byId('booking-hero').innerText()).toContain('₹2,400');
+});

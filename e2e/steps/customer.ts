@@ -1,0 +1,59 @@
+import type { HireType } from '@rural-cargo/shared';
+import type { Phone } from '../support/phone';
+
+export const startingWith = (words: string) =>
+  new RegExp(`^${words.replace(/[^\p{L}\p{M}\d ]/gu, '\\$&')}`, 'u');
+
+/** From the customer's home. */
+export const openHire = (phone: Phone, type: HireType) =>
+  phone.tap(startingWith(`${phone.t(`common.hireType.${type}`)},`));
+
+export async function typePlace(phone: Phone, name: string) {
+  await phone.field(phone.t('places.search')).fill(name);
+  await phone.page
+    .getByRole('dialog')
+    .getByRole('button', { name: startingWith(name) })
+    .first()
+    .click();
+}
+
+export async function pickPlace(phone: Phone, field: 'pickup' | 'drop', name: string) {
+  await phone.byId(field).click();
+  await typePlace(phone, name);
+}
+
+/** From the customer's home to a form that goes from Lasalgaon to Nashik tomorrow. */
+export async function startJourney(
+  phone: Phone,
+  type: HireType,
+  [from, to] = ['Lasalgaon', 'Nashik'],
+) {
+  await openHire(phone, type);
+  await pickPlace(phone, 'pickup', from);
+  await pickPlace(phone, 'drop', to);
+  await phone.choose(phone.t('calendar.tomorrow'));
+}
+
+export const itemBox = (phone: Phone, field: 'name' | 'quantity' | 'weight', number = 1) =>
+  phone.field(
+    phone.t('customer.items.inRow', { field: phone.t(`customer.items.${field}`), number }),
+  );
+
+/** The chip puts the cursor in the quantity. */
+export async function addOnions(phone: Phone, bags: string) {
+  await phone.tap(phone.t('produce.onion'));
+  await phone.page.keyboard.type(bags);
+}
+
+/** Row n is "Lot n", of n kg. */
+export async function fillRows(phone: Phone, count: number) {
+  for (let number = 1; number <= count; number++) {
+    if (number > 1) await phone.tap(phone.t('customer.items.add'));
+    await itemBox(phone, 'name', number).fill(`Lot ${number}`);
+    await itemBox(phone, 'quantity', number).fill('1');
+    await itemBox(phone, 'weight', number).fill(String(number));
+  }
+}
+
+export const seeStatus = (phone: Phone, status: string) =>
+  phone.byId('booking-hero').getByText(status, { exact: true }).waitFor();
