@@ -6,7 +6,7 @@ export const startingWith = (words: string) =>
 
 /** From the customer's home. */
 export const openHire = (phone: Phone, type: HireType) =>
-  phone.tap(startingWith(`${phone.t(`common.hireType.${type}`)},`));
+  phone.tap(startingWith(phone.t(`common.hireType.${type}`)));
 
 export async function typePlace(phone: Phone, name: string) {
   await phone.field(phone.t('places.search')).fill(name);

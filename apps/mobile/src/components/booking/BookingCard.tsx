@@ -76,7 +76,9 @@ export function BookingCard({ booking, onPress, party, pill, ...props }: Props):
     );
   return (
     <Card {...look}>
-      <Touchable {...press}>{content}</Touchable>
+      <Touchable namedByContent {...press}>
+        {content}
+      </Touchable>
       {props.action}
     </Card>
   );

@@ -34,6 +34,7 @@ export function VehicleTypeChoice({ value, onChange, preview }: Props): ReactEle
         return (
           <Touchable
             key={type}
+            namedByContent
             role="radio"
             aria-checked={chosen}
             label={[name, load, nearby].filter(Boolean).join(', ')}

@@ -8,7 +8,7 @@ import {
   withQuantity,
   withUnit,
   withWeight,
-} from '../src/components/items/item-rows';
+} from '../../src/components/items/item-rows';
 
 test.each([
   ['14', 'bag', '700'],

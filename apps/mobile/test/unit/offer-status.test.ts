@@ -1,6 +1,6 @@
 import type { Offer } from '@rural-cargo/shared/wire';
 import { expect, test } from 'vitest';
-import { offersToShow, offerStatusAt } from '../src/components/offers/offer-status';
+import { offersToShow, offerStatusAt } from '../../src/components/offers/offer-status';
 
 const NOON = Date.parse('2027-01-06T12:00:00+05:30');
 
