@@ -2,7 +2,7 @@ import type { HireType } from '@rural-cargo/shared';
 import type { Phone } from '../support/phone';
 
 export const startingWith = (words: string) =>
-  new RegExp(`^${words.replace(/[^\p{L}\p{M}\d ]/gu, '\\$&')}`, 'u');
+  new RegExp(`^${words.replace(/[^\p{L}\p{M}\d ]/gu, '\\$&')}`);
 
 /** From the customer's home. */
 export const openHire = (phone: Phone, type: HireType) =>
