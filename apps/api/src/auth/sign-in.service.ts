@@ -51,13 +51,15 @@ export async function sendCode(ctx: Context, request: CodeRequest, address: stri
   });
 }
 
-export async function verifyCode(
+/** Runs the work in the transaction that uses up the code, if the code is right. */
+export async function withProvedNumber<Result extends object>(
   ctx: Context,
   { phone, code }: VerifyRequest,
   address: string,
-): Promise<Session> {
+  work: (tx: Tx) => Promise<Result>,
+): Promise<Result> {
   const codeHash = hashCode(phone, toLatinDigits(code).replace(/\s/g, ''));
-  const session = await transact(ctx, async (tx) => {
+  const result = await transact(ctx, async (tx) => {
     await signIns.takeTurn(tx.db, phone);
     const at = tx.clock.now();
     const wrong = { kind: 'wrong_code', phone } as const;
@@ -68,12 +70,18 @@ export async function verifyCode(
       await signIns.insertAttempt(tx.db, { ...wrong, address, at });
       return null;
     }
-    const user = await upsertUser(tx.db, phone, at);
+    return work(tx);
+  });
+  if (!result) throw new Refusal('wrong_code');
+  return result;
+}
+
+export function verifyCode(ctx: Context, request: VerifyRequest, address: string): Promise<Session> {
+  return withProvedNumber(ctx, request, address, async (tx) => {
+    const user = await upsertUser(tx.db, request.phone, tx.clock.now());
     if (user.suspendedAt) throw new Refusal('account_suspended');
     return { token: await openSession(tx, user), user: toUser(user) };
   });
-  if (!session) throw new Refusal('wrong_code');
-  return session;
 }
 
 export function forgetOldSignIns(ctx: Context): Promise<void> {

@@ -8,6 +8,8 @@ import { financialYear, invoiceNumber } from './invoice-number';
 import { toInvoice } from './invoice-view';
 import * as invoices from './invoices.sql';
 
+export type InvoiceRow = invoices.InvoiceRow;
+
 export interface NewInvoice extends Omit<invoices.Snapshot, 'pickupAt' | 'language'> {
   kind: Invoice['kind'];
   bookingId: string;
@@ -75,8 +77,8 @@ const EXPORT_BATCH = 1000;
 /** One year's series in the order of its numbers, a batch at a time. */
 export async function* invoiceSeries(
   ctx: Context,
-  series: Pick<invoices.InvoiceRow, 'kind' | 'financialYear'>,
-): AsyncGenerator<invoices.InvoiceRow[]> {
+  series: Pick<InvoiceRow, 'kind' | 'financialYear'>,
+): AsyncGenerator<InvoiceRow[]> {
   for (let after = 0; ;) {
     const batch = await invoices.selectSeries(ctx.db, series, after, EXPORT_BATCH);
     const last = batch.at(-1);

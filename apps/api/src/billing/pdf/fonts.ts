@@ -1,4 +1,5 @@
-import { create, type Font } from 'fontkit';
+import { create, type Font, type GlyphRun } from 'fontkit';
+import { LRUCache } from 'lru-cache';
 import { readFileSync } from 'node:fs';
 import { assetPath } from '../../platform/assets';
 
@@ -23,11 +24,25 @@ const FOLLOWS_ITS_RUN = /[\p{Script=Inherited} \u0964\u0965\u060c\u0640]/u;
 
 const parsed = new Map<string, Font>();
 
+/** Shaping is most of the work, and most words are on every invoice. */
+function rememberShapes(font: Font): Font {
+  const shape = font.layout.bind(font);
+  const shapes = new LRUCache<string, GlyphRun>({ max: 2000, memoMethod: (text) => shape(text) });
+  font.layout = (text) => {
+    const run = shapes.memo(String(text));
+    // pdfkit scales the positions in place, so it gets a copy.
+    const positions = run.positions.map((position) => ({ ...position }));
+    return Object.assign(Object.create(run) as GlyphRun, { positions });
+  };
+  return font;
+}
+
 /** Parsing a font costs more than drawing an invoice, so it is done once. */
 export function fontOf(script: Script, bold = false): Font {
   const name = bold && WITH_BOLD.includes(script) ? `${script}Bold` : script;
   const font =
-    parsed.get(name) ?? (create(readFileSync(assetPath(`data/fonts/${name}.ttf`))) as Font);
+    parsed.get(name) ??
+    rememberShapes(create(readFileSync(assetPath(`data/fonts/${name}.ttf`))) as Font);
   parsed.set(name, font);
   return font;
 }
