@@ -1,5 +1,6 @@
 import { authFeature } from './auth/auth.routes';
 import { bookingsFeature } from './bookings/bookings.routes';
+import { erasureFeature } from './erasure/erasure.routes';
 import { fleetFeature } from './fleet/fleet.routes';
 import { hiringFeature } from './hiring/hiring.routes';
 import { offeringFeature } from './hiring/offering.routes';
@@ -28,4 +29,5 @@ export const FEATURES: Feature[] = [
   offeringFeature,
   operationsFeature,
   trackingFeature,
+  erasureFeature,
 ];

@@ -12,7 +12,8 @@ export async function audit(ctx: Pick<Context, 'db' | 'clock'>): Promise<Finding
   const findings: Finding[] = [];
   for (const area of AUDIT_AREAS) {
     for (const check of checks[area]) {
-      for (const { finding } of (await check.execute(ctx.db)).rows) findings.push({ area, finding });
+      for (const { finding } of (await check.execute(ctx.db)).rows)
+        findings.push({ area, finding });
     }
   }
   return findings;

@@ -76,7 +76,11 @@ export async function withProvedNumber<Result extends object>(
   return result;
 }
 
-export function verifyCode(ctx: Context, request: VerifyRequest, address: string): Promise<Session> {
+export function verifyCode(
+  ctx: Context,
+  request: VerifyRequest,
+  address: string,
+): Promise<Session> {
   return withProvedNumber(ctx, request, address, async (tx) => {
     const user = await upsertUser(tx.db, request.phone, tx.clock.now());
     if (user.suspendedAt) throw new Refusal('account_suspended');

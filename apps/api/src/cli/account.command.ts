@@ -17,7 +17,9 @@ async function suspend(ctx: Context, phone: string): Promise<void> {
 async function restore(ctx: Context, phone: string): Promise<void> {
   const user = await accountOf(ctx, phone);
   await transact(ctx, (tx) => restoreAccount(tx, user.id));
-  console.log(`${describePerson(user)} ${user.suspendedAt ? 'can sign in again' : 'was not suspended'}.`);
+  console.log(
+    `${describePerson(user)} ${user.suspendedAt ? 'can sign in again' : 'was not suspended'}.`,
+  );
 }
 
 export const accountCommand = new Command('account').description('Suspend or restore an account');

@@ -43,7 +43,10 @@ async function show(ctx: Context, ref: number): Promise<void> {
     ['Vehicle', vehicleId && formatRegNo((await getVehicle(ctx, vehicleId)).regNo)],
     ['Pickup', `${booking.pickup.label}, ${indiaDateTime(booking.pickupAt)}`],
     ['Drop', booking.dropOff.label],
-    ['Load', `${toKg(booking.weightGrams)} kg: ${booking.items.map(({ name }) => name).join(', ')}`],
+    [
+      'Load',
+      `${toKg(booking.weightGrams)} kg: ${booking.items.map(({ name }) => name).join(', ')}`,
+    ],
     ['Note', booking.note],
     ['Amount', formatRupees(toRupees(finalPaise ?? farePaise))],
     ['Invoices', invoices.map(({ number }) => number).join(', ')],

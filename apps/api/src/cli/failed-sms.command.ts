@@ -9,7 +9,8 @@ import { describePerson } from './people';
 import { withContext } from './with-context';
 
 function parseDays(typed: string): number {
-  if (!/^[1-9]\d{0,3}$/.test(typed)) throw new InvalidArgumentError('Give a number from 1 to 9999.');
+  if (!/^[1-9]\d{0,3}$/.test(typed))
+    throw new InvalidArgumentError('Give a number from 1 to 9999.');
   return Number(typed);
 }
 
@@ -19,7 +20,10 @@ export const failedSmsCommand = new Command('failed-sms')
   .action(({ days }: { days: number }) =>
     withContext(async (ctx) => {
       const rows = await failedSms(ctx, shifted(ctx.clock.now(), -days * DAY_MS));
-      const readers = await usersById(ctx, rows.map(({ userId }) => userId));
+      const readers = await usersById(
+        ctx,
+        rows.map(({ userId }) => userId),
+      );
       const lines = rows.map(({ sentAt, userId, failure, text }) =>
         [indiaDateTime(sentAt), describePerson(follow(readers, userId)), failure, text].join(' | '),
       );

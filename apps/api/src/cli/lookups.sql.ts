@@ -3,7 +3,8 @@ import { sql } from 'kysely';
 import type { Db } from '../platform/database';
 
 export async function selectBookingIdByRef(db: Db, ref: number): Promise<string | undefined> {
-  return (await db.selectFrom('bookings').select('id').where('ref', '=', ref).executeTakeFirst())?.id;
+  return (await db.selectFrom('bookings').select('id').where('ref', '=', ref).executeTakeFirst())
+    ?.id;
 }
 
 export interface PlanRequest {

@@ -1,9 +1,24 @@
 import { Command, CommanderError } from 'commander';
 import { OperatorError, postgresError, Refusal } from '../platform/errors';
+import { accountCommand } from './account.command';
+import { auditCommand } from './audit.command';
+import { bookingCommand } from './booking.command';
+import { exportInvoicesCommand } from './export-invoices.command';
+import { failedSmsCommand } from './failed-sms.command';
 import { importCommand } from './import.command';
+import { planCommand } from './plan.command';
 import { smsTemplatesCommand } from './sms-templates.command';
 
-const COMMANDS = [importCommand, smsTemplatesCommand];
+const COMMANDS = [
+  planCommand,
+  accountCommand,
+  bookingCommand,
+  failedSmsCommand,
+  smsTemplatesCommand,
+  exportInvoicesCommand,
+  importCommand,
+  auditCommand,
+];
 
 const FAILED = 1;
 const WRONG_USE = 2;
@@ -22,7 +37,10 @@ const program = new Command('rural-cargo')
   .description('The Rural Cargo server, and the commands of its operator')
   .showHelpAfterError('Add --help to see how it is used.')
   .exitOverride();
-for (const command of COMMANDS) program.addCommand(command.copyInheritedSettings(program));
+for (const command of COMMANDS) {
+  for (const one of [command, ...command.commands]) one.copyInheritedSettings(program);
+  program.addCommand(command);
+}
 
 await program.parseAsync().catch((error: unknown) => {
   if (error instanceof CommanderError) {

@@ -8,7 +8,8 @@ import { printable } from './output';
 export function phoneArgument(): Argument {
   return new Argument('<phone>', "the account's mobile number").argParser((typed) => {
     const phone = parsePhone(typed);
-    if (!phone) throw new InvalidArgumentError('Give an Indian mobile number, in quotes if it has spaces.');
+    if (!phone)
+      throw new InvalidArgumentError('Give an Indian mobile number, in quotes if it has spaces.');
     return phone;
   });
 }

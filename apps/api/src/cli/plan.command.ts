@@ -10,7 +10,8 @@ import { withContext } from './with-context';
 
 async function listRequests(ctx: Context): Promise<void> {
   const lines = (await selectPlanRequests(ctx.db)).map(
-    (row) => `${describePerson(row)} asks for ${row.requestedPlanId}; ${row.freeBookingsUsed} bookings used`,
+    (row) =>
+      `${describePerson(row)} asks for ${row.requestedPlanId}; ${row.freeBookingsUsed} bookings used`,
   );
   printLines(lines, 'No driver is waiting for a plan.');
 }

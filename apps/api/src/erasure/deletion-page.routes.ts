@@ -61,9 +61,13 @@ export function addDeletionPage(api: Api, ctx: Context): void {
     pages.get(PATH, { config, schema: { hide: true, querystring } }, ({ query }, reply) =>
       show(reply, query.language, { step: 'number', phone: '' }),
     );
-    pages.post(PATH, { config, schema: { hide: true, querystring, body } }, async (request, reply) => {
-      const { language } = request.query;
-      return show(reply, language, await takeStep(ctx, request.body, language, request.ip));
-    });
+    pages.post(
+      PATH,
+      { config, schema: { hide: true, querystring, body } },
+      async (request, reply) => {
+        const { language } = request.query;
+        return show(reply, language, await takeStep(ctx, request.body, language, request.ip));
+      },
+    );
   });
 }

@@ -1,5 +1,6 @@
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { UserRow } from '../auth/users.service';
+import type { VehicleRow } from '../fleet/vehicles.service';
 import type { Db, Tables } from '../platform/database';
 
 export function updateStanding(
@@ -28,7 +29,7 @@ export function selectDueForErasure(db: Db, requestedBy: Date): Promise<{ id: st
 export function selectVehiclesOf(
   db: Db,
   userId: string,
-): Promise<Pick<Tables['vehicles'], 'id' | 'ownerId' | 'deletedAt'>[]> {
+): Promise<Pick<VehicleRow, 'id' | 'ownerId' | 'deletedAt'>[]> {
   return db
     .selectFrom('vehicles')
     .select(['id', 'ownerId', 'deletedAt'])

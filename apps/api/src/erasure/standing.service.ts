@@ -6,12 +6,13 @@ import { cancelBooking } from '../bookings/cancellation.service';
 import { settleOffers } from '../bookings/offer-changes.service';
 import type { Tx } from '../platform/context';
 import { Refusal } from '../platform/errors';
-import { selectVehiclesOf, updateStanding } from './erasure.sql';
+import { updateStanding } from './erasure.sql';
 
 /** Ends all that could still become a job. The caller holds the person's lock. */
 async function withdrawFromMarket(tx: Tx, userId: string): Promise<void> {
-  const vehicles = await selectVehiclesOf(tx.db, userId);
-  await settleOffers(tx, { by: 'vehicleId', ids: vehicles.map(({ id }) => id) }, 'withdrawn');
+  for (const by of ['driverId', 'ownerId'] as const) {
+    await settleOffers(tx, { by, ids: [userId] }, 'withdrawn');
+  }
   for (const { id } of await openRequests(tx, { customerId: userId })) {
     await cancelBooking(tx, userId, id);
   }

@@ -52,7 +52,11 @@ function openPostgres(config: Config, log: Logger): Database {
     prepared: async <Row>(statement: Statement, values: unknown[]) =>
       (await pool.query({ ...statement, values })).rows as Row[],
     engine: { pool },
-    close: () => pool.end(),
+    async close() {
+      // Ending the pool strands queries that still wait for a connection, such as relayed events.
+      if (pool.waitingCount > 0) await pool.query('select 1').catch(() => undefined);
+      await pool.end();
+    },
   };
 }
 
