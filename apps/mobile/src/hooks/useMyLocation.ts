@@ -3,6 +3,7 @@ import type { ListedPlace } from '@rural-cargo/shared/wire';
 import { useEffect, useRef, useState } from 'react';
 import { i18n } from '../i18n';
 import { currentFix, type FixFailure } from '../services/location.service';
+import { within } from '../services/time-limit';
 import { keepPlacesAround, useKeptPlaces } from '../store/places.store';
 
 const NAME_WAIT_MS = 4000;
@@ -19,10 +20,7 @@ async function findMe(): Promise<ListedPlace | FixFailure> {
   const fix = await currentFix();
   if (!fix.ok) return fix.reason;
   const { point } = fix;
-  await new Promise((resolve) => {
-    void keepPlacesAround(point).then(resolve);
-    setTimeout(resolve, NAME_WAIT_MS);
-  });
+  await within(NAME_WAIT_MS, keepPlacesAround(point));
   const [nearest] = nearestFirst(useKeptPlaces.getState().area?.places ?? [], point, NAMING_KM);
   const coordinates = `GPS ${point.lat.toFixed(4)}, ${point.lng.toFixed(4)}`;
   if (!nearest) return { ...point, kind: 'village', area: '', label: coordinates };

@@ -3,12 +3,18 @@ import {
   Accuracy,
   getCurrentPositionAsync,
   getForegroundPermissionsAsync,
+  PermissionStatus,
   requestForegroundPermissionsAsync,
   watchPositionAsync,
   type LocationObject,
 } from 'expo-location';
+import { within } from './time-limit';
 
 const FIX_WAIT_MS = 8000;
+/** A browser does not answer the question of permission until it has a fix. */
+const PERMISSION_WAIT_MS = 20_000;
+/** Without `maximumAge` a browser may give a fix of any age. */
+const ONE_FIX = { accuracy: Accuracy.High, maximumAge: 60_000 };
 const WATCH = { accuracy: Accuracy.Balanced, timeInterval: 30_000, distanceInterval: 0 };
 
 export type FixFailure = 'denied' | 'no_fix' | 'outside_india';
@@ -21,22 +27,19 @@ function pointOf({ coords }: LocationObject): LatLng {
 
 export function askLocationPermission(): Promise<boolean> {
   return requestForegroundPermissionsAsync().then(
-    ({ granted }) => granted,
+    // A browser that allows it but has no fix gives this status with `granted` false.
+    ({ status }) => status === PermissionStatus.GRANTED,
     () => false,
   );
 }
 
 /** Asks for permission if need be. A position request can hang, so the wait is cut short. */
 export async function currentFix(): Promise<Fix> {
-  if (!(await askLocationPermission())) return { ok: false, reason: 'denied' };
-  const point = await new Promise<LatLng | null>((resolve) => {
-    const timer = setTimeout(() => resolve(null), FIX_WAIT_MS);
-    void getCurrentPositionAsync({ accuracy: Accuracy.High })
-      .then(pointOf, () => null)
-      .then(resolve)
-      .finally(() => clearTimeout(timer));
-  });
-  if (!point) return { ok: false, reason: 'no_fix' };
+  const allowed = await within(PERMISSION_WAIT_MS, askLocationPermission());
+  if (allowed === false) return { ok: false, reason: 'denied' };
+  const location = allowed && (await within(FIX_WAIT_MS, getCurrentPositionAsync(ONE_FIX)));
+  if (!location) return { ok: false, reason: 'no_fix' };
+  const point = pointOf(location);
   return isInIndia(point) ? { ok: true, point } : { ok: false, reason: 'outside_india' };
 }
 

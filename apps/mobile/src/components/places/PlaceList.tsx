@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePlaceLabel } from '../../hooks/usePlaceLabel';
 import { useFormat } from '../../i18n/useFormat';
-import { ListRow, Stack, Text } from '../ui';
+import { ListRow, Stack } from '../ui';
 
 export interface PlaceListProps {
   /** Distances are shown from here. */
@@ -20,33 +20,29 @@ export function PlaceList({
   const { t } = useTranslation();
   const nameOf = usePlaceLabel();
   const format = useFormat();
-  const whereIs = ({ area, areaDevanagari, nearTown }: ListedPlace): string =>
-    [
-      nameOf({ label: area, devanagari: areaDevanagari }),
-      nearTown && t('places.near', { place: nameOf(nearTown) }),
+  const whereIs = (place: ListedPlace): string => {
+    const km = centre ? Math.round(distanceKm(centre, place)) : 0;
+    return [
+      nameOf({ label: place.area, devanagari: place.areaDevanagari }),
+      place.nearTown && t('places.near', { place: nameOf(place.nearTown) }),
+      km > 0 && format.km(km).replace(' ', '\u00a0'),
     ]
       .filter(Boolean)
       .join(' · ');
+  };
   return (
     <Stack gap="xs">
-      {places.map((place) => {
-        const km = centre ? Math.round(distanceKm(centre, place)) : 0;
-        return (
-          <ListRow
-            key={`${place.label}|${place.area}|${place.lat}|${place.lng}`}
-            icon={place.marketId ? 'market' : 'pin'}
-            tone={place.marketId ? 'accent' : 'neutral'}
-            title={nameOf(place)}
-            subtitle={whereIs(place)}
-            right={
-              <Text variant="caption" color="secondary">
-                {km > 0 && format.km(km)}
-              </Text>
-            }
-            onPress={() => onPick(place)}
-          />
-        );
-      })}
+      {places.map((place) => (
+        <ListRow
+          key={`${place.label}|${place.area}|${place.lat}|${place.lng}`}
+          icon={place.marketId ? 'market' : 'pin'}
+          tone={place.marketId ? 'accent' : 'neutral'}
+          title={nameOf(place)}
+          subtitle={whereIs(place)}
+          right={false}
+          onPress={() => onPick(place)}
+        />
+      ))}
     </Stack>
   );
 }
