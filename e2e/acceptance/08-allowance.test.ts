@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { setBookingsUsed } from '../steps/driver';
+import { setBookingsUsed } from '../../apps/api/test/support/allowance';
 import { appForFile, carrier, LASALGAON, requestFixed } from '../support';
 
 const { server, openPhone } = await appForFile();

@@ -48,21 +48,13 @@ it('asks for a base, shows requests live, and tells the outcome of each answer',
   expect(tops[0]).toContain('Only for you');
   await cards.filter({ hasText: 'Only for you' }).click();
   await phone.tap('Reject');
-  await phone.page
-    .getByRole('alertdialog')
-    .or(phone.page.getByRole('dialog'))
-    .getByRole('button', { name: 'Reject' })
-    .click();
+  await phone.page.getByRole('dialog').getByRole('button', { name: 'Reject' }).click();
   await phone.see(/^1 new$/);
 
   await cards.click();
   await sendQuote(phone.page, '1,900');
   await phone.tap('Withdraw offer');
-  await phone.page
-    .getByRole('alertdialog')
-    .or(phone.page.getByRole('dialog'))
-    .getByRole('button', { name: 'Withdraw offer' })
-    .click();
+  await phone.page.getByRole('dialog').getByRole('button', { name: 'Withdraw offer' }).click();
   await phone.see('This offer was withdrawn.');
   await phone.choose(/1,500 kg/);
   await phone.tap(/^Accept preset/);

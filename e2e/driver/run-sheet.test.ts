@@ -44,10 +44,7 @@ it('takes five farmers through every stage with no network, and releases a no-sh
   await phone.choose('The load was not there');
   await phone.tap('Release booking');
   await phone.tap('Stop taking loads');
-  await button(
-    page.getByRole('alertdialog').or(page.getByRole('dialog')),
-    'Stop taking loads',
-  ).click();
+  await button(page.getByRole('dialog'), 'Stop taking loads').click();
   await phone.tap('Mark all 5 in transit');
   await phone.tap('Mark all 5 arrived');
   for (const [index, load] of aboard.entries())

@@ -1,6 +1,6 @@
 import { HOUR_MS } from '@rural-cargo/shared';
 import { it } from 'vitest';
-import { setBookingsUsed } from '../steps/driver';
+import { setBookingsUsed } from '../../apps/api/test/support/allowance';
 import {
   addVehicle,
   advance,

@@ -1,5 +1,4 @@
 import type { Locator, Page } from 'playwright-core';
-import type { TestServer } from '../../apps/api/test/support/server';
 
 export const button = (within: Page | Locator, name: string | RegExp) =>
   within.getByRole('button', { name, exact: true });
@@ -29,12 +28,4 @@ export async function sendQuote(page: Page, amount: string) {
   await button(page, 'Send quote').click();
   await page.getByRole('textbox', { name: 'Your price' }).fill(amount);
   await button(page, 'Send quote').click();
-}
-
-export async function setBookingsUsed(server: TestServer, driver: { id: string }, count: number) {
-  await server.ctx.db
-    .updateTable('drivers')
-    .set({ freeBookingsUsed: count })
-    .where('id', '=', driver.id)
-    .execute();
 }

@@ -9,7 +9,7 @@ import {
 import type { Tx } from '../platform/context';
 import { emitToUsers } from '../platform/realtime';
 import { byId, follow } from '../platform/sql';
-import { announceBooking } from './bookings.service';
+import { announceBooking, saveBooking } from './bookings.service';
 import { updateBookings, type BookingRow } from './bookings.sql';
 import { recipientsOf } from './recipients.service';
 
@@ -49,9 +49,10 @@ export async function closeRequest(tx: Tx, booking: BookingRow): Promise<void> {
     .map(({ driverId }) => driverId);
   if (losers.length > 0) await queueMessages(tx, { kind: 'offer_lost', to: losers, booking });
   const asked = await recipientsOf(tx, [booking.id]);
+  // A phone ignores a version that it already has.
   announceBooking(
     tx,
-    booking,
+    await saveBooking(tx, booking.id),
     asked.map(({ driverId }) => driverId),
   );
 }

@@ -13,7 +13,7 @@ import {
 } from '../bookings/bookings.service';
 import { confirmBooking } from '../bookings/confirmation.service';
 import { settleOffers } from '../bookings/offer-changes.service';
-import { recordAnswer } from '../bookings/recipients.service';
+import { recipientsOf, recordAnswer } from '../bookings/recipients.service';
 import { presetFor, vehiclesFor } from '../bookings/request-view';
 import { lockCrew, pairingOf, requireReady } from '../fleet/crew.service';
 import { vehiclesDrivenBy, type VehicleRow } from '../fleet/vehicles.service';
@@ -103,6 +103,9 @@ export async function makeOffer(
   await requireFree(tx, pairing, booking);
 
   const confirms = input.kind === 'preset' && directDriverOf(booking) !== null;
+  // The customer has been told no, and may have made other plans.
+  if (confirms && (await recipientsOf(tx, [bookingId], driverId))[0]?.declined)
+    throw new Refusal('request_closed');
   const earlier = await offersOn(tx, [bookingId]);
   const live = liveOffers(tx, earlier);
   if (!confirms && live.some((offer) => offer.driverId === driverId))

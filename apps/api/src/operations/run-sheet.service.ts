@@ -37,13 +37,13 @@ export async function advanceTrip(
   at: Date,
 ): Promise<RunSheet> {
   const { trip } = await lockTrip(tx, tripId);
-  const { stage, bookingIds } = change;
+  const { bookingIds, ...step } = change;
   const driven = (await bookingsOnTrip(tx, tripId)).filter(({ driverId }) => driverId === userId);
   if (driven.length === 0 && requireOwnTrip(trip, userId).driverId !== userId)
     throw new Refusal('not_allowed');
   for (const { id, status } of driven) {
-    if (nextStage(status) === stage && (bookingIds?.includes(id) ?? true))
-      await advanceStage(tx, userId, id, { stage }, at);
+    if (nextStage(status) === step.stage && (bookingIds?.includes(id) ?? true))
+      await advanceStage(tx, userId, id, step, at);
   }
   return runSheet(tx, userId, tripId);
 }

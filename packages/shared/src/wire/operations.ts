@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { bookingSchema } from './bookings';
-import { id, pageOf } from './common';
+import { id, latitude, longitude, pageOf } from './common';
 import { allowanceSchema, vehicleSchema } from './fleet';
 import { tripSchema } from './trips';
 
@@ -17,6 +17,8 @@ export const tripStageChangeSchema = z.object({
     .max(500)
     .optional()
     .describe('The loads that the driver saw. By default, all that are at the stage before'),
+  lat: latitude.optional(),
+  lng: longitude.optional(),
 });
 export type TripStageChange = z.infer<typeof tripStageChangeSchema>;
 

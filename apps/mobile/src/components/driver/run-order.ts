@@ -12,7 +12,9 @@ export function nextLoad<Each extends Load>(loads: Each[]): Each | undefined {
 }
 
 /** The stage that several loads can take together. No load is said to have arrived while one awaits pickup. */
-export function stepForAll(loads: Load[]): Required<TripStageChange> | null {
+export function stepForAll(
+  loads: Load[],
+): Required<Pick<TripStageChange, 'stage' | 'bookingIds'>> | null {
   const before = (stage: string): string[] =>
     loads.filter((load) => nextStage(load.expectedStatus) === stage).map(({ id }) => id);
   const mayArrive = before('in_transit').length + before('picked_up').length === 0;

@@ -49,7 +49,7 @@ export interface ActionInputs {
   updateTrip: OnTrip & { change: TripChange };
   closeTrip: OnTrip;
   cancelTrip: OnTrip;
-  advanceTrip: OnTrip & Required<TripStageChange>;
+  advanceTrip: OnTrip & TripStageChange & { bookingIds: string[] };
   createSchedule: WithVehicle<NewSchedule>;
   updateSchedule: { scheduleId: string; change: ScheduleChange };
 

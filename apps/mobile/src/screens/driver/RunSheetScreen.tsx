@@ -16,6 +16,7 @@ import { useRunSheet } from '../../hooks/useRunSheet';
 import { useUser } from '../../hooks/useUser';
 import { useFormat } from '../../i18n/useFormat';
 import type { ScreenProps } from '../../navigation/routes';
+import { freshPoint } from '../../store/position.store';
 
 export function RunSheetScreen({ route }: ScreenProps<'RunSheet'>): ReactElement {
   const { t } = useTranslation();
@@ -44,7 +45,7 @@ export function RunSheetScreen({ route }: ScreenProps<'RunSheet'>): ReactElement
             icon={STAGE_ICONS[step.stage]}
             label={t(`driver.runSheet.all.${step.stage}`, { count: step.bookingIds.length })}
             loading={advance.busy}
-            onPress={() => void advance.run({ tripId, ...step })}
+            onPress={() => void advance.run({ tripId, ...step, ...freshPoint() })}
           />
         )
       }

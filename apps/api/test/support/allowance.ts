@@ -1,0 +1,13 @@
+import type { Context } from '../../src/platform/context';
+
+export async function setBookingsUsed(
+  { ctx }: { ctx: Context },
+  driver: { id: string },
+  count: number,
+) {
+  await ctx.db
+    .updateTable('drivers')
+    .set({ freeBookingsUsed: count })
+    .where('id', '=', driver.id)
+    .execute();
+}
