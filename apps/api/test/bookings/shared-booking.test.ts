@@ -118,7 +118,7 @@ describe('ending a booking before its delivery', () => {
     expect((await tripNow()).freeKg).toBe(500);
     await expect
       .poll(() => server.sentSms)
-      .toContainEqual(expect.objectContaining({ to: farmer.phone, template: 'released' }));
+      .toContainEqual(expect.objectContaining({ to: farmer.phone, template: 'released.en' }));
   });
 
   it('is refused after the pickup, and the pickup after it', async () => {

@@ -103,7 +103,7 @@ describe('making an offer', () => {
     await expect
       .poll(() =>
         server.sentSms.filter(
-          ({ to, template }) => to === farmer.phone && template === 'first_offer',
+          ({ to, template }) => to === farmer.phone && template === 'first_offer.en',
         ),
       )
       .toHaveLength(1);
