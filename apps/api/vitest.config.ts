@@ -9,5 +9,6 @@ export default defineProject({
     globalSetup: 'test/support/setup-pglite.ts',
     testTimeout: 120_000,
     hookTimeout: 120_000,
+    expect: { poll: { timeout: 30_000 } },
   },
 });

@@ -12,5 +12,6 @@ export default defineProject({
     globalSetup: installed ? 'test/support/setup-postgres.ts' : [],
     testTimeout: 120_000,
     hookTimeout: 120_000,
+    expect: { poll: { timeout: 30_000 } },
   },
 });

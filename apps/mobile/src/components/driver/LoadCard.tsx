@@ -39,6 +39,7 @@ export function LoadCard({ booking, number, drives, isNext }: Props): ReactEleme
   return (
     <Card testID="load" pending={booking.pending.length > 0} tone={isNext ? 'accent' : undefined}>
       <Touchable
+        namedByContent
         label={`${name}, ${t('driver.runSheet.details')}`}
         onPress={() => navigation.navigate('DriverJob', { bookingId: booking.id })}
       >
