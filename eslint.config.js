@@ -17,6 +17,11 @@ export default defineConfig([
     },
   },
   {
+    // Only Metro needs settings to be read in a form that it can replace.
+    ignores: ['apps/mobile/src/**'],
+    rules: { 'expo/no-env-var-destructuring': 'off', 'expo/no-dynamic-env-var': 'off' },
+  },
+  {
     files: ['**/*.{ts,tsx}'],
     rules: { '@typescript-eslint/no-explicit-any': 'error' },
   },

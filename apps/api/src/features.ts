@@ -1,5 +1,6 @@
 import { authFeature } from './auth/auth.routes';
 import { bookingsFeature } from './bookings/bookings.routes';
+import { demoFeature } from './demo/demo.routes';
 import { erasureFeature } from './erasure/erasure.routes';
 import { fleetFeature } from './fleet/fleet.routes';
 import { hiringFeature } from './hiring/hiring.routes';
@@ -30,4 +31,5 @@ export const FEATURES: Feature[] = [
   operationsFeature,
   trackingFeature,
   erasureFeature,
+  demoFeature,
 ];

@@ -5,6 +5,7 @@ import { systemClock, type Clock } from './platform/clock';
 import type { Config } from './platform/config';
 import type { Context } from './platform/context';
 import { openDatabase, type Database } from './platform/database';
+import { claimDatabase } from './platform/database-use';
 import { startChore } from './platform/feature';
 import type { Api } from './platform/http/api';
 import { createApi } from './platform/http/create-api';
@@ -55,6 +56,10 @@ export interface Server extends OpenContext {
 /** The whole server, not yet listening. */
 export async function buildServer(options: ContextOptions & { webApp?: string }): Promise<Server> {
   const { ctx, close } = await openContext(options);
+  await claimDatabase(ctx.db, ctx.config.mode).catch(async (error: unknown) => {
+    await close();
+    throw error;
+  });
   const api = await createApi(ctx);
   requireSignIn(api, ctx);
   for (const feature of FEATURES) {

@@ -3,7 +3,7 @@ import type { Contact, User, UserChange } from '@rural-cargo/shared/wire';
 import type { Context, Tx } from '../platform/context';
 import { Refusal } from '../platform/errors';
 import { byId, follow } from '../platform/sql';
-import { lockUserRow, selectUserByPhone, selectUsers, updateUser, type UserRow } from './users.sql';
+import { lockUserRow, selectUserByPhone, selectUsers, updateUser, upsertUser, type UserRow } from './users.sql';
 
 export type { UserRow };
 
@@ -72,4 +72,9 @@ export async function addRole(tx: Tx, user: UserRow, role: Role): Promise<void> 
   if (user.roles.includes(role)) return;
   const { roles } = await lockUser(tx, user.id);
   await updateUser(tx.db, user.id, { roles: [...new Set([...roles, role])] });
+}
+
+/** The account of a number, made if it has none. */
+export function accountOf(tx: Tx, phone: string): Promise<UserRow> {
+  return upsertUser(tx.db, phone, tx.clock.now());
 }

@@ -7,9 +7,11 @@ import { exportInvoicesCommand } from './export-invoices.command';
 import { failedSmsCommand } from './failed-sms.command';
 import { importCommand } from './import.command';
 import { planCommand } from './plan.command';
+import { serverCommands } from './serve.command';
 import { smsTemplatesCommand } from './sms-templates.command';
 
 const COMMANDS = [
+  ...serverCommands,
   planCommand,
   accountCommand,
   bookingCommand,

@@ -7,9 +7,8 @@ import type { Config } from './config';
 import { lockFolder } from './folder-lock';
 
 /** Each feature adds its own tables here, from the file that holds its SQL. */
-export interface Tables {
-  databaseUses: { mode: string };
-}
+// eslint-disable-next-line @typescript-eslint/no-empty-object-type -- filled by declaration merging
+export interface Tables {}
 
 export type Db = Kysely<Tables>;
 

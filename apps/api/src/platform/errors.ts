@@ -32,3 +32,8 @@ export function refuseBreach(codes: Record<string, ErrorCode>): (error: unknown)
     throw code ? new Refusal(code) : error;
   };
 }
+
+/** For work that may be turned down without anything being wrong. */
+export function ignoreRefusal(error: unknown): void {
+  if (!(error instanceof Refusal)) throw error;
+}

@@ -59,6 +59,8 @@ export async function createApi(ctx: Context): Promise<Api> {
     bodyLimit: LIMITS.bodyBytes,
     requestTimeout: 120_000,
     exposeHeadRoutes: false,
+    // Start-up hooks seed the demo, which takes a slow machine longer than the default allows.
+    pluginTimeout: 120_000,
     trustProxy: ctx.config.TRUSTED_PROXIES.length > 0 && ctx.config.TRUSTED_PROXIES,
     routerOptions: { maxParamLength: 600 },
     frameworkErrors: (error, request, reply) => {
