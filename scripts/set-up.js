@@ -48,7 +48,11 @@ export function buildWebApp() {
   const app = ['src', 'assets', 'scripts', 'index.ts', 'app.config.ts', 'metro.config.js'];
   makeIfStale({
     title: 'Building the web app, which takes a minute or two',
-    inputs: ['package-lock.json', 'packages/shared/src', ...app.map((path) => `apps/mobile/${path}`)],
+    inputs: [
+      'package-lock.json',
+      'packages/shared/src',
+      ...app.map((path) => `apps/mobile/${path}`),
+    ],
     stamp: 'apps/mobile/dist/web/.built-from',
     command: 'npm run build:web --workspace apps/mobile',
   });

@@ -3,7 +3,14 @@ import type { Contact, User, UserChange } from '@rural-cargo/shared/wire';
 import type { Context, Tx } from '../platform/context';
 import { Refusal } from '../platform/errors';
 import { byId, follow } from '../platform/sql';
-import { lockUserRow, selectUserByPhone, selectUsers, updateUser, upsertUser, type UserRow } from './users.sql';
+import {
+  lockUserRow,
+  selectUserByPhone,
+  selectUsers,
+  updateUser,
+  upsertUser,
+  type UserRow,
+} from './users.sql';
 
 export type { UserRow };
 

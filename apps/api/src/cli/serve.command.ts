@@ -45,8 +45,15 @@ function stopOnSignal(server: Server): void {
 function welcome(mode: Mode, address: string): string {
   const code = `Any mobile number signs in with the code ${STAND_IN_CODE}.`;
   if (mode === 'api') return `Rural Cargo API: ${address}\n${code}`;
-  const accounts = DEMO_ACCOUNTS.map(({ role, phone }) => `  ${role.padEnd(9)}${formatPhone(phone)}`);
-  return [`\nRural Cargo demo: ${address}/app/\n`, `${code} These are ready to use:`, ...accounts, ''].join('\n');
+  const accounts = DEMO_ACCOUNTS.map(
+    ({ role, phone }) => `  ${role.padEnd(9)}${formatPhone(phone)}`,
+  );
+  return [
+    `\nRural Cargo demo: ${address}/app/\n`,
+    `${code} These are ready to use:`,
+    ...accounts,
+    '',
+  ].join('\n');
 }
 
 async function serve(mode: Mode, lan = false): Promise<void> {
@@ -67,10 +74,14 @@ async function serve(mode: Mode, lan = false): Promise<void> {
 }
 
 export const serverCommands = [
-  new Command('serve').description('run the production server, on PostgreSQL and an SMS gateway').action(() => serve('production')),
+  new Command('serve')
+    .description('run the production server, on PostgreSQL and an SMS gateway')
+    .action(() => serve('production')),
   new Command('demo')
     .description('run the demo, with sample data and no SMS')
     .option('--lan', 'open it to the local network, for a phone')
     .action(({ lan }: { lan?: boolean }) => serve('demo', lan)),
-  new Command('api').description('run the API alone, with no sample data and no SMS').action(() => serve('api')),
+  new Command('api')
+    .description('run the API alone, with no sample data and no SMS')
+    .action(() => serve('api')),
 ];

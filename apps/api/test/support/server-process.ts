@@ -19,12 +19,21 @@ interface ProcessOptions {
 export async function spawnServer(env: Record<string, string>, options: ProcessOptions = {}) {
   const { command = 'api', program = FROM_SOURCE, cwd = ROOT } = options;
   const PORT = env.PORT ?? String(await freePort());
-  const child = spawn(process.execPath, [...program, command], { cwd, env: { PATH: process.env.PATH, ...env, PORT } });
+  const child = spawn(process.execPath, [...program, command], {
+    cwd,
+    env: { PATH: process.env.PATH, ...env, PORT },
+  });
   let output = '';
-  for (const stream of [child.stdout, child.stderr]) stream.on('data', (chunk) => (output += chunk));
+  for (const stream of [child.stdout, child.stderr])
+    stream.on('data', (chunk) => (output += chunk));
   const exited = once(child, 'close');
   const url = `http://127.0.0.1:${PORT}`;
-  while (!(await fetch(`${url}/health`).then(({ ok }) => ok, () => false))) {
+  while (
+    !(await fetch(`${url}/health`).then(
+      ({ ok }) => ok,
+      () => false,
+    ))
+  ) {
     if (child.exitCode !== null) throw new Error(await exited.then(() => output));
     await sleep(100);
   }
