@@ -24,7 +24,6 @@ export interface Match {
 /** The searchable trips that are on the road during one day, by the cells near their routes. */
 export class DayIndex {
   private readonly records = new TripRecords();
-  private readonly recordsById = new Map<string, number>();
   private readonly recordsByCell = new Map<number, IntList>();
   private waste = 0;
 
@@ -37,7 +36,7 @@ export class DayIndex {
 
   update(rows: (TripRow | UnlistedTrip)[]): void {
     for (const row of rows) {
-      const known = this.recordsById.get(row.id);
+      const known = this.records.find(row.id);
       if (known !== undefined) this.records.unlist(known);
       if (row.routeId === null) continue;
       if (dayOf(row.departAt) > this.day || dayOf(row.arriveAt) < this.day) continue;
@@ -69,7 +68,6 @@ export class DayIndex {
   private add(row: TripRow, replaced?: number): void {
     if (replaced !== undefined) this.waste += this.records.route(replaced).length;
     const record = this.records.add(row);
-    this.recordsById.set(row.id, record);
     for (const cell of GRID.cellsNear(this.records.route(record))) {
       let records = this.recordsByCell.get(cell);
       if (!records) this.recordsByCell.set(cell, (records = new IntList()));

@@ -27,8 +27,8 @@ const FIELDS = `${milliseconds('depart_at')} as "departAt", ${milliseconds('arri
 
 const TOUCHED_TRIPS = {
   name: 'touched-trips',
-  text: `select touched as id, ${FIELDS} from trips_touched_by($1, $2) touched
-    left join lateral (select * from searchable_trips where id = touched limit 1) trip on true`,
+  text: `select touched as id, ${FIELDS}
+    from (select touched, (trip).* from trips_touched_by($1, $2)) trips`,
 };
 
 /** The trips on the road between two times, in order of departure and a batch at a time. */
@@ -45,11 +45,8 @@ export function readTripsOnRoad(
       where depart_at > ${new Date(from - LONGEST_TRIP_MS)} and depart_at < ${new Date(until)}
         and arrive_at >= ${new Date(from)}
       order by depart_at, id`.execute(tx);
-    for (let full = true; full;) {
-      const { rows } = await sql<TripRow>`fetch ${sql.lit(BATCH)} from batches`.execute(tx);
-      take(rows);
-      full = rows.length === BATCH;
-    }
+    const fetch = () => sql<TripRow>`fetch ${sql.lit(BATCH)} from batches`.execute(tx);
+    for (let { rows } = await fetch(); rows.length > 0; { rows } = await fetch()) take(rows);
   });
 }
 

@@ -1,5 +1,6 @@
 import { VEHICLE_TYPES } from '@rural-cargo/shared';
 import { decodePolyline, packRoute, type PackedRoute } from '@rural-cargo/shared/geo';
+import { crc32 } from 'node:zlib';
 import { dayOf, startOfDay } from './days';
 import { IntList } from './int-list';
 import type { TripRow } from './searchable-trips.sql';
@@ -10,21 +11,28 @@ const LISTED_UNTIL = 1;
 const DEPART_AT = 3;
 const PAISE_PER_KG = 5;
 const VEHICLE_TYPE = 6;
-const ID_INDEX = 7;
-const ROUTE_ID = 8;
-const ROUTE_SIZE = 9;
-const ROUTE = 10;
+const ROUTE_ID = 7;
+const NEXT_IN_BUCKET = 8;
+const ID = 9;
+const ROUTE_SIZE = 18;
+const ROUTE = 19;
+
+const ID_BYTES = 36;
+const BUCKETS = 2 ** 16;
+const NONE = -1;
 
 export type Departure = Pick<TripRow, 'departAt' | 'id'>;
 export type Listing = Departure & Pick<TripRow, 'freeGrams' | 'paisePerKg' | 'vehicleType'>;
 
 /**
- * Trips and their routes end to end in one list of integers, which takes half the memory of objects
- * and is read in one sweep. A record is known by its position, and never moves.
+ * Trips and their routes end to end in one list of integers: a million of them as objects, or even
+ * their ids in a Map, would weigh on the garbage collector. A record is known by its position.
  */
 export class TripRecords {
   private readonly numbers = new IntList();
-  private readonly ids: string[] = [];
+  /** The newest record for each hash of an id. Each record leads on to the one before. */
+  private readonly buckets = new Int32Array(BUCKETS).fill(NONE);
+  private bytes = Buffer.from(this.numbers.values.buffer);
   /** A day is loaded in order of departure, so up to this record the position gives the order. */
   private lastInOrder = 0;
   private last = 0;
@@ -37,7 +45,11 @@ export class TripRecords {
     const route = packRoute(decodePolyline(row.polyline));
     const record = this.numbers.extend(ROUTE + route.length);
     const { values } = this.numbers;
-    values[record + ID_INDEX] = this.ids.push(row.id) - 1;
+    if (this.bytes.buffer !== values.buffer) this.bytes = Buffer.from(values.buffer);
+    this.bytes.write(row.id, (record + ID) * values.BYTES_PER_ELEMENT, 'latin1');
+    const bucket = crc32(row.id) % BUCKETS;
+    values[record + NEXT_IN_BUCKET] = this.buckets[bucket]!;
+    this.buckets[bucket] = record;
     values[record + ROUTE_ID] = row.routeId;
     values[record + ROUTE_SIZE] = route.length;
     values.set(route, record + ROUTE);
@@ -48,6 +60,13 @@ export class TripRecords {
     }
     this.last = record;
     return record;
+  }
+
+  /** The trip's newest record. */
+  find(id: string): number | undefined {
+    let record = this.buckets[crc32(id) % BUCKETS]!;
+    while (record !== NONE && this.id(record) !== id) record = this.at(record + NEXT_IN_BUCKET);
+    return record === NONE ? undefined : record;
   }
 
   /** A trip with another route or time needs a new record. */
@@ -106,7 +125,8 @@ export class TripRecords {
   }
 
   private id(record: number): string {
-    return this.ids[this.at(record + ID_INDEX)]!;
+    const start = (record + ID) * Int32Array.BYTES_PER_ELEMENT;
+    return this.bytes.toString('latin1', start, start + ID_BYTES);
   }
 
   private at(place: number): number {

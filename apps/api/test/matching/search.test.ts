@@ -1,4 +1,4 @@
-import { addIndiaDays, HOUR_MS, MINUTE_MS } from '@rural-cargo/shared';
+import { addIndiaDays, ALLOWANCE, HOUR_MS, MINUTE_MS } from '@rural-cargo/shared';
 import { sql } from 'kysely';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { beside } from '../../../../packages/shared/test/geo/brute-force';
@@ -17,6 +17,7 @@ import {
 
 const server = await serverForFile();
 const { ctx } = server;
+const { freeBookings } = ALLOWANCE;
 const farmer = await server.signIn();
 
 const india = (day: number, time: string) => new Date(`${dateOf(day)}T${time}+05:30`);
@@ -154,7 +155,10 @@ describe('a trip leaves the search and returns with', () => {
     ['its route', move(() => road().reverse(), 1)],
     ['its vehicle', set('vehicles', 'vehicleId', 'active', false, true)],
     ['a swap of drivers', swapDriver],
-    ["its driver's allowance", set('drivers', 'driverId', 'freeBookingsUsed', 100, 99)],
+    [
+      "its driver's allowance",
+      set('drivers', 'driverId', 'freeBookingsUsed', freeBookings, freeBookings - 1),
+    ],
     ["its driver's suspension", set('users', 'driverId', 'suspendedAt', new Date(), null)],
     ["its driver's deletion", set('users', 'driverId', 'deletionRequestedAt', new Date(), null)],
     ["its owner's suspension", set('users', 'ownerId', 'suspendedAt', new Date(), null)],
@@ -197,6 +201,23 @@ test('a clock that is set back brings back the trips that had arrived', async ()
   expect(await idsOn(70)).toEqual([]);
   server.clock.advance(-15 * HOUR_MS);
   expect(await idsOn(70)).toEqual([id]);
+});
+
+test('a trip whose long route keeps changing is found once, on its latest route', async () => {
+  const shuttle = (km: number) => [
+    ...Array.from({ length: 4998 }, (_, n) => at((n % 2) / 10)),
+    at(km),
+  ];
+  const { id } = await addTrip(ctx, road(), india(1, '06:00'));
+  const [short, long] = await Promise.all(
+    [50, 100].map((km) => journeyColumns(ctx, shuttle(km), india(1, '06:00'))),
+  );
+  for (let change = 0; change < 40; change++) {
+    await update(ctx, 'trips', id, short!);
+    expect(await idsOn(1)).toEqual([]);
+    await update(ctx, 'trips', id, long!);
+    expect(await idsOn(1)).toEqual([id]);
+  }
 });
 
 test('searches at once for more dates than are kept each get their own', async () => {

@@ -1,5 +1,4 @@
-import { SERVICE_AREA } from '../limits';
-import { boundsAround, type LatLng } from './distance';
+import { EARTH_RADIUS_KM, type LatLng } from './distance';
 import { HALF_METRE_KM } from './passes';
 import {
   northwardBow,
@@ -8,9 +7,6 @@ import {
   UNITS_PER_DEGREE,
   type PackedRoute,
 } from './route';
-
-/** An arc between two points of the service area stays south of this latitude. */
-const NORTHMOST = SERVICE_AREA.maxLat + 2;
 
 /** The latitude of an arc halfway between the longitudes of its ends. */
 function middleLat(fromLat: number, toLat: number, lngSpan: number): number {
@@ -28,9 +24,7 @@ export interface Grid {
 export function createGrid(degrees: number, km: number): Grid {
   const size = degrees * UNITS_PER_DEGREE;
   const columns = Math.ceil(180 / degrees);
-  const margin = boundsAround({ lat: NORTHMOST, lng: 0 }, km + 2 * HALF_METRE_KM);
-  const latMargin = (margin.north - NORTHMOST) * UNITS_PER_DEGREE;
-  const lngMargin = margin.east * UNITS_PER_DEGREE;
+  const margin = (km + 2 * HALF_METRE_KM) / EARTH_RADIUS_KM / RADIANS_PER_UNIT;
 
   function cover(cells: Set<number>, lat0: number, lng0: number, lat1: number, lng1: number): void {
     const lngSpan = Math.abs(lng1 - lng0);
@@ -40,8 +34,10 @@ export function createGrid(degrees: number, km: number): Grid {
       cover(cells, lat, (lng0 + lng1) / 2, lat1, lng1);
       return;
     }
-    const south = Math.floor((Math.min(lat0, lat1) - latMargin) / size);
-    const north = Math.floor((Math.max(lat0, lat1) + northwardBow(lngSpan) + latMargin) / size);
+    const top = Math.max(lat0, lat1) + northwardBow(lngSpan) + margin;
+    const lngMargin = margin / Math.cos(top * RADIANS_PER_UNIT);
+    const south = Math.floor((Math.min(lat0, lat1) - margin) / size);
+    const north = Math.floor(top / size);
     const west = Math.floor((Math.min(lng0, lng1) - lngMargin) / size);
     const east = Math.floor((Math.max(lng0, lng1) + lngMargin) / size);
     for (let row = south; row <= north; row++) {

@@ -46,33 +46,35 @@ export class Surroundings {
     this.lng = place.lng * RADIANS_PER_DEGREE;
     this.reach = Math.tan((km + HALF_METRE_KM) / EARTH_RADIUS_KM);
     const { south, west, north, east } = boundsAround(place, km + HALF_METRE_KM);
-    this.south = Math.floor(south * UNITS_PER_DEGREE);
-    this.west = Math.floor(west * UNITS_PER_DEGREE);
-    this.north = Math.ceil(north * UNITS_PER_DEGREE);
-    this.east = Math.ceil(east * UNITS_PER_DEGREE);
+    this.south = Math.floor(south * UNITS_PER_DEGREE) | 0;
+    this.west = Math.floor(west * UNITS_PER_DEGREE) | 0;
+    this.north = Math.ceil(north * UNITS_PER_DEGREE) | 0;
+    this.east = Math.ceil(east * UNITS_PER_DEGREE) | 0;
   }
 
   /** In travel order. A pass ends where the route leaves these surroundings or draws away. */
   passesOf(route: PackedRoute): Pass[] {
     const passes: Pass[] = [];
-    const nearest = { x: 0, y: 0, off: Infinity, leg: 0 };
+    let leg = this.nextNearLeg(route, 0);
+    if (leg < 0) return passes;
+    const nearest = { x: 0, y: 0, off: Infinity, leg };
     let farthestSincePass = Infinity;
-    let to = { x: 0, y: 0 };
     let projected = -1;
-    for (let leg = 0; leg + POINT_SIZE < route.length; leg += POINT_SIZE) {
-      if (this.isClearOf(route, leg)) continue;
-      const from = projected === leg ? to : this.project(route, leg);
+    let toX = 0;
+    let toY = 0;
+    for (; leg >= 0; leg = this.nextNearLeg(route, leg + POINT_SIZE)) {
+      if (projected !== leg) ({ x: toX, y: toY } = this.project(route, leg));
+      const fromX = toX;
+      const fromY = toY;
       projected = leg + POINT_SIZE;
-      to = this.project(route, projected);
+      ({ x: toX, y: toY } = this.project(route, projected));
 
-      const dx = to.x - from.x;
-      const dy = to.y - from.y;
-      const share = Math.min(
-        1,
-        Math.max(0, -(from.x * dx + from.y * dy) / (dx * dx + dy * dy) || 0),
-      );
-      const x = from.x + share * dx;
-      const y = from.y + share * dy;
+      const dx = toX - fromX;
+      const dy = toY - fromY;
+      const ahead = -(fromX * dx + fromY * dy);
+      const share = ahead <= 0 ? 0 : Math.min(1, ahead / (dx * dx + dy * dy));
+      const x = fromX + share * dx;
+      const y = fromY + share * dy;
       const off = Math.sqrt(x * x + y * y);
       if (
         off < nearest.off - TIE &&
@@ -85,7 +87,7 @@ export class Surroundings {
         nearest.leg = leg;
       }
 
-      const endOff = Math.sqrt(to.x * to.x + to.y * to.y);
+      const endOff = Math.sqrt(toX * toX + toY * toY);
       farthestSincePass = Math.max(farthestSincePass, endOff);
       if (nearest.off < Infinity && endOff > this.edgeOfPass(nearest.off)) {
         passes.push(this.toPass(route, nearest));
@@ -101,15 +103,20 @@ export class Surroundings {
     return Math.min(this.reach, off + BEND);
   }
 
-  private isClearOf(route: PackedRoute, leg: number): boolean {
-    const fromLng = route[leg + 1]!;
-    const toLng = route[leg + POINT_SIZE + 1]!;
-    if (fromLng < this.west && toLng < this.west) return true;
-    if (fromLng > this.east && toLng > this.east) return true;
-    const fromLat = route[leg]!;
-    const toLat = route[leg + POINT_SIZE]!;
-    if (fromLat > this.north && toLat > this.north) return true;
-    return Math.max(fromLat, toLat) + northwardBow(toLng - fromLng) < this.south;
+  /** The first leg from this one on that may touch the surroundings' box, or -1. */
+  private nextNearLeg(route: PackedRoute, first: number): number {
+    const { south, west, north, east } = this;
+    const end = route.length - POINT_SIZE;
+    for (let leg = first; leg < end; leg += POINT_SIZE) {
+      const fromLng = route[leg + 1]!;
+      const toLng = route[leg + POINT_SIZE + 1]!;
+      if (fromLng < west ? toLng < west : fromLng > east && toLng > east) continue;
+      const fromLat = route[leg]!;
+      const toLat = route[leg + POINT_SIZE]!;
+      if (fromLat > north && toLat > north) continue;
+      if (Math.max(fromLat, toLat) + northwardBow(toLng - fromLng) >= south) return leg;
+    }
+    return -1;
   }
 
   private project(route: PackedRoute, point: number): { x: number; y: number } {
