@@ -49,8 +49,8 @@ async function findAccessFaults({ page }: Phone) {
     );
 }
 
-/** What every screen must pass. With SCREENSHOTS set to a folder, it also saves a picture there. */
-export async function auditScreen(phone: Phone, name: string) {
+/** With SCREENSHOTS set to a folder, it also saves a picture there. */
+export async function findFaults(phone: Phone, name: string) {
   const { page } = phone;
   await phone.byId('skeleton').first().waitFor({ state: 'detached' });
   const faults = await withWholeScreen(page, async () => {
@@ -64,7 +64,12 @@ export async function auditScreen(phone: Phone, name: string) {
       raw: lines.filter((line) => RAW_TEXT.test(line)),
     };
   });
+  return { ...faults, errors: phone.errors };
+}
+
+/** What every screen must pass. */
+export async function auditScreen(phone: Phone, name: string) {
   expect
-    .soft({ ...faults, errors: phone.errors }, name)
+    .soft(await findFaults(phone, name), name)
     .toEqual({ access: [], clipped: [], raw: [], errors: [] });
 }

@@ -17,6 +17,7 @@
       }
       html {
         color-scheme: dark;
+        text-rendering: geometricPrecision;
         background: #0a0e14;
       }
       body {

@@ -1,5 +1,5 @@
 export const en = {
-  tagline: 'From the farm to the market, with no middlemen',
+  tagline: 'Farm to market, with no middlemen',
   language: 'Language',
   name: 'Your name',
   waitingToSend: 'Waiting to send',

@@ -9,7 +9,7 @@ export const en = {
   decimals: 'Use at most {{places}} digits after the dot.',
   phone: 'Write a 10-digit mobile number.',
   regNo: 'Write it as on the plate, such as MH 15 AB 1234.',
-  checkFields: 'Something is missing or wrong. See the red notes.',
+  checkFields: 'Check the fields marked in red.',
   otherDate: 'Other date',
   chooseTime: 'Choose a time',
   minutes: 'Minutes',

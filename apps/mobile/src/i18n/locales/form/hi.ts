@@ -12,7 +12,7 @@ export const hi: Translation<typeof en> = {
   decimals: 'बिंदु के बाद ज़्यादा से ज़्यादा {{places}} अंक लिखें।',
   phone: '10 अंकों का मोबाइल नंबर लिखें।',
   regNo: 'नंबर प्लेट जैसा लिखें, जैसे MH 15 AB 1234।',
-  checkFields: 'कुछ छूटा है या गलत है। लाल सूचना देखें।',
+  checkFields: 'लाल निशान वाली जानकारी जाँचें।',
   otherDate: 'दूसरी तारीख',
   chooseTime: 'समय चुनें',
   minutes: 'मिनट',

@@ -12,7 +12,7 @@ export const mr: Translation<typeof en> = {
   decimals: 'टिंबानंतर जास्तीत जास्त {{places}} अंक लिहा.',
   phone: '10 अंकी मोबाईल नंबर लिहा.',
   regNo: 'नंबर प्लेटप्रमाणे लिहा, उदा. MH 15 AB 1234.',
-  checkFields: 'काहीतरी राहिले किंवा चुकले आहे. लाल सूचना पहा.',
+  checkFields: 'लाल खूण असलेली माहिती तपासा.',
   otherDate: 'दुसरी तारीख',
   chooseTime: 'वेळ निवडा',
   minutes: 'मिनिटे',
