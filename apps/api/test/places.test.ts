@@ -18,7 +18,7 @@ test.each([
   ['Nashik', ['Nashik', 'Nasik', 'नाशिक', 'नासिक']],
   ['Mumbai', ['Bombay', 'मुंबई']],
   ['Pune', ['Pune', 'Poona', 'पुणे']],
-  ['Pimpalgaon Baswant', ['pimpalgaon b', 'पिंपळगाव बसवंत', 'Baswant']],
+  ['Pimpalgaon Baswant', ['pimpalgaon', 'pimpalgaon b', 'पिंपळगाव बसवंत', 'Baswant']],
   ['Niphad', ['Niphad', 'Nifad', 'निफाड']],
   ['Ozar', ['Ozar', 'Ojhar', 'ओझर', 'Ozar, tal. Niphad', 'मु. पो. ओझर ता. निफाड']],
   ['Sinnar', ['Sinnar', 'सिन्नर']],

@@ -6,6 +6,8 @@ export interface IndexedName<Entry extends ListedPlace> {
   spelling: string;
   key: string;
   loose: string;
+  /** People often leave out the later words: "Pimpalgaon" for Pimpalgaon Baswant. */
+  firstWordKey: string;
   /** The name from its second word on, or a later one: "Baswant" for Pimpalgaon Baswant. */
   isTail: boolean;
 }
@@ -30,9 +32,10 @@ export function indexPlaces<Entry extends ListedPlace>(
         const part = words.slice(start);
         const key = keyOf(part);
         const loose = looseKey(key);
+        const firstWordKey = part.length > 1 ? keyOf(part.slice(0, 1)) : key;
         const letter = shelfOf(key);
         const shelf = shelves.get(letter) ?? [];
-        shelf.push({ place, spelling: part.join(''), key, loose, isTail: start > 0 });
+        shelf.push({ place, spelling: part.join(''), key, loose, firstWordKey, isTail: start > 0 });
         shelves.set(letter, shelf);
       }
     }

@@ -14,6 +14,7 @@ export interface SearchOptions {
 const KIND_COST: Record<PlaceKind, number> = { city: 0, town: 1, market: 1.1, village: 1.5 };
 const COST = {
   otherSpelling: 0.5,
+  laterWords: 0.4,
   tail: 2,
   loose: 7,
   mostForPrefix: 7,
@@ -29,6 +30,7 @@ function nameCost(name: IndexedName<ListedPlace>, reading: Reading): number | nu
   if (name.key === reading.key) {
     return tail + (name.spelling === reading.spelling ? 0 : COST.otherSpelling);
   }
+  if (reading.loose !== null && name.firstWordKey === reading.key) return tail + COST.laterWords;
   if (spelt || name.key.startsWith(reading.key)) {
     const goesOn = Math.min(reading.key.length, COST.mostForPrefix);
     return tail + goesOn + (spelt ? 0 : 2 * COST.otherSpelling);

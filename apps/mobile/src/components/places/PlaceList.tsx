@@ -1,6 +1,6 @@
 import { distanceKm, type LatLng } from '@rural-cargo/shared/geo';
 import type { ListedPlace } from '@rural-cargo/shared/wire';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePlaceLabel } from '../../hooks/usePlaceLabel';
 import { useFormat } from '../../i18n/useFormat';
@@ -12,35 +12,43 @@ export interface PlaceListProps {
   onPick: (place: ListedPlace) => void;
 }
 
-export function PlaceList({
-  places,
+const PlaceRow = memo(function PlaceRow({
+  place,
   centre,
   onPick,
-}: PlaceListProps & { places: ListedPlace[] }): ReactElement {
+}: PlaceListProps & { place: ListedPlace }): ReactElement {
   const { t } = useTranslation();
   const nameOf = usePlaceLabel();
   const format = useFormat();
-  const whereIs = (place: ListedPlace): string => {
-    const km = centre ? Math.round(distanceKm(centre, place)) : 0;
-    return [
-      nameOf({ label: place.area, devanagari: place.areaDevanagari }),
-      place.nearTown && t('places.near', { place: nameOf(place.nearTown) }),
-      km > 0 && format.km(km).replace(' ', '\u00a0'),
-    ]
-      .filter(Boolean)
-      .join(' · ');
-  };
+  const km = centre ? Math.round(distanceKm(centre, place)) : 0;
+  const facts = [
+    km > 0 && format.km(km),
+    nameOf({ label: place.area, devanagari: place.areaDevanagari }),
+    place.nearTown && t('places.near', { place: nameOf(place.nearTown) }),
+  ];
+  return (
+    <ListRow
+      icon={place.marketId ? 'market' : 'pin'}
+      tone={place.marketId ? 'accent' : 'neutral'}
+      title={nameOf(place)}
+      subtitle={facts.filter(Boolean).join(' · ')}
+      right={false}
+      onPress={() => onPick(place)}
+    />
+  );
+});
+
+export function PlaceList({
+  places,
+  ...list
+}: PlaceListProps & { places: ListedPlace[] }): ReactElement {
   return (
     <Stack gap="xs">
       {places.map((place) => (
-        <ListRow
+        <PlaceRow
           key={`${place.label}|${place.area}|${place.lat}|${place.lng}`}
-          icon={place.marketId ? 'market' : 'pin'}
-          tone={place.marketId ? 'accent' : 'neutral'}
-          title={nameOf(place)}
-          subtitle={whereIs(place)}
-          right={false}
-          onPress={() => onPick(place)}
+          place={place}
+          {...list}
         />
       ))}
     </Stack>

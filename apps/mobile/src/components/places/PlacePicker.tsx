@@ -2,9 +2,8 @@ import { LIMITS } from '@rural-cargo/shared';
 import type { LatLng } from '@rural-cargo/shared/geo';
 import { addressAt, toPlace } from '@rural-cargo/shared/places';
 import type { ListedPlace, Place } from '@rural-cargo/shared/wire';
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useCallback, useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { usePlaceSearch } from '../../hooks/usePlaceSearch';
 import {
   keepPlacesAround,
   rememberPlace,
@@ -38,19 +37,21 @@ export function PlacePicker({ title, purpose, near, onPick, onClose }: Props): R
   const centre = near ?? lastPickup ?? null;
   const searched = useDeferredValue(typed).trim();
   const marketsFirst = purpose === 'destination' && address === null;
-  const search = usePlaceSearch(searched, centre, marketsFirst);
 
-  const pick = (listed: ListedPlace): void => {
-    const place = address === null ? listed : addressAt(address, listed);
-    rememberPlace(purpose, place);
-    if (purpose === 'pickup') void keepPlacesAround(place);
-    onPick(toPlace(place));
-    onClose();
-  };
-  const keepAsAddress = (): void => {
-    setAddress(searched);
+  const pick = useCallback(
+    (listed: ListedPlace): void => {
+      const place = address === null ? listed : addressAt(address, listed);
+      rememberPlace(purpose, place);
+      if (purpose === 'pickup') void keepPlacesAround(place);
+      onPick(toPlace(place));
+      onClose();
+    },
+    [address, purpose, onPick, onClose],
+  );
+  const keepAsAddress = useCallback((text: string): void => {
+    setAddress(text);
     setTyped('');
-  };
+  }, []);
 
   const box = (
     <Input
@@ -83,7 +84,7 @@ export function PlacePicker({ title, purpose, near, onPick, onClose }: Props): R
         </>
       ) : (
         <PlaceResults
-          {...{ search, centre }}
+          {...{ centre, marketsFirst }}
           typed={searched}
           onPick={pick}
           onAddress={purpose !== 'stop' && address === null ? keepAsAddress : undefined}

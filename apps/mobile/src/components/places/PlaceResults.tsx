@@ -1,19 +1,25 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { PlaceSearch } from '../../hooks/usePlaceSearch';
+import { usePlaceSearch } from '../../hooks/usePlaceSearch';
 import { Banner, Button, Text } from '../ui';
 import { PlaceList, type PlaceListProps } from './PlaceList';
 
 interface Props extends PlaceListProps {
   typed: string;
-  search: PlaceSearch;
+  marketsFirst: boolean;
   /** Missing where only a listed place will do. */
-  onAddress?: () => void;
+  onAddress?: (address: string) => void;
 }
 
-export function PlaceResults({ typed, search, onAddress, ...list }: Props): ReactElement {
+/** Memoised, so that a key draws the search box first and the rows after it. */
+export const PlaceResults = memo(function PlaceResults({
+  typed,
+  marketsFirst,
+  onAddress,
+  ...list
+}: Props): ReactElement {
   const { t } = useTranslation();
-  const { places, status, retry } = search;
+  const { places, status, retry } = usePlaceSearch(typed, list.centre, marketsFirst);
   const isUnknown = status === 'done' && places.length === 0;
   return (
     <>
@@ -35,9 +41,9 @@ export function PlaceResults({ typed, search, onAddress, ...list }: Props): Reac
         <Button
           variant={isUnknown ? 'primary' : 'secondary'}
           label={t('places.useAddress', { address: typed })}
-          onPress={onAddress}
+          onPress={() => onAddress(typed)}
         />
       )}
     </>
   );
-}
+});

@@ -1,7 +1,7 @@
 import { nearestFirst } from '@rural-cargo/shared/geo';
 import { MARKETS } from '@rural-cargo/shared/places';
 import type { ListedPlace } from '@rural-cargo/shared/wire';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useKeptPlaces, type PlacePurpose } from '../../store/places.store';
 import { Section, Text } from '../ui';
@@ -17,7 +17,11 @@ interface Props extends PlaceListProps {
 }
 
 /** What the picker offers before anything is typed. */
-export function PlaceShortlists({ purpose, marketsFirst, ...list }: Props): ReactElement {
+export const PlaceShortlists = memo(function PlaceShortlists({
+  purpose,
+  marketsFirst,
+  ...list
+}: Props): ReactElement {
   const { t } = useTranslation();
   const kept = useKeptPlaces();
   const { centre } = list;
@@ -40,4 +44,4 @@ export function PlaceShortlists({ purpose, marketsFirst, ...list }: Props): Reac
       <Text color="secondary">{t('places.hint')}</Text>
     </>
   );
-}
+});
