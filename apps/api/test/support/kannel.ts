@@ -41,8 +41,8 @@ function messagesIn(log: string) {
   );
 }
 
-/** Real Kannel with the configuration that infra/ ships, linked to a fake SMS centre. */
-export async function startKannel() {
+/** Real Kannel with the configuration that infra/ ships, linked to this carrier or to a fake one. */
+export async function startKannel(carrier?: string) {
   const folder = mkdtempSync(join(tmpdir(), 'rural-cargo-kannel-'));
   const [admin, box, send, centre] = await Promise.all([
     freePort(),
@@ -62,7 +62,10 @@ export async function startKannel() {
     join(folder, 'conf'),
   ];
   mkdirSync(spool);
-  writeFileSync(smsc, `group = smsc\nsmsc = fake\nour-host = 127.0.0.1\nport = ${centre}\n`);
+  writeFileSync(
+    smsc,
+    carrier ?? `group = smsc\nsmsc = fake\nour-host = 127.0.0.1\nport = ${centre}\n`,
+  );
   const env = { PATH: process.env.PATH, ...account, ...ports };
   writeFileSync(config, execFileSync('sh', [WRITE_CONFIG, smsc, spool], { env }));
 
@@ -82,7 +85,8 @@ export async function startKannel() {
     await listening(box);
     run('smsbox', '-v', '2', config);
     await listening(send);
-    run('fakesmsc', '-H', '127.0.0.1', '-r', `${centre}`, '-m', '0', '1 2 text unused');
+    if (!carrier)
+      run('fakesmsc', '-H', '127.0.0.1', '-r', `${centre}`, '-m', '0', '1 2 text unused');
   } catch (error) {
     stop();
     throw new Error(`Kannel did not start:\n${log}`, { cause: error });
