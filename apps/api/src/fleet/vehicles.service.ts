@@ -3,6 +3,7 @@ import type { NewVehicle, Page, Vehicle, VehicleBrief } from '@rural-cargo/share
 import { randomUUID } from 'node:crypto';
 import {
   addRole,
+  findUserByPhone,
   holdUser,
   requireGoodStanding,
   toContact,
@@ -136,6 +137,10 @@ export async function saveVehicle(
   change: VehicleUpdate,
 ): Promise<VehicleRow> {
   const after = await vehicles.updateVehicle(tx.db, before.id, change);
-  announceFleetChange(tx, [before.ownerId, before.driverId, after.driverId]);
+  const uninvited =
+    before.invitedPhone && before.invitedPhone !== after.invitedPhone
+      ? await findUserByPhone(tx, before.invitedPhone)
+      : undefined;
+  announceFleetChange(tx, [before.ownerId, before.driverId, after.driverId, uninvited?.id ?? null]);
   return after;
 }

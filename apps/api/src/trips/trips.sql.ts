@@ -38,7 +38,8 @@ export type TripRow = Selectable<TripsTable>;
 export type NewTripRow = Insertable<TripsTable>;
 export type TripUpdate = UpdateObject<Tables, 'trips'>;
 
-const RUNS = sql<boolean>`state in ('open', 'closed')`;
+/** A trip that was closed while empty has ended, so its hours are free again. */
+const RUNS = sql<boolean>`(state in ('open', 'closed') and (state = 'open' or booked_grams > 0))`;
 
 function isUpcoming(now: Date): RawBuilder<boolean> {
   return sql`(live_bookings > 0 or (state = 'open' and arrive_at > ${now}))`;
