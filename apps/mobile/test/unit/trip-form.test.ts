@@ -90,7 +90,8 @@ describe('the trip form', () => {
   test.each([
     [{ capacityKg: '२,०००' }, []],
     [{ capacityKg: '2,001' }, ['This vehicle carries at most 2,000 kg.']],
-    [{ date: '2027-01-06' }, ['That time has passed. Choose a later one.']],
+    [{ date: '2027-01-06' }, []],
+    [{ date: '2027-01-06', time: '17:00' }, ['That time has passed. Choose a later one.']],
     [{ via: [], destination: lasalgaon }, ['The trip must go somewhere else.']],
     [{ destination: lasalgaon }, []],
     [{ vehicleId: 'deleted' }, ['Choose one.']],

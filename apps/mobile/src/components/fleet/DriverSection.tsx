@@ -1,13 +1,14 @@
 import { formatPhone } from '@rural-cargo/shared';
-import type { Contact, Vehicle } from '@rural-cargo/shared/wire';
+import type { Vehicle } from '@rural-cargo/shared/wire';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/useAction';
 import { useUser } from '../../hooks/useUser';
 import { errorMessage } from '../../i18n/error-message';
+import type { Failure } from '../../services/api-error';
 import { findDraft } from '../../store/draft.store';
-import { CallButton } from '../booking/CallButton';
-import { Avatar, Banner, Button, Card, confirm, Row, Section, Stack, Text } from '../ui';
+import { Banner, Button, Card, confirm, Section, Text } from '../ui';
+import { DriverLine } from './DriverLine';
 import { invitationDraft, InviteDriverSheet } from './InviteDriverSheet';
 import { useDriverName } from './useDriverName';
 
@@ -20,6 +21,7 @@ export function DriverSection({ vehicle }: { vehicle: Vehicle }): ReactElement {
   const [inviting, setInviting] = useState(
     () => !!findDraft(invitationDraft(vehicle.id))?.reopened,
   );
+  const [notRemoved, setNotRemoved] = useState<Failure | null>(null);
   const { id: vehicleId, driver, invitedPhone } = vehicle;
   const iDrive = driver?.id === user.id;
   const busy = assign.busy || remove.busy;
@@ -31,7 +33,12 @@ export function DriverSection({ vehicle }: { vehicle: Vehicle }): ReactElement {
       confirmLabel: t('owner.driver.me'),
     };
     if (driver && !(await confirm(question))) return;
+    setNotRemoved(null);
     await assign.run({ vehicleId, phone: user.phone });
+  };
+  const invite = (): void => {
+    setNotRemoved(null);
+    setInviting(true);
   };
   const removeDriver = async (): Promise<void> => {
     const sure = await confirm({
@@ -40,13 +47,15 @@ export function DriverSection({ vehicle }: { vehicle: Vehicle }): ReactElement {
       confirmLabel: t('common.remove'),
       danger: true,
     });
-    if (sure) await remove.run({ vehicleId }, { inPlace: true });
+    if (!sure) return;
+    const outcome = await remove.run({ vehicleId }, { inPlace: true });
+    setNotRemoved('error' in outcome ? outcome.error : null);
   };
   // Naming the present driver again drops the invitation and keeps him.
   const withdraw = (): void =>
     void (driver?.phone
       ? assign.run({ vehicleId, phone: driver.phone })
-      : remove.run({ vehicleId }, { inPlace: true }));
+      : remove.run({ vehicleId }));
 
   return (
     <Section title={t('owner.driver.title')}>
@@ -65,7 +74,7 @@ export function DriverSection({ vehicle }: { vehicle: Vehicle }): ReactElement {
             variant={driver ? 'secondary' : 'primary'}
             icon={driver ? 'switch' : 'person-add'}
             label={t(driver ? 'owner.driver.swap' : 'owner.driver.assign')}
-            onPress={() => setInviting(true)}
+            onPress={invite}
           />
         )}
         {!iDrive && (
@@ -87,43 +96,18 @@ export function DriverSection({ vehicle }: { vehicle: Vehicle }): ReactElement {
             onPress={() => void removeDriver()}
           />
         )}
-        {remove.error && !invitedPhone && (
+        {notRemoved && (
           <Banner
             tone="error"
             message={
-              remove.error.code === 'vehicle_has_bookings'
+              notRemoved.code === 'vehicle_has_bookings'
                 ? t('owner.driver.notRemoved')
-                : errorMessage(remove.error)
+                : errorMessage(notRemoved)
             }
           />
         )}
       </Card>
       {inviting && <InviteDriverSheet vehicle={vehicle} onClose={() => setInviting(false)} />}
     </Section>
-  );
-}
-
-interface DriverLineProps {
-  driver: Contact;
-  name: string;
-  isMe: boolean;
-}
-
-function DriverLine({ driver, name, isMe }: DriverLineProps): ReactElement {
-  return (
-    <>
-      <Row gap="md">
-        <Avatar name={driver.name} />
-        <Stack gap="none" grow>
-          <Text variant="label">{name}</Text>
-          {driver.phone ? (
-            <Text variant="caption" color="secondary">
-              {formatPhone(driver.phone)}
-            </Text>
-          ) : null}
-        </Stack>
-      </Row>
-      {!isMe && <CallButton contact={driver} />}
-    </>
   );
 }

@@ -23,6 +23,7 @@ export function VehicleDayCard({ day }: { day: VehicleDayView }): ReactElement {
   return (
     <Card pending={vehicle.unsent} testID="vehicle-day">
       <Touchable
+        namedByContent
         label={[formatRegNo(vehicle.regNo), driver].filter(Boolean).join(', ')}
         onPress={() => navigation.navigate('VehicleDetail', { vehicleId: vehicle.id })}
       >

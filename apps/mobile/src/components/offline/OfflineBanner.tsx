@@ -62,7 +62,7 @@ export function OfflineBanner(): ReactElement | null {
   );
   if (!summary) return strip;
   return (
-    <Touchable label={summary} onPress={() => navigation.navigate('WaitingToSend')}>
+    <Touchable namedByContent label={summary} onPress={() => navigation.navigate('WaitingToSend')}>
       {strip}
     </Touchable>
   );

@@ -43,6 +43,7 @@ export function VehicleField({ vehicles, fixed }: Props): ReactElement {
               <Touchable
                 key={vehicle.id}
                 role="radio"
+                namedByContent
                 aria-checked={selected}
                 label={[formatRegNo(vehicle.regNo), why && t(why)].filter(Boolean).join(', ')}
                 disabled={!!why}

@@ -5,6 +5,7 @@ import {
   indiaInstant,
   indiaTime,
   LIMITS,
+  travelMs,
 } from '@rural-cargo/shared';
 import { pathLengthKm } from '@rural-cargo/shared/geo';
 import type { Place, Trip, Vehicle, VehicleBrief, WeeklySchedule } from '@rural-cargo/shared/wire';
@@ -78,11 +79,11 @@ export function tripFormSchema(
     time: choiceRule<string>().test(
       'ahead',
       () => i18n.t('errors.time_in_past'),
-      (time, { parent: { date } }) =>
+      // As on the server, a vehicle that has left but not yet arrived can still offer its space.
+      (time, { parent }) =>
         !time ||
-        indiaInstant(date, time).getTime() > now ||
-        // A trip that is already on the road can still change its space.
-        (!!editing && date === indiaDate(departure(editing)) && time === clockOf(editing)),
+        indiaInstant(parent.date, time).getTime() + travelMs(routeKm(parent)) > now ||
+        (!!editing && parent.date === indiaDate(departure(editing)) && time === clockOf(editing)),
     ),
   });
 }

@@ -69,7 +69,7 @@ function Jobs({ when, ...frame }: Frame & { when: When }): ReactElement {
           footer={
             job.vehicle && (
               <Fact
-                icon={job.vehicle.type}
+                icon="truck"
                 text={[formatRegNo(job.vehicle.regNo), job.driver?.name]
                   .filter(Boolean)
                   .join(' · ')}

@@ -88,7 +88,8 @@ export const en = {
     waitingFor: 'Waiting for {{phone}} to accept.',
     withdraw: 'Withdraw invitation',
     remove: 'Remove driver',
-    removeEffect: 'The vehicle takes no trips or hires until it has a driver again.',
+    removeEffect:
+      'Its empty trips are taken down, and it gets no work until it has a driver again.',
     notRemoved:
       'This driver has active bookings on this vehicle. Swap the driver to move them, or wait until they end.',
     meHint: 'If not, assign a driver next',
