@@ -1,3 +1,4 @@
+import { FIXED_HIRE } from '@rural-cargo/shared';
 import { expect, test } from 'vitest';
 import { addOnions, seeStatus, startingWith, startJourney } from '../steps/customer';
 import { sendQuote } from '../steps/driver';
@@ -7,6 +8,8 @@ import {
   carrier,
   LASALGAON,
   PUNE,
+  quote,
+  requestFixed,
   type Carrier,
   type Phone,
 } from '../support';
@@ -79,4 +82,32 @@ test('a declined direct booking goes to every nearby vehicle with one tap', asyn
   await phone.tap('Confirm');
   await phone.see('Your booking with Driver 3 is confirmed.');
   expect(await phone.byId('booking-hero').innerText()).toContain('₹2,400');
+});
+
+test("silence, a counter-offer and its expiry each show by the server's clock", async () => {
+  const base = { label: 'Kolhapur', lat: 16.6956, lng: 74.2317 };
+  const driver = await carrier(server, { base, profile: { name: 'Driver 4' } });
+  const farmer = await server.signIn();
+  const request = await requestFixed(server, farmer, {
+    pickup: base,
+    vehicleId: driver.vehicle.id,
+  });
+  const path = `bookings/${request.id}`;
+
+  server.clock.advance(FIXED_HIRE.directAnswerMs);
+  const phone = await openPhone({ as: farmer, path });
+  await phone.see('Driver 4 has not answered.');
+  await quote(driver, request, 9000);
+  await phone.see('Driver 4 has quoted another price.');
+  await phone.see(/^(1 h 59 min|2 h) left$/);
+  await phone.tap('Send to all nearby vehicles');
+  await phone.see('Preset offers');
+
+  server.clock.advance(FIXED_HIRE.offerLifeMs);
+  await phone.open(path);
+  await phone.byId('offer').getByText('Expired').waitFor();
+  expect(await phone.button(/^Accept/).count()).toBe(0);
+  await phone.tap('Ask again');
+  await phone.button('Ask again').waitFor({ state: 'detached' });
+  await phone.see('Waiting for drivers.');
 });

@@ -1,4 +1,4 @@
-import { CommonActions, useNavigation } from '@react-navigation/native';
+import { CommonActions, useNavigation, useRoute } from '@react-navigation/native';
 import { Keyboard } from 'react-native';
 import { useLastBooking, type LastBooking } from './useLastBooking';
 
@@ -7,10 +7,12 @@ type Placed = (route: 'BookingDetail' | 'Offers', bookingId: string, sent: LastB
 /** Opens a new booking in place of the forms that made it, so that Back cannot send it twice. */
 export function useBookingPlaced(): Placed {
   const navigation = useNavigation();
+  const { key } = useRoute();
   const { remember } = useLastBooking();
   return (name, bookingId, sent) => {
     remember(sent);
-    if (!navigation.isFocused()) return;
+    const formIsOpen = navigation.getState()?.routes.some((route) => route.key === key);
+    if (!formIsOpen) return;
     Keyboard.dismiss();
     navigation.dispatch((state) => {
       const routes = [...state.routes.slice(0, 1), { name, params: { bookingId } }];

@@ -34,7 +34,11 @@ export function BookingCard({ booking, onPress, party, pill, ...props }: Props):
   const amount = props.amount === undefined ? headlineAmount(booking)?.rupees : props.amount;
   const price = amount ? format.rupees(amount) : null;
   const route = t('booking.fromTo', { from: label(booking.pickup), to: label(booking.drop) });
-  const who = [t(`common.hireType.${booking.hireType}`), booking[party]?.name].filter(Boolean);
+  const person = booking[party];
+  const who = [
+    t(`common.hireType.${booking.hireType}`),
+    person && (person.name || t('booking.noName')),
+  ].filter(Boolean);
   const press = {
     label: [route, statusWords(booking, t), when, price].filter(Boolean).join(', '),
     onPress,

@@ -24,7 +24,7 @@ export function BookingHero({ booking, children }: Props): ReactElement {
         <Row wrap justify="between" align="start">
           <BookingPill booking={booking} />
           {amount && (
-            <Stack gap="none" align="end">
+            <Stack gap="none" align="end" style={{ marginLeft: 'auto' }}>
               <Text variant="title" color="price">
                 {format.rupees(amount.rupees)}
               </Text>

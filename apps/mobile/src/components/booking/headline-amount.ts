@@ -1,8 +1,10 @@
 import { isOpenRequest } from '@rural-cargo/shared';
 import type { BookingView } from '../../offline/views';
+import { serverNow } from '../../store/clock.store';
+import { offerStatusAt } from '../offers/offer-status';
 
 interface HeadlineAmount {
-  kind: 'asked' | 'lowest' | 'estimate' | 'agreed' | 'final';
+  kind: 'asked' | 'chosen' | 'lowest' | 'estimate' | 'agreed' | 'final';
   rupees: number;
 }
 
@@ -13,7 +15,9 @@ export function headlineAmount(booking: BookingView): HeadlineAmount | null {
   if (finalAmount !== null) return { kind: 'final', rupees: finalAmount };
   if (!isOpenRequest(status)) return { kind: 'agreed', rupees: fareEstimate };
 
-  const lowest = offers.find((offer) => offer.status === 'pending');
+  const chosen = offers.find(({ id }) => id === booking.acceptingOfferId);
+  if (chosen) return { kind: 'chosen', rupees: chosen.amount };
+  const lowest = offers.find((offer) => offerStatusAt(offer, serverNow()) === 'pending');
   if (lowest) return { kind: 'lowest', rupees: lowest.amount };
   if (request?.direct) return { kind: 'asked', rupees: request.direct.amount };
   return fareEstimate > 0 ? { kind: 'estimate', rupees: fareEstimate } : null;

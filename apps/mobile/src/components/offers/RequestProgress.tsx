@@ -56,7 +56,8 @@ export function RequestProgress({ booking, request, now }: Props): ReactElement 
   const broadcast = useAction('broadcastRequest');
   const { direct, asked, declined } = request;
   const hasLiveOffer = booking.offers.some((offer) => offerStatusAt(offer, now) === 'pending');
-  const mayAsk = direct?.state === 'declined' || now >= Date.parse(request.askAgainAt);
+  const answered = !!direct && (hasLiveOffer || direct.state === 'declined');
+  const mayAsk = answered || now >= Date.parse(request.askAgainAt);
 
   const ask = async (): Promise<void> => {
     const { status } = await broadcast.run({ bookingId: booking.id });

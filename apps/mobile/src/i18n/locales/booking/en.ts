@@ -11,6 +11,7 @@ export const en = {
     estimate: 'Estimated fare',
     agreed: 'Agreed fare',
     final: 'Final amount',
+    chosen: 'Chosen offer',
   },
   ended: {
     customer: 'Cancelled by the customer',

@@ -14,6 +14,7 @@ export const hi: Translation<typeof en> = {
     estimate: 'अंदाज़न भाड़ा',
     agreed: 'तय भाड़ा',
     final: 'आखिरी रकम',
+    chosen: 'चुना हुआ भाव',
   },
   ended: {
     customer: 'ग्राहक ने रद्द की',

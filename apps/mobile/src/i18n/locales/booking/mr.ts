@@ -14,6 +14,7 @@ export const mr: Translation<typeof en> = {
     estimate: 'अंदाजे भाडे',
     agreed: 'ठरलेले भाडे',
     final: 'अंतिम रक्कम',
+    chosen: 'निवडलेला भाव',
   },
   ended: {
     customer: 'ग्राहकाने रद्द केले',
