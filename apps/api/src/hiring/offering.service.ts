@@ -1,6 +1,7 @@
 import { FIXED_HIRE, toPaise } from '@rural-cargo/shared';
 import type { NewOffer, Offer, Page, SentOffer, SentOffersQuery } from '@rural-cargo/shared/wire';
 import { randomUUID } from 'node:crypto';
+import { holdUser } from '../auth/users.service';
 import { isAsked } from '../bookings/access.service';
 import { directDriverOf, hoursOfHire, isOpen, requestExpiry } from '../bookings/booking-rules';
 import {
@@ -92,6 +93,8 @@ export async function makeOffer(
 ): Promise<Offer> {
   const seen = await getBooking(tx, bookingId);
   found(await isAsked(tx, seen, driverId));
+  // Every confirmation holds its customer, so that a deletion sees the job whole or not at all.
+  if (directDriverOf(seen)) await holdUser(tx, seen.customerId);
   const crew = await lockCrew(tx, (await chooseVehicle(tx, seen, driverId, input.vehicleId)).id);
   const booking = await lockBooking(tx, bookingId);
   if (!isOpen(tx, booking)) throw new Refusal('request_closed');
