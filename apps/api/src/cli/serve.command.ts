@@ -75,13 +75,13 @@ async function serve(mode: Mode, lan = false): Promise<void> {
 
 export const serverCommands = [
   new Command('serve')
-    .description('run the production server, on PostgreSQL and an SMS gateway')
+    .description('Run the production server, on PostgreSQL and an SMS gateway')
     .action(() => serve('production')),
   new Command('demo')
-    .description('run the demo, with sample data and no SMS')
+    .description('Run the demo, with sample data and no SMS')
     .option('--lan', 'open it to the local network, for a phone')
     .action(({ lan }: { lan?: boolean }) => serve('demo', lan)),
   new Command('api')
-    .description('run the API alone, with no sample data and no SMS')
+    .description('Run the API alone, with no sample data and no SMS')
     .action(() => serve('api')),
 ];

@@ -40,7 +40,7 @@ function stepOf(language: Language, { step, phone, problem }: PageState): string
   }
   return `<form method="post">
     <input name="phone" type="hidden" value="${escaped(phone)}">
-    <label>${texts.code} ${escaped(formatPhone(phone))}
+    <label>${texts.code} ${escaped(formatPhone(phone)).replaceAll(' ', '&nbsp;')}
       <input name="code" inputmode="numeric" autocomplete="one-time-code" required autofocus></label>
     ${alert}<button>${texts.confirm}</button></form>
     <a href="?language=${language}">${texts.startAgain}</a>`;
