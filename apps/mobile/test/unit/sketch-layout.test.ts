@@ -51,6 +51,16 @@ test('both ends of a plain route are always named', () => {
   );
 });
 
+test('a via-place in a crowd goes unnamed rather than named beside its neighbour', () => {
+  const label = { width: 60, height: 20 };
+  const middle = { at: { x: 160, y: 110 }, radius: 5, label, minor: true };
+  const neighbours = [-6, 6].flatMap((x) =>
+    [-6, 6].map((y) => ({ at: { x: 160 + x, y: 110 + y }, radius: 5 })),
+  );
+  expect(placeLabels([middle], [], frame)[0]).not.toBeNull();
+  expect(placeLabels([middle, ...neighbours], [], frame)[0]).toBeNull();
+});
+
 test('north is up, and a kilometre east is as long as a kilometre north', () => {
   const corner = { lat: 30, lng: 75 };
   const east = { lat: 30, lng: 75.4 };

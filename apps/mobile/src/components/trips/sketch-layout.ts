@@ -55,6 +55,8 @@ export interface Mark {
   radius: number;
   /** Left out for a mark with no name, and until the name is measured. */
   label?: Size;
+  /** Better unnamed than named over the line or beside another mark. */
+  minor?: boolean;
 }
 
 /**
@@ -70,7 +72,9 @@ export function placeLabels(
   const road = pointsAlong(line).map((point) => boxAround(point, 2));
   return marks.map((mark) => {
     const free = placesBeside(mark, frame).filter((box) => !touchesAny(box, taken));
-    const chosen = free.find((box) => !touchesAny(box, road)) ?? free[0];
+    const clear = free.filter((box) => !touchesAny(box, road));
+    const plain = clear.find((box) => marks.every(({ at }) => gap(box, at) >= gap(box, mark.at)));
+    const chosen = mark.minor ? plain : (plain ?? clear[0] ?? free[0]);
     if (chosen) taken.push(chosen);
     return chosen ?? null;
   });
@@ -106,6 +110,13 @@ function pointsAlong(line: readonly Point[]): Point[] {
 
 function boxAround({ x, y }: Point, radius: number): Box {
   return { x: x - radius, y: y - radius, width: 2 * radius, height: 2 * radius };
+}
+
+function gap(box: Box, { x, y }: Point): number {
+  return Math.hypot(
+    Math.max(box.x - x, 0, x - box.x - box.width),
+    Math.max(box.y - y, 0, y - box.y - box.height),
+  );
 }
 
 function touchesAny(box: Box, others: readonly Box[]): boolean {
