@@ -97,8 +97,8 @@ export async function searchTrips(ctx: Context, query: TripSearchQuery): Promise
 
 /** Loads the coming days, today first, so that few searches have to wait for one. */
 export async function loadComingDays(ctx: Context, stop?: AbortSignal): Promise<void> {
-  const now = ctx.clock.now().getTime();
   for (let ahead = 0; ahead <= DAYS_KEPT_AHEAD && !stop?.aborted; ahead++) {
+    const now = ctx.clock.now().getTime();
     await calendarOf(ctx).asOf(now)(dayOf(now) + ahead);
   }
 }
