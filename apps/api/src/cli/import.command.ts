@@ -28,6 +28,6 @@ export const importCommand = new Command('import')
       console.error(`Checking ${file}`);
       const options = { kind: KINDS[kind], replace, onProgress: reportProgress };
       const { rows, changed } = await importPlaces(ctx, await readPlaceFile(file), options);
-      console.log(`Imported ${count(rows)} rows; ${count(changed)} were new or changed.`);
+      console.log(`Rows imported: ${count(rows)}. New or changed: ${count(changed)}.`);
     }),
   );
