@@ -14,6 +14,11 @@ export function sharedFarePaise(paisePerKg: number, grams: number): number {
   return Math.round((paisePerKg * grams) / 1000);
 }
 
+/** The same in the wire's rupees, as the app shows it and sends it back. */
+export function sharedFare(ratePerKg: number, grams: number): number {
+  return toRupees(sharedFarePaise(toPaise(ratePerKg), grams));
+}
+
 export interface PresetRates {
   paisePerKm: number;
   paisePerKg: number;

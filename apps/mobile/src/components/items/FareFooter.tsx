@@ -1,4 +1,4 @@
-import { sharedFarePaise, toGrams, toKg, toPaise, toRupees } from '@rural-cargo/shared';
+import { sharedFare, toGrams, toKg } from '@rural-cargo/shared';
 import type { TripMatch } from '@rural-cargo/shared/wire';
 import { useFormikContext } from 'formik';
 import type { ReactElement } from 'react';
@@ -30,7 +30,7 @@ export function FareFooter({ match }: { match: TripMatch }): ReactElement {
             {t('booking.amount.estimate')}
           </Text>
           <Text variant="heading" color="price">
-            {format.rupees(toRupees(sharedFarePaise(toPaise(match.ratePerKg), grams)))}
+            {format.rupees(sharedFare(match.ratePerKg, grams))}
           </Text>
         </Stack>
       </Row>

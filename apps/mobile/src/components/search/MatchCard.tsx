@@ -1,4 +1,4 @@
-import { indiaDate, sharedFarePaise, toGrams, toPaise, toRupees } from '@rural-cargo/shared';
+import { indiaDate, sharedFare, toGrams } from '@rural-cargo/shared';
 import type { TripMatch } from '@rural-cargo/shared/wire';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -38,9 +38,7 @@ export function MatchCard({ match, date, now, weightKg, onPress }: Props): React
     match.pickupOffKm < ON_ROUTE_KM
       ? t('customer.match.onRoute')
       : t('customer.match.offRoute', { distance: format.km(match.pickupOffKm) });
-  const fare = format.rupees(
-    toRupees(sharedFarePaise(toPaise(match.ratePerKg), toGrams(weightKg))),
-  );
+  const fare = format.rupees(sharedFare(match.ratePerKg, toGrams(weightKg)));
   const forWeight = t('customer.match.cost', { weight: format.kg(weightKg) });
 
   return (

@@ -1,12 +1,4 @@
-import {
-  hasEnded,
-  nextStage,
-  sharedFarePaise,
-  toPaise,
-  toRupees,
-  totalGrams,
-  type Stage,
-} from '@rural-cargo/shared';
+import { hasEnded, nextStage, sharedFare, totalGrams, type Stage } from '@rural-cargo/shared';
 import type { Booking } from '@rural-cargo/shared/wire';
 import { bookingService } from '../../services/booking.service';
 import type { RecordCache } from '../cache/record-cache';
@@ -38,7 +30,7 @@ function expectCancelled(_: unknown, booking: ExpectedBooking): Partial<Expected
 }
 
 function fareSeen({ match, items }: ActionInputs['bookShared']): number {
-  return toRupees(sharedFarePaise(toPaise(match.ratePerKg), totalGrams(items)));
+  return sharedFare(match.ratePerKg, totalGrams(items));
 }
 
 export const bookingActions = {
