@@ -24,9 +24,10 @@ export function reaches(booking: BookingRow, driver: DriverRow, vehicles: Vehicl
   );
 }
 
+/** Also true once the request has closed, so that an answer that was queued is told why it failed. */
 export async function isAsked(ctx: Context, booking: BookingRow, userId: string): Promise<boolean> {
   if ((await recipientsOf(ctx, [booking.id], userId)).length > 0) return true;
-  const driver = isOpen(ctx, booking) && (await driversById(ctx, [userId])).get(userId);
+  const driver = (await driversById(ctx, [userId])).get(userId);
   return !!driver && reaches(booking, driver, await vehiclesDrivenBy(ctx, [userId]));
 }
 
@@ -39,7 +40,8 @@ export async function getReadableBooking(
   const booking = await getBooking(ctx, id);
   const mayRead =
     isParty(booking, userId) ||
-    (await isAsked(ctx, booking, userId)) ||
+    (await recipientsOf(ctx, [id], userId)).length > 0 ||
+    (isOpen(ctx, booking) && (await isAsked(ctx, booking, userId))) ||
     (await offersOn(ctx, [id])).some(({ ownerId }) => ownerId === userId);
   return found(mayRead && booking);
 }

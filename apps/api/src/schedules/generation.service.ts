@@ -72,6 +72,9 @@ export async function refreshSchedules(tx: Tx, vehicleId: string): Promise<void>
 
 export async function generateDueTrips(ctx: Context): Promise<void> {
   for (const { vehicleId } of await selectVehiclesDue(ctx.db, ctx.clock.now())) {
-    await transact(ctx, (tx) => refreshSchedules(tx, vehicleId));
+    // One vehicle's failure must not leave the others without trips; it stays due for the next run.
+    await transact(ctx, (tx) => refreshSchedules(tx, vehicleId)).catch((err: unknown) =>
+      ctx.log.error({ err, vehicleId }, 'trips not generated'),
+    );
   }
 }

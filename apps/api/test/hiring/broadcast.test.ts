@@ -65,6 +65,15 @@ describe('a broadcast', () => {
     expect((await late.get('/requests')).unanswered).toBe(0);
   });
 
+  it('tells a driver who became available later that it has closed', async () => {
+    const { farmer, driver, ask } = await newDistrict(server);
+    const request = await ask();
+    const late = await driver();
+    await cancel(farmer, request);
+    expect(await outcomeOf(quote(late, request))).toBe('request_closed');
+    expect(await outcomeOf(late.get(`/bookings/${request.id}`))).toBe('not_found');
+  });
+
   it('texts only the nearest 20 who could offer', async () => {
     const { farm, driver, ask } = await newDistrict(server);
     await driver({ vehicle: { capacityKg: 300 } });
