@@ -1,9 +1,9 @@
-import { createHash } from 'node:crypto';
+import { seeded } from '../../../../../bench/support/random';
 
 export function createDice(seed: number) {
-  let throws = 0;
-  const next = () => createHash('sha256').update(`${seed}:${throws++}`).digest().readUInt32BE();
-  const between = (least: number, most: number) => least + (next() % (most - least + 1));
+  const random = seeded(`simulation ${seed}`);
+  const between = (least: number, most: number) =>
+    least + Math.floor(random() * (most - least + 1));
   return {
     between,
     chance: (percent: number) => between(1, 10_000) <= percent * 100,
