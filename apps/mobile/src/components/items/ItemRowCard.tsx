@@ -46,7 +46,7 @@ export const ItemRowCard = memo(function ItemRowCard(props: Props): ReactElement
     change(withUnit(named, PRODUCE[kind].unit));
     quantity.current?.focus();
   };
-  const guessed = isGuessed(row.unit) && row.kgEach === usualKg(row.unit) && row.weightKg !== '';
+  const guessed = isGuessed(row.unit) && row.kgEach === usualKg(row.unit) && row.name !== '';
 
   return (
     <Card testID="item-row" style={{ marginBottom: space.md }}>

@@ -50,7 +50,7 @@ export const en = {
     quantity: 'Quantity',
     unit: 'Unit',
     weight: 'Weight',
-    guessed: 'We counted {{weight}} for each. Change the weight if yours differs.',
+    guessed: 'We count {{weight}} for each. Change the weight if yours differs.',
     add: 'Add another item',
     full: 'A booking holds at most {{most}} items.',
     sameAsLast: 'Same as last time',
