@@ -41,10 +41,9 @@ export function DrawerMenu({
     const stack = navigationRef.getRootState()?.routes[0]?.state;
     const first = { name: home, key: stack?.routes.find((route) => route.name === home)?.key };
     const routes = name === home ? [first] : [first, { name, key: MENU_ROUTE_PREFIX + name }];
-    navigationRef.dispatch({
-      ...CommonActions.reset({ index: routes.length - 1, routes }),
-      target: stack?.key,
-    });
+    const reset = CommonActions.reset({ index: routes.length - 1, routes });
+    // In one turn the two changes would cancel out in the browser's history, and Back would leave.
+    setTimeout(() => navigationRef.dispatch({ ...reset, target: stack?.key }));
   };
   const switchTo = (other: Role): void => {
     navigation.closeDrawer();

@@ -45,7 +45,7 @@ export function DateGrid({ today, weeksAhead, value, onChange }: Props): ReactEl
               {days.map((date) => (
                 <Touchable
                   key={date}
-                  label={format.day(date)}
+                  label={format.date(date)}
                   onPress={() => onChange(date)}
                   style={[
                     styles.cell,
