@@ -45,7 +45,16 @@ export function install() {
 }
 
 export function buildWebApp() {
-  const app = ['src', 'assets', 'scripts', 'index.ts', 'app.config.ts', 'metro.config.js'];
+  const app = [
+    'src',
+    'assets',
+    'public',
+    'scripts',
+    'babel.config.js',
+    'index.ts',
+    'app.config.ts',
+    'metro.config.js',
+  ];
   makeIfStale({
     title: 'Building the web app, which takes a minute or two',
     inputs: [

@@ -69,7 +69,7 @@ export function DateGrid({ today, weeksAhead, value, onChange }: Props): ReactEl
 
 const styles = StyleSheet.create({
   // Seven thumb-sized days need a little more than the padded width of a small phone.
-  grid: { marginHorizontal: -space.sm, maxWidth: '110%' },
+  grid: { marginHorizontal: -space.sm, maxWidth: '110%', rowGap: space.xs },
   cell: { width: '14.28%', minWidth: 0 },
   day: { justifyContent: 'center', borderRadius: radius.control },
   today: { backgroundColor: colors.card },

@@ -49,13 +49,15 @@ export function TimeField({
         footer={
           hour && (
             <>
-              <ChipGroup
-                fill
-                label={t('form.minutes')}
-                options={MINUTES}
-                value={minute}
-                onChange={(chosen) => setValue(`${hour}:${chosen}`)}
-              />
+              <Field label={t('form.minutes')}>
+                <ChipGroup
+                  quarters
+                  label={t('form.minutes')}
+                  options={MINUTES}
+                  value={minute}
+                  onChange={(chosen) => setValue(`${hour}:${chosen}`)}
+                />
+              </Field>
               <Button label={`${t('common.done')} · ${shown}`} onPress={close} />
             </>
           )
@@ -64,7 +66,7 @@ export function TimeField({
         {DAY_PARTS.map((part) => (
           <Field key={part} label={t(`calendar.dayPart.${part}`)}>
             <ChipGroup
-              fill
+              quarters
               label={t(`calendar.dayPart.${part}`)}
               options={HOURS.filter((each) => dayPartOf(each) === part).map((each) => ({
                 value: twoDigits(each),

@@ -17,6 +17,8 @@ interface ChipProps {
   accessibilityLabel?: string;
   disabled?: boolean;
   grow?: boolean;
+  /** One of four to a line. */
+  quarter?: boolean;
 }
 
 export function Chip({ label, selected, icon, role = 'radio', ...props }: ChipProps): ReactElement {
@@ -27,7 +29,12 @@ export function Chip({ label, selected, icon, role = 'radio', ...props }: ChipPr
       aria-checked={selected}
       onPress={() => props.onPress()}
       disabled={props.disabled}
-      style={[styles.chip, selected && styles.selected, props.grow && styles.grow]}
+      style={[
+        styles.chip,
+        selected && styles.selected,
+        props.grow && styles.grow,
+        props.quarter && styles.quarter,
+      ]}
     >
       {icon && <Icon name={icon} size={18} color={selected === false ? 'secondary' : 'accent'} />}
       <Text variant="label" color={selected ? 'accent' : 'text'} align="center">
@@ -54,6 +61,8 @@ interface GroupProps<Value> {
   onChange: (value: Value) => void;
   /** Stretches the chips to fill each line. */
   fill?: boolean;
+  /** Four equal chips to a line, for short labels. */
+  quarters?: boolean;
 }
 
 export function ChipGroup<Value extends string | number>({
@@ -62,6 +71,7 @@ export function ChipGroup<Value extends string | number>({
   value,
   onChange,
   fill,
+  quarters,
 }: GroupProps<Value>): ReactElement {
   const several = Array.isArray(value);
   return (
@@ -74,6 +84,7 @@ export function ChipGroup<Value extends string | number>({
           selected={several ? value.includes(own) : value === own}
           onPress={() => onChange(own)}
           grow={fill}
+          quarter={quarters}
         />
       ))}
     </Row>
@@ -96,4 +107,5 @@ const styles = StyleSheet.create({
   },
   selected: { ...tint('accent'), borderColor: colors.accent },
   grow: { flexGrow: 1 },
+  quarter: { flexGrow: 1, minWidth: '22%', paddingHorizontal: 0 },
 });
