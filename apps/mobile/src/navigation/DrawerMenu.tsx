@@ -1,5 +1,5 @@
 import { useDrawerStatus, type DrawerContentComponentProps } from '@react-navigation/drawer';
-import { CommonActions, findFocusedRoute } from '@react-navigation/native';
+import { findFocusedRoute } from '@react-navigation/native';
 import { formatPhone, type Role } from '@rural-cargo/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,12 +10,11 @@ import { ROLE_ICONS } from '../components/shell/roles';
 import { askAndSignOut } from '../components/shell/sign-out';
 import { Wordmark } from '../components/shell/Wordmark';
 import { Avatar, Divider, Pill, Row, Stack, Text } from '../components/ui';
-import { MENU_ROUTE_PREFIX } from '../components/ui/screen-chrome';
 import { useUser } from '../hooks/useUser';
 import { setRole } from '../store/settings.store';
 import { motion, space } from '../theme';
 import { DrawerRow } from './DrawerRow';
-import { navigationRef } from './navigation-ref';
+import { openAboveHome } from './navigation-ref';
 import type { RouteName } from './routes';
 import { COMMON_MENU, ROLE_SCREENS } from './screen-tables';
 
@@ -38,12 +37,8 @@ export function DrawerMenu({
 
   const open = (name: RouteName): void => {
     navigation.closeDrawer();
-    const stack = navigationRef.getRootState()?.routes[0]?.state;
-    const first = { name: home, key: stack?.routes.find((route) => route.name === home)?.key };
-    const routes = name === home ? [first] : [first, { name, key: MENU_ROUTE_PREFIX + name }];
-    const reset = CommonActions.reset({ index: routes.length - 1, routes });
     // In one turn the two changes would cancel out in the browser's history, and Back would leave.
-    setTimeout(() => navigationRef.dispatch({ ...reset, target: stack?.key }));
+    setTimeout(() => openAboveHome(home, name));
   };
   const switchTo = (other: Role): void => {
     navigation.closeDrawer();

@@ -1,8 +1,8 @@
 import { DarkTheme, type Theme } from '@react-navigation/native';
-import { MD3DarkTheme, type MD3Theme } from 'react-native-paper';
+import { MD3DarkTheme } from 'react-native-paper';
 import { colors } from './colors';
 
-export const paperTheme: MD3Theme = {
+export const paperTheme: typeof MD3DarkTheme = {
   ...MD3DarkTheme,
   colors: {
     ...MD3DarkTheme.colors,

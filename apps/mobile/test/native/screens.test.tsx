@@ -44,7 +44,7 @@ test("a driver's screens show their records", async () => {
   await visit('RequestDetail', { bookingId: requestId });
   await see('₹1,750');
   await visit('RunSheet', { tripId });
-  await see('Test farmer');
+  await see('1. Test farmer');
   await visit('DriverJobs');
   await see(/Lasalgaon/);
   await visit('DriverJob', { bookingId: loadId });
@@ -69,7 +69,7 @@ test("an owner's screens show their records", async () => {
   await visit('Schedules');
   await see(/Ozar/);
   await visit('OwnerWork');
-  await see(/Test farmer/);
+  await see('₹200');
 });
 
 test('the drawer, settings and the inbox work in Marathi', async () => {

@@ -1,10 +1,10 @@
-export { Divider } from 'react-native-paper';
 export { Avatar } from './Avatar';
 export { Banner } from './Banner';
 export { Button, IconButton } from './Button';
 export { Card } from './Card';
 export { Chip, ChipGroup, type Option } from './Chip';
 export { confirm } from './confirm';
+export { Divider } from './Divider';
 export { EmptyState } from './EmptyState';
 export { Hero } from './Hero';
 export { Icon, IconTile } from './Icon';
