@@ -28,9 +28,13 @@ test('a plan that was asked for is listed, and activated once', async () => {
   const driver = await carrier(server);
   await driver.post('/me/plan-request', { planId: 'month' });
   expect((await run('plan', 'requests')).out).toContain('asks for month');
-  const until = addIndiaDays(indiaDate(server.clock.now()), 29);
+  const lastDay = () => addIndiaDays(indiaDate(server.clock.now()), 29);
+  const earliest = lastDay();
   const activate = () => run('plan', 'activate', `0${driver.phone.slice(3)}`);
-  expect(await activate()).toEqual({ code: 0, out: expect.stringContaining(until), err: '' });
+  const activated = await activate();
+  const { subscriptionUntil: until } = await driver.get('/me/driver');
+  expect([earliest, lastDay()]).toContain(until);
+  expect(activated).toEqual({ code: 0, out: expect.stringContaining(until), err: '' });
   expect(await activate()).toMatchObject({
     code: 1,
     err: expect.stringContaining('month, quarter'),

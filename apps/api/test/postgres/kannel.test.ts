@@ -45,7 +45,7 @@ describe.runIf(hasKannel)('through real Kannel', () => {
       queueMessages(tx, { kind: 'delivered', to: [user.id], booking }),
     );
     expect((await arrived(phone, 2)).text).toBe(
-      'बुकिंग 100042: माल पोहोच झाला. बिल ॲपमध्ये पहा. -Rural Cargo',
+      'बुकिंग 100042: माल पोहोच झाला. बिल तयार आहे. -Rural Cargo',
     );
   });
 

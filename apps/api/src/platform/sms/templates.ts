@@ -32,9 +32,9 @@ export const SMS_TEXTS = {
     mr: 'बुकिंग {}: गाडी माल घेऊन पोहोचली.',
   },
   delivered: {
-    en: 'Booking {}: your goods are delivered. The bill is in the app.',
-    hi: 'बुकिंग {}: माल सौंप दिया। बिल ऐप में देखें।',
-    mr: 'बुकिंग {}: माल पोहोच झाला. बिल ॲपमध्ये पहा.',
+    en: 'Booking {}: your goods are delivered. The bill is ready.',
+    hi: 'बुकिंग {}: माल सौंप दिया। बिल तैयार है।',
+    mr: 'बुकिंग {}: माल पोहोच झाला. बिल तयार आहे.',
   },
   cancelled: {
     en: 'Booking {} is cancelled.',
@@ -42,34 +42,34 @@ export const SMS_TEXTS = {
     mr: 'बुकिंग {} रद्द झाले.',
   },
   released: {
-    en: 'Booking {}: the vehicle is not coming. Search again in the app.',
+    en: 'Booking {}: the vehicle is not coming. Search for another.',
     hi: 'बुकिंग {}: गाड़ी नहीं आएगी। दूसरी खोजें।',
     mr: 'बुकिंग {}: गाडी येणार नाही. दुसरी शोधा.',
   },
   driver_changed: {
-    en: 'Booking {} has a new driver. See the number in the app.',
-    hi: 'बुकिंग {}: ड्राइवर बदला। नंबर ऐप में देखें।',
-    mr: 'बुकिंग {}: ड्रायव्हर बदलला. ॲपमध्ये पहा.',
+    en: 'Booking {} has a new driver.',
+    hi: 'बुकिंग {}: ड्राइवर बदला।',
+    mr: 'बुकिंग {}: ड्रायव्हर बदलला.',
   },
   first_offer: {
-    en: 'Request {} has an offer. See it in the app.',
-    hi: 'बुकिंग {} के लिए भाव आया। ऐप में देखें।',
-    mr: 'बुकिंग {} साठी भाव आला. ॲपमध्ये पहा.',
+    en: 'Request {} has an offer.',
+    hi: 'बुकिंग {} के लिए भाव आया।',
+    mr: 'बुकिंग {} साठी भाव आला.',
   },
   direct_declined: {
-    en: 'Request {}: the driver said no. Ask other vehicles in the app.',
+    en: 'Request {}: the driver said no. Ask other vehicles.',
     hi: 'बुकिंग {}: ड्राइवर ने मना किया। औरों से पूछें।',
     mr: 'बुकिंग {}: ड्रायव्हरचा नकार. इतरांना विचारा.',
   },
   new_request: {
-    en: 'New request {} near you. Send your price in the app.',
-    hi: 'पास में नया भाड़ा {}। ऐप में भाव भेजें।',
-    mr: 'जवळ नवे भाडे {}. ॲपमध्ये भाव पाठवा.',
+    en: 'New request {} near you. Send your price.',
+    hi: 'पास में नया भाड़ा {}। अपना भाव भेजें।',
+    mr: 'जवळ नवे भाडे {}. तुमचा भाव पाठवा.',
   },
   direct_request: {
-    en: 'Request {}: a customer wants your vehicle. Answer in the app.',
-    hi: 'भाड़ा {}: आपकी गाड़ी मांगी है। ऐप में बताएं।',
-    mr: 'भाडे {}: तुमची गाडी हवी आहे. ॲपमध्ये कळवा.',
+    en: 'Request {}: a customer wants your vehicle. Please answer.',
+    hi: 'भाड़ा {}: आपकी गाड़ी मांगी है। जवाब दें।',
+    mr: 'भाडे {}: तुमची गाडी हवी आहे. उत्तर द्या.',
   },
   new_load: {
     en: 'Booking {}: a new load is on your trip.',
@@ -87,9 +87,9 @@ export const SMS_TEXTS = {
     mr: 'बुकिंग {} रद्द. माल घ्यायला जाऊ नका.',
   },
   job_assigned: {
-    en: 'Booking {} is now your job. See it in the app.',
-    hi: 'बुकिंग {} अब आपके पास है। ऐप में देखें।',
-    mr: 'बुकिंग {} आता तुमच्याकडे आहे. ॲपमध्ये पहा.',
+    en: 'Booking {} is now your job.',
+    hi: 'बुकिंग {} अब आपके पास है।',
+    mr: 'बुकिंग {} आता तुमच्याकडे आहे.',
   },
 } satisfies Record<string, Record<Language, string>>;
 
