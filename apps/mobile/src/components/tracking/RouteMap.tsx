@@ -7,7 +7,8 @@ import { RouteSketch } from '../trips/RouteSketch';
 import { Fact, Skeleton } from '../ui';
 import type { MapProps } from './map-props';
 
-const TileMap = lazy(() => import('./TileMap'));
+// eslint-disable-next-line @typescript-eslint/no-require-imports -- loads on demand, and Jest cannot run import()
+const TileMap = lazy(async () => require('./TileMap') as typeof import('./TileMap'));
 
 const TILE_WAIT_MS = 12_000;
 
