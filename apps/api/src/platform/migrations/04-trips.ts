@@ -37,6 +37,8 @@ export const trips = [
   )`,
   `create unique index on trips (schedule_id, schedule_date)
     where schedule_id is not null and state <> 'withdrawn'`,
+  // Deleting a schedule looks up its withdrawn trips too.
+  `create index on trips (schedule_id) where schedule_id is not null`,
   `create index on trips (owner_id, depart_at, id)`,
   `create index on trips (driver_id, depart_at, id)`,
   `create index on trips (vehicle_id, arrive_at)`,

@@ -36,6 +36,7 @@ export const bookings = [
   ]),
   `create index on bookings (trip_id) where trip_id is not null`,
   `create index on bookings (vehicle_id, pickup_at)`,
+  `create index on bookings (vehicle_id) where not ended`,
   `create index on bookings (customer_id, created_at) where direct_driver_id is not null`,
   `create index on bookings (direct_driver_id) where status = 'requested'`,
   `create index on bookings (pickup_at) where status = 'requested'`,
