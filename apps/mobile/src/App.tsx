@@ -9,7 +9,8 @@ import { ConfirmHost } from './components/ui/ConfirmHost';
 import { ToastHost } from './components/ui/ToastHost';
 import { i18n } from './i18n';
 import { AppNavigator } from './navigation/AppNavigator';
-import { declareLanguage, keepForOffline } from './platform/page';
+import { declareLanguage, forgetAddress, keepForOffline } from './platform/page';
+import { useSession } from './store/session.store';
 import { useSettings } from './store/settings.store';
 import { FONT_FILES } from './theme/font-files';
 import { paperTheme } from './theme/library-themes';
@@ -21,6 +22,9 @@ function showLanguage({ language }: ReturnType<typeof useSettings.getState>): vo
 
 showLanguage(useSettings.getState());
 useSettings.subscribe(showLanguage);
+useSession.subscribe((now, before) => {
+  if (before.session && !now.session) forgetAddress();
+});
 
 export function App(): ReactElement | null {
   const [fontsLoaded, fontError] = useFonts(FONT_FILES);

@@ -1,5 +1,7 @@
 import {
   bookingListQuery,
+  bookingPollQuery,
+  bookingPollSchema,
   bookingSchema,
   idParams,
   invoiceSchema,
@@ -44,6 +46,24 @@ export const bookingsFeature: Feature = {
       { schema: { summary: 'A booking', ...oneBooking } },
       async ({ userId, params }) =>
         presentBooking(ctx, await getReadableBooking(ctx, params.id, userId), userId),
+    );
+
+    api.get(
+      '/bookings/:id/poll',
+      {
+        schema: {
+          summary: "The vehicle's position, and the booking only if it has changed",
+          params: idParams,
+          querystring: bookingPollQuery,
+          response: { 200: bookingPollSchema },
+        },
+      },
+      async ({ userId, params, query }) => {
+        const row = await getReadableBooking(ctx, params.id, userId);
+        const booking = await presentBooking(ctx, row, userId);
+        const changed = booking.version !== query.version;
+        return { booking: changed ? booking : null, position: booking.position };
+      },
     );
 
     api.post(

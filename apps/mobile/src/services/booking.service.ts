@@ -1,6 +1,7 @@
 import type {
   Booking,
   BookingListQuery,
+  BookingPoll,
   BookingRoute,
   NewBooking,
   NewRating,
@@ -13,6 +14,8 @@ import { get, post, type ApiCall } from './api-call';
 export const bookingService = {
   list: (query: BookingListQuery): ApiCall<Page<Booking>> => get('/bookings', query),
   get: (id: string): ApiCall<Booking> => get(`/bookings/${id}`),
+  poll: (id: string, version: number): ApiCall<BookingPoll> =>
+    get(`/bookings/${id}/poll`, { version }),
   route: (id: string): ApiCall<BookingRoute> => get(`/bookings/${id}/route`),
   create: (body: NewBooking): ApiCall<Booking> => post('/bookings', body),
   cancel: (id: string): ApiCall<Booking> => post(`/bookings/${id}/cancel`),

@@ -223,3 +223,24 @@ test('a run sheet that was never opened is on the phone after a restart offline'
   expect(phone.app.cache.client.getQueryData(['runSheet', trip.id])).toEqual([booking.id]);
   expect(phone.app.cache.booking(booking.id)?.customer.phone).toBe(farmer.phone);
 });
+
+test('with the socket down, a poll brings the position alone until the booking changes', async () => {
+  const { farmer, driver, booking } = await confirmedLoad(server);
+  phone.link.webSockets = false;
+  await phone.app.signIn(farmer);
+  const screen = phone.app.openBooking(booking.id);
+  await screen.refetch();
+
+  await driver.post('/me/position', { lat: OZAR.lat, lng: OZAR.lng });
+  const { version, position } = (await screen.refetch()).data!;
+  expect(position?.lat).toBe(OZAR.lat);
+  expect(await farmer.get(`/bookings/${booking.id}/poll`, { version })).toEqual({
+    booking: null,
+    position,
+  });
+  await screen.refetch();
+  expect(phone.link.seen.findLast(({ call }) => call.includes('/poll'))?.status).toBe(304);
+
+  await drive(driver, booking, 'picked_up');
+  expect((await screen.refetch()).data?.status).toBe('picked_up');
+});

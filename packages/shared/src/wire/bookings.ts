@@ -22,6 +22,7 @@ import {
   pageQuery,
   placeInput,
   placeSchema,
+  queryNumber,
   text,
   vehicleBriefSchema,
   whenFilter,
@@ -134,6 +135,16 @@ export const bookingSchema = z.object({
   createdAt: instant,
 });
 export type Booking = z.infer<typeof bookingSchema>;
+
+export const bookingPollQuery = z.object({
+  version: queryNumber(z.number()).optional().describe('The version that the caller has'),
+});
+
+export const bookingPollSchema = z.object({
+  booking: bookingSchema.nullable().describe('Null while the version is the same'),
+  position: positionSchema.nullable(),
+});
+export type BookingPoll = z.infer<typeof bookingPollSchema>;
 
 const bookingFields = z.object({
   id: id.optional(),

@@ -19,6 +19,12 @@ export function addPages(api: Api, add: (pages: Api) => void | Promise<void>): v
 
 const HASHED_NAME = /[.-][0-9a-f]{32}\./;
 
+function cacheControlFor(path: string): string {
+  if (HASHED_NAME.test(path)) return 'max-age=31536000, immutable';
+  // Otherwise a browser asks about the icon again on every screen.
+  return path === 'icon.svg' ? 'max-age=86400' : 'no-cache';
+}
+
 export function serveWebApp(api: Api, folder: string): void {
   if (!existsSync(folder)) return;
   addPages(api, async (pages) => {
@@ -35,10 +41,7 @@ export function serveWebApp(api: Api, folder: string): void {
       const path = request.params['*'];
       if (path.includes('\0')) throw new Refusal('not_found');
       return reply
-        .header(
-          'cache-control',
-          HASHED_NAME.test(path) ? 'max-age=31536000, immutable' : 'no-cache',
-        )
+        .header('cache-control', cacheControlFor(path))
         .sendFile(extname(path) ? path : 'index.html');
     });
   });

@@ -1,5 +1,4 @@
 import { i18n } from '../../i18n';
-import { forgetAddress } from '../../platform/page';
 import { signOut } from '../../store/account';
 import { confirm } from '../ui';
 
@@ -12,5 +11,4 @@ export async function askAndSignOut(): Promise<void> {
   });
   if (!sure) return;
   await signOut();
-  forgetAddress();
 }

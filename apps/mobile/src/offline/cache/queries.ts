@@ -1,4 +1,4 @@
-import type { Channel } from '@rural-cargo/shared';
+import { isLive, type Channel } from '@rural-cargo/shared';
 import type {
   Booking,
   JourneyQuery,
@@ -21,6 +21,7 @@ import type {
 } from '@rural-cargo/shared/wire';
 import { accountService } from '../../services/account.service';
 import { bookingService } from '../../services/booking.service';
+import { request } from '../../services/client';
 import { driverService } from '../../services/driver.service';
 import { notificationService } from '../../services/notification.service';
 import { offerService } from '../../services/offer.service';
@@ -29,6 +30,7 @@ import { scheduleService } from '../../services/schedule.service';
 import { serverService } from '../../services/server.service';
 import { tripService } from '../../services/trip.service';
 import { vehicleService } from '../../services/vehicle.service';
+import { useConnection } from '../../store/connection.store';
 import type { BookingFilter, TripFilter } from './keys';
 import { one, paged, whole, type OneQuery, type PagedQuery } from './query-kinds';
 import type { RecordCache } from './record-cache';
@@ -62,6 +64,19 @@ const bookingIds = (cache: RecordCache, bookings: Booking[]): string[] =>
 const tripIds = (cache: RecordCache, trips: Trip[]): string[] =>
   trips.map((trip) => cache.putTrip(trip).id);
 
+/** While a load is tracked by polling, mostly only its position changes, so only that is sent. */
+async function fetchBooking(
+  id: string,
+  cached: Booking | undefined,
+  signal: AbortSignal,
+): Promise<Booking> {
+  if (!cached || !isLive(cached.status) || useConnection.getState().socketUp) {
+    return request(bookingService.get(id), signal);
+  }
+  const { booking, position } = await request(bookingService.poll(id, cached.version), signal);
+  return booking ?? { ...cached, position };
+}
+
 /** Every read that the app makes, but for places. */
 export const queries = {
   info: (): OneQuery<ServerInfo> => one(['info'], serverService.info()),
@@ -84,8 +99,11 @@ export const queries = {
   preview: (journey: Journey): OneQuery<RequestPreview> =>
     one(['preview', journey], requestService.preview(journeyQuery(journey))),
 
-  booking: (cache: RecordCache, id: string): OneQuery<Booking> =>
-    one(['booking', id], bookingService.get(id), (booking) => cache.putBooking(booking)),
+  booking: (cache: RecordCache, id: string): OneQuery<Booking> => ({
+    queryKey: ['booking', id],
+    queryFn: async ({ signal }) =>
+      cache.putBooking(await fetchBooking(id, cache.booking(id), signal)),
+  }),
   bookings: (cache: RecordCache, filter: BookingFilter): PagedQuery<Page<string>> =>
     paged(
       ['bookings', filter],

@@ -11,6 +11,7 @@ export async function badLink(apiUrl: string) {
   const link = {
     url: '',
     up: true,
+    webSockets: true,
     /** A promise holds the reply back until it settles. */
     mischief: (_call: string): Mischief | undefined => undefined,
     seen: [] as { call: string; status: number; authorization?: string }[],
@@ -52,6 +53,7 @@ export async function badLink(apiUrl: string) {
     sockets.add(socket.on('close', () => sockets.delete(socket)));
   });
   server.on('upgrade', ({ url, headers }, phone) => {
+    if (!link.webSockets) return void phone.destroy();
     const api = connect(Number(new URL(apiUrl).port), '127.0.0.1');
     const lines = Object.entries(headers).map(([name, value]) => `${name}: ${value}\r\n`);
     api.write(`GET ${url} HTTP/1.1\r\n${lines.join('')}\r\n`);
