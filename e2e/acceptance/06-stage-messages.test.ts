@@ -19,7 +19,9 @@ it('acceptance check 6: a pickup sends a push and an SMS, and shows on the timel
   await atFarm.see(message);
   await expect
     .poll(() => server.sentSms)
-    .toContainEqual(expect.objectContaining({ to: farmer.phone, text: expect.stringContaining(message) }));
+    .toContainEqual(
+      expect.objectContaining({ to: farmer.phone, text: expect.stringContaining(message) }),
+    );
 
   const { events } = await farmer.get(`/bookings/${booking.id}`);
   const [hour, minute] = indiaTime(Date.parse(events.at(-1).at)).split(':');

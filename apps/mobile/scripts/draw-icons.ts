@@ -7,9 +7,13 @@ import { APP_FOLDER } from './expo-export';
 
 const PIXELS = 1024;
 
-const MARK = LOGO_PATHS.map((d) => `<path d="${d}" fill="${colors.onAccent}" fill-rule="evenodd"/>`).join('');
-const ground = (corner: number): string => `<rect width="48" height="48" rx="${corner}" fill="${colors.accent}"/>`;
-const svg = (viewBox: string, shapes: string): string => `<svg xmlns="http://www.w3.org/2000/svg" viewBox="${viewBox}">${shapes}</svg>\n`;
+const MARK = LOGO_PATHS.map(
+  (d) => `<path d="${d}" fill="${colors.onAccent}" fill-rule="evenodd"/>`,
+).join('');
+const ground = (corner: number): string =>
+  `<rect width="48" height="48" rx="${corner}" fill="${colors.accent}"/>`;
+const svg = (viewBox: string, shapes: string): string =>
+  `<svg xmlns="http://www.w3.org/2000/svg" viewBox="${viewBox}">${shapes}</svg>\n`;
 
 const PICTURES = {
   'assets/icon.png': svg('0 0 48 48', ground(0) + MARK),
