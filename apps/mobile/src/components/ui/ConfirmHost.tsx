@@ -30,7 +30,11 @@ export function ConfirmHost(): ReactElement | null {
       aria-label={asked.title}
       onRequestClose={decline}
     >
-      <ScrollView style={styles.scrim} contentContainerStyle={styles.centre}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        style={styles.scrim}
+        contentContainerStyle={styles.centre}
+      >
         <FadeIn style={styles.width}>
           <Card gap="xl" style={styles.dialog}>
             <Stack align="center">
