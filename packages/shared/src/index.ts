@@ -1,3 +1,4 @@
+export * from './api-port';
 export * from './errors';
 export * from './headers';
 export * from './india-time';

@@ -1,3 +1,4 @@
+import { DEFAULT_API_PORT } from '@rural-cargo/shared';
 import { z } from 'zod';
 import { OperatorError } from './errors';
 
@@ -17,7 +18,7 @@ const plans = z
   );
 
 const settingsSchema = z.object({
-  PORT: z.coerce.number().int().min(0).max(65535).default(4000),
+  PORT: z.coerce.number().int().min(0).max(65535).default(DEFAULT_API_PORT),
   HOST: z.string().default('127.0.0.1'),
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'Use postgres://…' }).optional(),
   DATABASE_POOL: z.coerce.number().int().min(2).default(10),
