@@ -6,6 +6,7 @@ const CHECKS = [
   'npx tsc -p packages/shared',
   'npx tsc -p apps/api',
   'npx tsc -p apps/mobile',
+  'npx tsc -p e2e',
   'npx vitest run',
   'npm run test:native --workspace apps/mobile',
   'npm run export:native --workspace apps/mobile',

@@ -21,4 +21,6 @@ module.exports = {
   globalSetup: './test/native/support/start-api.js',
   globalTeardown: './test/native/support/stop-api.js',
   testTimeout: 240_000,
+  // The app keeps timers for as long as it runs, and a phone never asks it to stop them.
+  forceExit: true,
 };
