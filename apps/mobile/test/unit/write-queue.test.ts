@@ -164,6 +164,16 @@ describe('an action that keeps failing', () => {
 });
 
 describe('discarding', () => {
+  test('whose answer is lost ends in a notice, not in silence', async () => {
+    const world = await queueWorld();
+    world.faults = ['lose_request', 'lose_reply'];
+    const { id } = await world.submit(book());
+    expect(await world.queue.discard(id)).toBe('unreachable');
+    await world.passMinutes(1);
+    expect(world.applied).toEqual([]);
+    expect(world.snapshot.refusals).toMatchObject([{ failure: { code: 'write_discarded' } }]);
+  });
+
   test('needs no network for an action that was never tried', async () => {
     const world = await queueWorld();
     world.setConnected(false);

@@ -222,13 +222,12 @@ export class WriteQueue {
 
   private async refuse(action: Action, failure: Failure): Promise<void> {
     const { id } = action;
-    const discarded = failure.code === 'write_discarded';
     const refusal = { action, failure, followed: false };
     const inPlace = this.waiters.showsRefusal(id) && !isLostRace(refusal);
     await this.stored.record((state) =>
-      withoutRefusals(withDropped(state, id, discarded ? null : failure), inPlace ? [id] : []),
+      withoutRefusals(withDropped(state, id, failure), inPlace ? [id] : []),
     );
-    if (!discarded) this.deps.onRefused(refusal, inPlace);
+    this.deps.onRefused(refusal, inPlace);
     for (const dropped of [refusal, ...this.stored.state.refusals]) {
       this.waiters.answer(dropped.action.id, { status: 'refused', error: failure });
     }

@@ -104,6 +104,7 @@ export async function queueWorld(stored: string | null = null) {
             serverTime: 1,
           };
           if (!answers.has(id)) answers.set(id, closed);
+          if (world.faults.shift() === 'lose_reply') return 'unreachable';
           return answers.get(id)!.kind === 'ok' ? 'already_applied' : 'discarded';
         },
       },
