@@ -26,7 +26,7 @@ export async function addOwnVehicle(page: Page, regNo: string) {
   await tap(page, 'Save vehicle');
 }
 
-export interface Offering {
+interface Offering {
   from: string;
   to: string;
   via?: string[];

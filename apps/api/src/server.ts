@@ -26,7 +26,7 @@ export interface ContextOptions {
   chores?: boolean;
 }
 
-export interface OpenContext {
+interface OpenContext {
   ctx: Context;
   close(): Promise<void>;
 }

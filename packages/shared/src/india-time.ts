@@ -22,6 +22,8 @@ export function indiaTime(instant: Instant): string {
 }
 
 /** 1 is Monday and 7 is Sunday. */
+export const WEEKDAYS: readonly number[] = [1, 2, 3, 4, 5, 6, 7];
+
 export function indiaWeekday(instant: Instant): number {
   return indiaWallClock(instant).getUTCDay() || 7;
 }

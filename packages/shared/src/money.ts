@@ -19,7 +19,7 @@ export function sharedFare(ratePerKg: number, grams: number): number {
   return toRupees(sharedFarePaise(toPaise(ratePerKg), grams));
 }
 
-export interface PresetRates {
+interface PresetRates {
   paisePerKm: number;
   paisePerKg: number;
 }

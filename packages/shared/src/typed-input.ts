@@ -24,7 +24,7 @@ export function formatPhone(phone: string): string {
   return phone.replace(/^\+91(\d{5})(\d{5})$/, '+91 $1 $2');
 }
 
-export type TypedNumber =
+type TypedNumber =
   { ok: true; value: number } | { ok: false; reason: 'empty' | 'ambiguous_comma' | 'not_a_number' };
 
 const PLAIN_NUMBER = /^(\d+\.?\d*|\.\d+)$/;

@@ -1,5 +1,6 @@
 import { distanceKm, type LatLng } from '@rural-cargo/shared/geo';
 import { nameKey } from '@rural-cargo/shared/places';
+import { groupBy } from '../../src/platform/sql';
 
 /** A town or village while the list is being put together. */
 export interface Entry extends LatLng {
@@ -35,16 +36,6 @@ export function rename(entry: Entry, name: string): void {
   entry.name = name;
   entry.aliases = [];
   for (const alias of former) addAlias(entry, alias);
-}
-
-export function groupBy<Item>(items: Item[], keyOf: (item: Item) => string): Map<string, Item[]> {
-  const groups = new Map<string, Item[]>();
-  for (const item of items) {
-    const group = groups.get(keyOf(item)) ?? [];
-    group.push(item);
-    groups.set(keyOf(item), group);
-  }
-  return groups;
 }
 
 export function within<Point extends LatLng>(points: Point[], centre: LatLng, km: number): Point[] {

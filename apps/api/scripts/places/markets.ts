@@ -1,9 +1,10 @@
 import { nameKey } from '@rural-cargo/shared/places';
 import { marketLabel, namesAYard } from '../../src/places/market-names';
 import type { CompiledMarket, Spellings } from './compiled';
-import { groupBy, hasDevanagari, rename, type Entry } from './entry';
+import { groupBy } from '../../src/platform/sql';
+import { hasDevanagari, rename, type Entry } from './entry';
 
-export interface LocatedMarket extends CompiledMarket {
+interface LocatedMarket extends CompiledMarket {
   town: Entry;
 }
 

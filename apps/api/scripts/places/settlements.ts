@@ -1,9 +1,9 @@
 import { distanceKm } from '@rural-cargo/shared/geo';
 import { looseKey, nameKey } from '@rural-cargo/shared/places';
+import { groupBy } from '../../src/platform/sql';
 import {
   addAlias,
   answersTo,
-  groupBy,
   hasDevanagari,
   neighbourFinder,
   withoutAccents,

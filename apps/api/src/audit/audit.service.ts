@@ -1,7 +1,7 @@
 import type { Context } from '../platform/context';
 import { AUDIT_AREAS, auditChecks, type AuditArea } from './audit.sql';
 
-export interface Finding {
+interface Finding {
   area: AuditArea;
   finding: string;
 }

@@ -6,7 +6,7 @@ declare module '../platform/database' {
   }
 }
 
-export interface CountedCall {
+interface CountedCall {
   userId: string;
   suspended: boolean;
   calls: number;

@@ -10,7 +10,7 @@ import * as invoices from './invoices.sql';
 
 export type InvoiceRow = invoices.InvoiceRow;
 
-export interface NewInvoice extends Omit<invoices.Snapshot, 'pickupAt' | 'language'> {
+interface NewInvoice extends Omit<invoices.Snapshot, 'pickupAt' | 'language'> {
   kind: Invoice['kind'];
   bookingId: string;
   pickupAt: Date;

@@ -14,7 +14,7 @@ declare module '../platform/database' {
   }
 }
 
-export interface Tally {
+interface Tally {
   /** The booking's. */
   id: string;
   asked: number;

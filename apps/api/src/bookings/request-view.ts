@@ -87,7 +87,7 @@ function directState(
   return ctx.clock.now() < askAgainAt(booking, false) ? 'waiting' : 'unanswered';
 }
 
-export type RequestView = (
+type RequestView = (
   booking: BookingRow,
   live: OfferRow[],
   directory: Directory,

@@ -7,7 +7,7 @@ export async function selectBookingIdByRef(db: Db, ref: number): Promise<string 
     ?.id;
 }
 
-export interface PlanRequest {
+interface PlanRequest {
   name: string;
   phone: string | null;
   requestedPlanId: string | null;

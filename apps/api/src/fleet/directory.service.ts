@@ -11,7 +11,7 @@ export interface Directory {
   vehicle(id: string): VehicleBrief;
 }
 
-export type Mention = Partial<Record<'customerId' | 'driverId' | 'vehicleId', string | null>>;
+type Mention = Partial<Record<'customerId' | 'driverId' | 'vehicleId', string | null>>;
 
 /** Loads every person and vehicle that the records mention, in three queries however many. */
 export async function loadDirectory(ctx: Context, records: Mention[]): Promise<Directory> {

@@ -54,7 +54,7 @@ export type MessageKind = Exclude<SmsKind, 'sign_in_code'> | keyof typeof PUSH_O
 type SmsRule<Kind> = Kind extends SmsKind ? 'always' | MessagePreference : 'never';
 
 /** Whether a push also goes by SMS. */
-export const SMS_RULES: { [Kind in MessageKind]: SmsRule<Kind> } = {
+const SMS_RULES: { [Kind in MessageKind]: SmsRule<Kind> } = {
   confirmed: 'always',
   picked_up: 'always',
   in_transit: 'always',

@@ -7,7 +7,7 @@ import { SmsRefused } from '../platform/sms/gateway';
 import { templateName } from '../platform/sms/templates';
 import { recordDelivery, toNotification, type NotificationRow } from './notifications.sql';
 
-export interface Notifier {
+interface Notifier {
   send(userId: string, text: string, channel: Channel): Promise<Notification['status']>;
 }
 

@@ -13,7 +13,7 @@ const BATCH_ROWS = 5000;
 /** Leaves room in a label for the word "Market". */
 const MOST_CHARS = LIMITS.labelChars - 10;
 
-export interface ImportOptions {
+interface ImportOptions {
   kind: ImportedKind;
   /** Removes the places of this kind that earlier imports added. */
   replace?: boolean;

@@ -5,7 +5,7 @@ import { transact, type Context, type Tx } from './context';
 import { Refusal } from './errors';
 import type { Json } from './sql';
 
-export type Outcome = { result: unknown } | { refusal: Problem };
+type Outcome = { result: unknown } | { refusal: Problem };
 
 declare module './database' {
   interface Tables {
@@ -20,7 +20,7 @@ declare module './database' {
   }
 }
 
-export interface WriteKey {
+interface WriteKey {
   userId: string;
   key: string;
   /** Of the request. Null on a key that was discarded unseen. */

@@ -3,7 +3,7 @@ import type { Page } from '@rural-cargo/shared/wire';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { Refusal } from './errors';
 
-export interface Cursor {
+interface Cursor {
   at: Date;
   id: string;
 }

@@ -16,7 +16,7 @@ export interface RouteInput {
   routePolyline?: string;
 }
 
-export interface CheckedRoute {
+interface CheckedRoute {
   polyline: string;
   points: LatLng[];
   lengthMetres: number;

@@ -12,8 +12,6 @@ import { presentOffering } from './offering';
 import * as trips from './trips.sql';
 import type { TripRow, TripUpdate } from './trips.sql';
 
-export type { TripRow };
-
 export const hoursOfTrip = (trip: Pick<TripRow, 'departAt' | 'arriveAt'>): Hours => ({
   from: trip.departAt,
   to: trip.arriveAt,
@@ -21,7 +19,7 @@ export const hoursOfTrip = (trip: Pick<TripRow, 'departAt' | 'arriveAt'>): Hours
 
 export const freeGrams = (trip: TripRow): number => trip.capacityGrams - trip.bookedGrams;
 
-export function tripStatus(ctx: Context, trip: TripRow): TripStatus {
+function tripStatus(ctx: Context, trip: TripRow): TripStatus {
   if (trip.state === 'cancelled' || trip.state === 'withdrawn') return 'cancelled';
   if (trip.state === 'closed' || ctx.clock.now() >= trip.arriveAt) {
     return trip.liveBookings > 0 ? 'departed' : 'completed';

@@ -7,7 +7,7 @@ import { storeRoute } from '../../src/roads/roads.service';
 import { newPhone } from '../support/client';
 
 /** These write rows directly, to reach states and volumes that the API would take long to make. */
-export async function insert({ db }: Context, table: string, row: Record<string, unknown>) {
+async function insert({ db }: Context, table: string, row: Record<string, unknown>) {
   const columns = sql.join(Object.keys(row).map((column) => sql.ref(column)));
   const values = sql.join(Object.values(row));
   await sql`insert into ${sql.table(table)} (${columns}) values (${values})`.execute(db);
@@ -49,7 +49,7 @@ export async function addCrew(ctx: Context) {
   return crew;
 }
 
-export type Crew = Awaited<ReturnType<typeof addCrew>>;
+type Crew = Awaited<ReturnType<typeof addCrew>>;
 
 export function addRoute(ctx: Context, points: LatLng[]) {
   const ends = { origin: points[0]!, destination: points.at(-1)! };

@@ -19,7 +19,7 @@ export class ApiError extends Error {
   }
 }
 
-export interface CallOptions {
+interface CallOptions {
   key?: string;
   headers?: Record<string, string>;
 }

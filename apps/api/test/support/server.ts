@@ -9,7 +9,7 @@ import { TEMPLATE, type Engine } from './engines';
 import { createDatabase } from './postgres';
 
 /** Runs with the real clock until it is `set`, and then stands still between moves. */
-export function createClock() {
+function createClock() {
   let offset = 0;
   let frozen: number | undefined;
   return {

@@ -15,7 +15,7 @@ interface RunOptions {
   draft?: FormDraft;
 }
 
-export interface ActionRunner<Type extends ActionType> {
+interface ActionRunner<Type extends ActionType> {
   run: (input: ActionInputs[Type], options?: RunOptions) => Promise<Outcome<ActionResult<Type>>>;
   /** Outlasts a double tap, so that a button which becomes the next step is not pressed twice. */
   busy: boolean;

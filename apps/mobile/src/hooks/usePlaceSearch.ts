@@ -17,7 +17,7 @@ import { useKeptPlaces } from '../store/places.store';
 const TYPING_PAUSE_MS = 400;
 const FEWEST_LETTERS = 3;
 
-export interface PlaceSearch {
+interface PlaceSearch {
   places: ListedPlace[];
   /** How far the server's part has come. The phone's own lists are searched at every key. */
   status: 'too_short' | 'searching' | 'failed' | 'done';

@@ -6,7 +6,7 @@ import { useUnsent } from './useUnsent';
 import { useUserData } from './useUserData';
 import { useBookingViews, useTripViews } from './useViewer';
 
-export interface RunSheetView {
+interface RunSheetView {
   trip: TripView;
   /** In the order of their pickups along the route. */
   bookings: BookingView[];

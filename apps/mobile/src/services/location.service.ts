@@ -18,7 +18,7 @@ const ONE_FIX = { accuracy: Accuracy.High, maximumAge: 60_000 };
 const WATCH = { accuracy: Accuracy.Balanced, timeInterval: 30_000, distanceInterval: 0 };
 
 export type FixFailure = 'denied' | 'no_fix' | 'outside_india';
-export type Fix = { ok: true; point: LatLng } | { ok: false; reason: FixFailure };
+type Fix = { ok: true; point: LatLng } | { ok: false; reason: FixFailure };
 
 /** Five decimals are about a metre. */
 function pointOf({ coords }: LocationObject): LatLng {

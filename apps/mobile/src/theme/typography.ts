@@ -27,7 +27,7 @@ const SCRIPTS = {
 
 export const WORDMARK_FONT = 'Sora';
 
-export interface Font {
+interface Font {
   fontFamily: string;
   fontSize: number;
   lineHeight: number;

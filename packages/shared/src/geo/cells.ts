@@ -14,7 +14,7 @@ function middleLat(fromLat: number, toLat: number, lngSpan: number): number {
   return Math.atan(tangents / (2 * Math.cos((lngSpan * RADIANS_PER_UNIT) / 2))) / RADIANS_PER_UNIT;
 }
 
-export interface Grid {
+interface Grid {
   cellOf(place: LatLng): number;
   /** Holds the cell of every place within the grid's distance of the route, and a few more. */
   cellsNear(route: PackedRoute): Set<number>;

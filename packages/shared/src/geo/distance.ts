@@ -18,7 +18,7 @@ export function pathLengthKm(points: readonly LatLng[]): number {
   return points.reduce((km, point, index) => km + distanceKm(points[index - 1] ?? point, point), 0);
 }
 
-export interface Bounds {
+interface Bounds {
   south: number;
   west: number;
   north: number;

@@ -22,7 +22,7 @@ export interface Ride {
   dropOffKm: number;
 }
 
-export type NoRide = 'off_route' | 'wrong_direction' | 'vehicle_passed';
+type NoRide = 'off_route' | 'wrong_direction' | 'vehicle_passed';
 
 function nearestOffKmAfter(pickup: Pass, drops: Pass[]): number {
   const earliestKm = pickup.alongKm - SHARED_HIRE.backtrackKm - HALF_METRE_KM;

@@ -4,7 +4,7 @@ import { keyOf, looseKey, nameKey, wordsOf } from './fold';
 import { shelfOf, type IndexedName, type PlaceIndex } from './place-index';
 import type { PlaceQuery, Reading } from './query';
 
-export interface SearchOptions {
+interface SearchOptions {
   near: LatLng | null;
   limit: number;
   marketsFirst?: boolean;

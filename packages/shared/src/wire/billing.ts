@@ -1,11 +1,10 @@
 import { z } from 'zod';
 import { instant } from './common';
 
-export const invoiceLineSchema = z.object({
+const invoiceLineSchema = z.object({
   kind: z.enum(['freight', 'adjustment']).describe('An adjustment is final minus agreed amount'),
   amount: z.number().describe('Tax included'),
 });
-export type InvoiceLine = z.infer<typeof invoiceLineSchema>;
 
 export const invoiceSchema = z.object({
   id: z.string(),

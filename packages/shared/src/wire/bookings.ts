@@ -37,7 +37,7 @@ export const newItemSchema = z.object({
 });
 export type NewItem = z.infer<typeof newItemSchema>;
 
-export const itemSchema = z.object({
+const itemSchema = z.object({
   id: z.string(),
   bookingId: z.string(),
   name: z.string(),
@@ -45,7 +45,6 @@ export const itemSchema = z.object({
   unit: z.enum(UNITS),
   weightKg: z.number(),
 });
-export type Item = z.infer<typeof itemSchema>;
 
 export const stageEventSchema = z.object({
   id: z.string(),

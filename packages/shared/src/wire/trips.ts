@@ -63,7 +63,7 @@ export const tripListQuery = pageQuery.extend({
 });
 export type TripListQuery = z.infer<typeof tripListQuery>;
 
-export const SKIP_REASONS = ['trip_overlap', 'vehicle_inactive', 'vehicle_no_driver'] as const;
+const SKIP_REASONS = ['trip_overlap', 'vehicle_inactive', 'vehicle_no_driver'] as const;
 
 export const scheduleSchema = offeringSchema.extend({
   weekdays: z.array(z.number()).describe('1 is Monday and 7 is Sunday'),

@@ -27,7 +27,7 @@ export interface Cell {
   paragraphs: [text: string, style: TextStyle][];
 }
 
-export interface RowLook {
+interface RowLook {
   padding: number;
   ruled?: boolean;
   fill?: Column;

@@ -4,7 +4,7 @@ import Papa from 'papaparse';
 import { OperatorError } from '../errors';
 import { fillIn, signed, SMS_TEXTS, templateName } from './templates';
 
-export interface DltTemplate {
+interface DltTemplate {
   template: string;
   text: string;
 }

@@ -1,7 +1,7 @@
 import { setTimeout as pause } from 'node:timers/promises';
 import { SmsRefused, type Sms, type SmsGateway } from './gateway';
 
-export interface KannelSettings {
+interface KannelSettings {
   /** Of smsbox's sendsms call. */
   url: string;
   user: string;

@@ -1,4 +1,4 @@
-import { addIndiaDays, indiaInstant, indiaWeekday } from '@rural-cargo/shared';
+import { addIndiaDays, indiaInstant, indiaWeekday, WEEKDAYS } from '@rural-cargo/shared';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../i18n/useFormat';
@@ -11,8 +11,6 @@ interface Props {
   value: string;
   onChange: (date: string) => void;
 }
-
-const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
 export function DateGrid({ today, weeksAhead, value, onChange }: Props): ReactElement {
   const format = useFormat();

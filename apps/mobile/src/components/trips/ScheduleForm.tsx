@@ -1,3 +1,4 @@
+import { WEEKDAYS } from '@rural-cargo/shared';
 import type { Vehicle, WeeklySchedule } from '@rural-cargo/shared/wire';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,8 +19,6 @@ import {
 import { RouteFields } from './RouteFields';
 import { SpaceAndRateFields } from './SpaceAndRateFields';
 import { VehicleField } from './VehicleField';
-
-const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
 interface Props {
   title: string;

@@ -20,7 +20,7 @@ export interface RouteDraft {
   destination: Place | null;
 }
 
-export interface Leg<Stop> {
+interface Leg<Stop> {
   from: Stop;
   to: Stop;
   km: number;

@@ -50,7 +50,7 @@ function extent(values: number[]): { middle: number; span: number } {
   return { middle: (least + most) / 2, span: Math.max(most - least, SMALLEST_SPAN_DEGREES) };
 }
 
-export interface Mark {
+interface Mark {
   at: Point;
   radius: number;
   /** Left out for a mark with no name, and until the name is measured. */

@@ -18,7 +18,7 @@ const LOOKS = {
   via: { radius: 5, color: colors.text },
 } as const satisfies Record<string, MarkLook>;
 
-export interface SketchMark extends MarkLook {
+interface SketchMark extends MarkLook {
   point: LatLng;
   place?: Place;
   minor?: boolean;

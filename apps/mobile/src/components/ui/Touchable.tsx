@@ -9,7 +9,7 @@ import {
 import { motion, size } from '../../theme';
 import { useReducedMotion } from '../../theme/reduced-motion';
 
-export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
+interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
   /** What a screen reader says. */
   label: string;
   /** For rich content: a browser then reads all its words. Phones still read the label. */

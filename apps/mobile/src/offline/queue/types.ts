@@ -70,7 +70,7 @@ export interface Clock {
   after: (ms: number, call: () => void) => () => void;
 }
 
-export interface QueueListeners {
+interface QueueListeners {
   onChange: (snapshot: QueueSnapshot) => void;
   /** Awaited before the action leaves the queue, so that its record never vanishes in between. */
   onApplied: (action: Action, result: unknown) => Promise<void>;

@@ -4,7 +4,7 @@ import assert from 'node:assert/strict';
 import type { Person } from '../../../../api/test/support/client';
 import type { SimulatedPhone } from './phone';
 
-export async function everyPage(person: Person, path: string, query = {}): Promise<Booking[]> {
+async function everyPage(person: Person, path: string, query = {}): Promise<Booking[]> {
   const items = [];
   let cursor;
   do {
