@@ -43,4 +43,16 @@ export default defineConfig([
       ],
     },
   },
+  {
+    files: ['{apps/mobile,packages/shared}/src/**/*.{ts,tsx}'],
+    ignores: ['**/*.web.{ts,tsx}'],
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        ...['window', 'document', 'navigator', 'location', 'history', 'localStorage'].map(
+          (name) => ({ name, message: 'Only a browser has this. Use it in a .web sibling.' }),
+        ),
+      ],
+    },
+  },
 ]);
