@@ -5,6 +5,7 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 import type { Config } from './config';
 import { lockFolder } from './folder-lock';
+import { preparing } from './prepared-pool';
 
 /** Each feature adds its own tables here, from the file that holds its SQL. */
 // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- filled by declaration merging
@@ -47,7 +48,7 @@ function openPostgres(config: Config, log: Logger): Database {
   pool.on('error', (err) => log.warn({ err }, 'database connection lost'));
   pool.on('connect', (client) => client.on('error', () => undefined));
   return {
-    db: kysely(new PostgresDialect({ pool })),
+    db: kysely(new PostgresDialect({ pool: preparing(pool) })),
     prepared: async <Row>(statement: Statement, values: unknown[]) =>
       (await pool.query({ ...statement, values })).rows as Row[],
     engine: { pool },
