@@ -1,6 +1,7 @@
 import { DAY_MS, HOUR_MS, SHARED_HIRE } from '@rural-cargo/shared';
 import { LRUCache } from 'lru-cache';
 import type { Context } from '../platform/context';
+import { READ_LEASE_MS } from '../platform/read-lease';
 import { groupBy } from '../platform/sql';
 import { selectChanges, takeBookmark, type Bookmark } from './changes.sql';
 import { DayIndex } from './day-index';
@@ -20,13 +21,14 @@ interface LoadedDay {
   index: DayIndex;
   /** The index holds every change up to here. */
   bookmark: Bookmark;
-  /** The last round of catching up that it was in. */
-  round: number;
+  /** When its last round of catching up began, on the monotonic clock. */
+  checkedAt: number;
 }
 
 /**
  * This server's days, each loaded when it is first asked for. Before a search reads one, a round
- * of catching up applies what any server has committed. Searches that wait together share a round.
+ * of catching up applies what any server has committed. Searches that come within a
+ * read lease of each other share a round.
  */
 export class Calendar {
   private readonly loading = new Map<number, Promise<LoadedDay>>();
@@ -36,22 +38,21 @@ export class Calendar {
     dispose: (_value, day) => this.isKept(day) || this.loaded.delete(day),
   });
   private latestNow = 0;
-  private roundsBegun = 0;
   private lastRound: Promise<unknown> = Promise.resolve();
   private nextRound?: { days: Set<LoadedDay>; done: Promise<void> };
 
   constructor(private readonly ctx: Context) {}
 
-  /** Each day that the returned function gives holds all that was committed before this call. */
+  /** Each day that the returned function gives holds all that was acknowledged before this call. */
   asOf(now: number): OpenDay {
     this.follow(now);
-    const roundsBefore = this.roundsBegun;
+    const leasedSince = performance.now() - READ_LEASE_MS;
     return async (number) => {
       if (!this.isKept(number)) this.otherDays.set(number, true);
       for (;;) {
         const day = this.loaded.get(number) ?? (await this.loadOnce(number));
-        if (day.round <= roundsBefore) await this.joinNextRound(day);
-        if (day.round > roundsBefore) return day.index;
+        if (day.checkedAt < leasedSince) await this.joinNextRound(day);
+        if (day.checkedAt >= leasedSince) return day.index;
       }
     };
   }
@@ -78,7 +79,11 @@ export class Calendar {
   /** Reads in batches, so that other calls are served meanwhile. The bookmark covers that time. */
   private async load(day: number): Promise<LoadedDay> {
     const { db } = this.ctx;
-    const loaded = { index: new DayIndex(day), bookmark: await takeBookmark(db), round: 0 };
+    const loaded = {
+      index: new DayIndex(day),
+      bookmark: await takeBookmark(db),
+      checkedAt: -Infinity,
+    };
     const from = Math.max(startOfDay(day), this.latestNow - CLOCK_SLACK_MS);
     await readTripsOnRoad(db, from, startOfDay(day + 1), (rows) => loaded.index.update(rows));
     if (this.isKept(day) || this.otherDays.has(day)) this.loaded.set(day, loaded);
@@ -102,7 +107,7 @@ export class Calendar {
   }
 
   private async runRound(days: Set<LoadedDay>): Promise<void> {
-    const round = ++this.roundsBegun;
+    const began = performance.now();
     for (const day of this.loaded.values()) days.add(day);
     let earliest: Bookmark | undefined;
     for (const [since, group] of groupBy([...days], ({ bookmark }) => bookmark)) {
@@ -110,7 +115,7 @@ export class Calendar {
       // All take one bookmark, so that the next round is one query. A change seen twice is harmless.
       earliest ??= reached;
       for (const day of group) {
-        if (reached && earliest) [day.bookmark, day.round] = [earliest, round];
+        if (reached && earliest) [day.bookmark, day.checkedAt] = [earliest, began];
         if (!reached || day.index.isWorn) this.loaded.delete(day.index.day);
       }
     }

@@ -4,6 +4,7 @@ import type { Config } from './config';
 import type { Database, Db } from './database';
 import { postgresError } from './errors';
 import type { Jobs } from './jobs';
+import { outwaitReadLeases } from './read-lease';
 import type { Realtime } from './realtime';
 import type { SmsGateway } from './sms/gateway';
 
@@ -41,6 +42,7 @@ export async function transact<Result>(
     const afterCommit = (effect: () => void): void => void effects.push(effect);
     try {
       const result = await ctx.db.transaction().execute((db) => work({ ...ctx, db, afterCommit }));
+      await outwaitReadLeases();
       effects.forEach((effect) => effect());
       return result;
     } catch (error) {

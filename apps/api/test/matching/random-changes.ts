@@ -19,6 +19,7 @@ import {
 } from '../../../../packages/shared/test/geo/routes';
 import { searchTrips } from '../../src/matching/matching.service';
 import type { Context } from '../../src/platform/context';
+import { outwaitReadLeases } from '../../src/platform/read-lease';
 import { allowingRounding, bruteSearch, readTrips } from './brute-search';
 import { addCrew, addTrip, journeyColumns, reserve, update, type TripRow } from './rows';
 
@@ -107,6 +108,7 @@ async function allPages(ctx: Context, query: TripSearchQuery): Promise<TripMatch
 
 /** Runs the searches at once, and gives each one's matches. */
 export async function expectBruteForceResults(ctx: Context, queries: TripSearchQuery[]) {
+  await outwaitReadLeases();
   const results = await Promise.all(queries.map((query) => allPages(ctx, query)));
   const trips = await readTrips(ctx.db);
   results.forEach((found, index) => {

@@ -1,3 +1,4 @@
+import { outwaitReadLeases } from '../../src/platform/read-lease';
 import { addIndiaDays, ALLOWANCE, HOUR_MS, MINUTE_MS } from '@rural-cargo/shared';
 import { sql } from 'kysely';
 import { beforeEach, describe, expect, test } from 'vitest';
@@ -35,13 +36,15 @@ beforeEach(() => {
   server.clock.set(india(0, '05:00'));
 });
 
-function search(day: number, fields = {}, pickup = at(30), drop = at(90)) {
+/** These tests write rows directly, so the wait that follows a transaction is made here. */
+async function search(day: number, fields = {}, pickup = at(30), drop = at(90)) {
   const ends = {
     pickupLat: pickup.lat,
     pickupLng: pickup.lng,
     dropLat: drop.lat,
     dropLng: drop.lng,
   };
+  await outwaitReadLeases();
   return farmer.get('/trips/search', { ...ends, date: dateOf(day), ...fields });
 }
 const idsOn = async (...query: Parameters<typeof search>) =>

@@ -8,6 +8,7 @@ import { addCrew, addTrip, update } from '../matching/rows';
 import { serverForFile } from '../support/file-server';
 import { journey } from '../support/fixtures';
 import { buildServer } from '../../src/server';
+import { outwaitReadLeases } from '../../src/platform/read-lease';
 
 const server = await serverForFile();
 server.clock.set(START);
@@ -22,9 +23,11 @@ function newRoad(lat: number) {
     { label: 'From', lat, lng: 78 },
     { label: 'To', lat, lng: 78.5 },
   ];
-  const found = async () =>
+  const foundAtOnce = async () =>
     (await searchTrips(ctx, { ...journey(from, to), date: indiaDate(START) })).items;
-  return { points: [from, to], found };
+  // Rows that are written outside `transact` are not followed by its wait.
+  const found = () => outwaitReadLeases().then(foundAtOnce);
+  return { points: [from, to], found, foundAtOnce };
 }
 
 /** Does the work on the other server, and commits only when the returned function is called. */
@@ -71,12 +74,14 @@ test("a booking that holds a trip's row does not hold up its vehicle or driver",
 });
 
 test('a search never shows more room than there was when it began', async () => {
-  const { points, found } = newRoad(15);
-  const { id } = await addTrip(other, points, START);
+  const { points, foundAtOnce: found } = newRoad(15);
+  const { id } = await transact(other, (tx) => addTrip(tx, points, START));
   let freeKg = 500;
   async function book() {
     for (; freeKg > 300; freeKg--)
-      await update(other, 'trips', id, { bookedGrams: (501 - freeKg) * 1000 });
+      await transact(other, (tx) =>
+        update(tx, 'trips', id, { bookedGrams: (501 - freeKg) * 1000 }),
+      );
   }
   async function watch() {
     while (freeKg > 300) {

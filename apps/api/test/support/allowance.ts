@@ -1,4 +1,5 @@
 import type { Context } from '../../src/platform/context';
+import { outwaitReadLeases } from '../../src/platform/read-lease';
 
 export async function setBookingsUsed(
   { ctx }: { ctx: Context },
@@ -10,4 +11,5 @@ export async function setBookingsUsed(
     .set({ freeBookingsUsed: count })
     .where('id', '=', driver.id)
     .execute();
+  await outwaitReadLeases();
 }
