@@ -29,6 +29,13 @@ test('a new account starts with nothing, and the sample driver with a run sheet'
   expect((await driver.get('/bookings', { as: 'driver' })).items).toHaveLength(3);
 });
 
+test("the sample driver hears a request for the form's first type of vehicle", async () => {
+  const { phone } = demo.accounts.find(({ role }: { role: string }) => role === 'driver');
+  const driver = await server.signIn({ phone, roles: ['driver'] });
+  const { id } = await requestFixed(server, await server.signIn(), { vehicleType: 'mini-truck' });
+  expect((await driver.get('/requests')).items).toMatchObject([{ id }]);
+});
+
 test('scripted drivers answer a broadcast and accept a direct request', async () => {
   const farmer = await server.signIn();
   const broadcast = await requestFixed(server, farmer);
