@@ -1,6 +1,7 @@
 import { HOUR_MS, MINUTE_MS } from '@rural-cargo/shared';
 import { decodePolyline, encodePolyline } from '@rural-cargo/shared/geo';
 import { beforeEach, expect, test } from 'vitest';
+import { setBookingsUsed } from './support/allowance';
 import { outcomeOf } from './support/client';
 import { serverForFile } from './support/file-server';
 import {
@@ -149,4 +150,17 @@ test('cancelling is refused after a pickup, and releases nothing', async () => {
   await advance(driver, booking, 'picked_up');
   expect(await outcomeOf(driver.post(`/trips/${trip.id}/cancel`))).toBe('trip_has_pickups');
   expect((await farmer.get(`/bookings/${waiting.id}`)).status).toBe('confirmed');
+});
+
+test('an open trip says why it takes no bookings', async () => {
+  const driver = await carrier(server);
+  const trip = await publishTrip(server, driver);
+  const pausedBy = async () => (await driver.get(`/trips/${trip.id}`)).pausedBy;
+  expect(await pausedBy()).toBeUndefined();
+  await driver.patch(`/vehicles/${trip.vehicleId}`, { active: false });
+  expect(await pausedBy()).toBe('vehicle_inactive');
+  await driver.patch(`/vehicles/${trip.vehicleId}`, { active: true });
+  await setBookingsUsed(server, driver, 100);
+  expect(await pausedBy()).toBe('allowance_exhausted');
+  expect((await driver.post(`/trips/${trip.id}/cancel`)).pausedBy).toBeUndefined();
 });

@@ -1,6 +1,8 @@
 import { toKg, type TripStatus } from '@rural-cargo/shared';
 import type { Page, Trip, TripListQuery } from '@rural-cargo/shared/wire';
+import { isBlocked } from '../fleet/allowance.service';
 import { lockCrew, type Crew } from '../fleet/crew.service';
+import { driversById } from '../fleet/drivers.service';
 import { reservedAmong, type Pairing } from '../fleet/reservations.service';
 import { vehiclesById } from '../fleet/vehicles.service';
 import type { Context, Tx } from '../platform/context';
@@ -36,6 +38,16 @@ export async function presentTrips(ctx: Context, rows: TripRow[]): Promise<Trip[
     ctx,
     rows.map(({ vehicleId }) => vehicleId),
   );
+  const drivers = await driversById(
+    ctx,
+    rows.map(({ driverId }) => driverId),
+  );
+  const pausedBy = (row: TripRow): Trip['pausedBy'] => {
+    if (tripStatus(ctx, row) !== 'open') return undefined;
+    if (!follow(vehicles, row.vehicleId).active) return 'vehicle_inactive';
+    const driver = drivers.get(row.driverId);
+    return driver && isBlocked(ctx, driver) ? 'allowance_exhausted' : undefined;
+  };
   return rows.map((row) => ({
     id: row.id,
     ...presentOffering(row, follow(vehicles, row.vehicleId)),
@@ -47,6 +59,7 @@ export async function presentTrips(ctx: Context, rows: TripRow[]): Promise<Trip[
     liveBookings: row.liveBookings,
     scheduleId: row.scheduleId,
     status: tripStatus(ctx, row),
+    pausedBy: pausedBy(row),
   }));
 }
 

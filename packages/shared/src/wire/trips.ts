@@ -36,6 +36,10 @@ export const tripSchema = offeringSchema.extend({
   liveBookings: z.number(),
   scheduleId: z.string().nullable(),
   status: z.enum(TRIP_STATUSES),
+  pausedBy: z
+    .enum(['vehicle_inactive', 'allowance_exhausted'])
+    .optional()
+    .describe('Why an open trip takes no bookings for now'),
 });
 export type Trip = z.infer<typeof tripSchema>;
 

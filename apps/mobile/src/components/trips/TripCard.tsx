@@ -12,10 +12,13 @@ import { useRouteName } from './useRouteName';
 export function TripCard({ trip, onPress }: { trip: TripView; onPress: () => void }): ReactElement {
   const { t } = useTranslation();
   const when = useFormat().dayTime(trip.departAt);
+  const status = trip.pausedBy
+    ? (`owner.trip.pausedBy.${trip.pausedBy}` as const)
+    : (`common.tripStatus.${trip.status}` as const);
   const label = [
     useRouteName()(trip.origin, trip.destination),
     when,
-    t(trip.pending.length > 0 ? 'common.pending' : `common.tripStatus.${trip.status}`),
+    t(trip.pending.length > 0 ? 'common.pending' : status),
     formatRegNo(trip.vehicle.regNo),
     useBookedText()(trip),
   ].join(', ');

@@ -16,5 +16,6 @@ const TONES: Record<TripStatus, Tone> = {
 export function TripPill({ trip }: { trip: TripView }): ReactElement {
   const { t } = useTranslation();
   if (trip.pending.length > 0) return <Pill pending label={t('common.pending')} />;
+  if (trip.pausedBy) return <Pill tone="error" label={t('owner.trip.paused')} />;
   return <Pill tone={TONES[trip.status]} label={t(`common.tripStatus.${trip.status}`)} />;
 }

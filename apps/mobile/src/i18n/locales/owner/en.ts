@@ -115,6 +115,11 @@ export const en = {
     booked: '{{booked}} of {{capacity}} booked',
     loads_one: '{{count}} load',
     loads_other: '{{count}} loads',
+    paused: 'Paused',
+    pausedBy: {
+      vehicle_inactive: 'Takes no bookings while the vehicle is off the road.',
+      allowance_exhausted: 'Takes no bookings until the driver has a plan.',
+    },
     runSheet: 'Open run sheet',
     edit: 'Edit trip',
     editHint: 'Route, time, space and rate',

@@ -114,6 +114,11 @@ export const hi: Translation<typeof en> = {
     booked: '{{capacity}} में से {{booked}} बुक',
     loads_one: '{{count}} बुकिंग',
     loads_other: '{{count}} बुकिंग',
+    paused: 'बुकिंग बंद',
+    pausedBy: {
+      vehicle_inactive: 'गाड़ी बंद है, इसलिए नई बुकिंग नहीं आएगी।',
+      allowance_exhausted: 'ड्राइवर के प्लान लेने तक नई बुकिंग नहीं आएगी।',
+    },
     runSheet: 'माल की सूची खोलें',
     edit: 'फेरा बदलें',
     editHint: 'रास्ता, समय, जगह और दर',

@@ -115,6 +115,11 @@ export const mr: Translation<typeof en> = {
     booked: '{{capacity}} पैकी {{booked}} बुक',
     loads_one: '{{count}} बुकिंग',
     loads_other: '{{count}} बुकिंग',
+    paused: 'बुकिंग बंद',
+    pausedBy: {
+      vehicle_inactive: 'गाडी बंद आहे, म्हणून नवीन बुकिंग येणार नाही.',
+      allowance_exhausted: 'ड्रायव्हरने प्लॅन घेईपर्यंत नवीन बुकिंग येणार नाही.',
+    },
     runSheet: 'मालाची यादी उघडा',
     edit: 'फेरी बदला',
     editHint: 'मार्ग, वेळ, जागा आणि दर',
