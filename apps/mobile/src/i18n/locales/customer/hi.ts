@@ -35,7 +35,7 @@ export const hi: Translation<typeof en> = {
     noRoom: 'इस तारीख को किसी गाड़ी में {{weight}} की जगह नहीं है।',
   },
   match: {
-    passes: 'लगभग {{time}} आएगी',
+    passes: '{{time}} के करीब आएगी',
     departs: 'निकलेगी {{time}}',
     departed: 'निकली {{time}}',
     free: '{{weight}} जगह',
