@@ -7,5 +7,5 @@ export function useDriverName({ driver, ownerId }: Vehicle): string | null {
   const { t } = useTranslation();
   if (!driver) return null;
   if (driver.id === ownerId) return t('owner.driver.you');
-  return driver.name || formatPhone(driver.phone ?? '');
+  return driver.name || (driver.phone ? formatPhone(driver.phone) : t('booking.noName'));
 }

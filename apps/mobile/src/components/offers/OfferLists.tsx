@@ -24,7 +24,7 @@ export function OfferLists({ booking, now }: Props): ReactElement | null {
   const live = booking.offers.filter((offer) => offerStatusAt(offer, now) === 'pending');
   const cheapest = Math.min(...live.map(({ amount }) => amount));
   const wordsFor = ({ driver, amount }: Offer): { name: string; amount: string } => ({
-    name: driver.name,
+    name: driver.name || t('booking.noName'),
     amount: format.rupees(amount),
   });
 

@@ -29,7 +29,7 @@ function DirectAnswer({ direct, state, children }: DirectProps): ReactElement {
     <Card testID="direct-request">
       <Banner
         {...DIRECT_LOOKS[state]}
-        message={t(`customer.direct.${state}`, { name: driver.name })}
+        message={t(`customer.direct.${state}`, { name: driver.name || t('booking.noName') })}
       />
       {children}
       <DriverSummary

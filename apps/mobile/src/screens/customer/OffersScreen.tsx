@@ -40,12 +40,13 @@ export function OffersScreen({ route, navigation }: ScreenProps<'Offers'>): Reac
   const query = useBooking(bookingId);
   const { ref, request, status, driver } = query.data ?? {};
 
-  const confirmation = status && (isLive(status) || status === 'delivered') && (
+  // The status arrives over the socket a moment before the driver does.
+  const confirmation = driver && status && (isLive(status) || status === 'delivered') && (
     <>
       <Row role="status">
         <Icon name="success" color="success" size={24} />
         <Text grow variant="label" color="success">
-          {t('customer.offers.confirmed', { name: driver?.name })}
+          {t('customer.offers.confirmed', { name: driver.name || t('booking.noName') })}
         </Text>
       </Row>
       <Button

@@ -69,7 +69,7 @@ export function CompleteDeliveryScreen({
     >
       <Screen
         title={title}
-        subtitle={booking.customer.name}
+        subtitle={booking.customer.name || t('booking.noName')}
         footer={<SubmitButton icon="package-check" label={title} />}
       >
         <EndNotice booking={booking} />

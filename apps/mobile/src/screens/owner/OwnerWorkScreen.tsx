@@ -56,6 +56,7 @@ function Offers(frame: Frame): ReactElement {
 }
 
 function Jobs({ when, ...frame }: Frame & { when: When }): ReactElement {
+  const { t } = useTranslation();
   const openJob = useOpenJob();
   return (
     <ListScreen
@@ -70,7 +71,10 @@ function Jobs({ when, ...frame }: Frame & { when: When }): ReactElement {
             job.vehicle && (
               <Fact
                 icon="truck"
-                text={[formatRegNo(job.vehicle.regNo), job.driver?.name]
+                text={[
+                  formatRegNo(job.vehicle.regNo),
+                  job.driver && (job.driver.name || t('booking.noName')),
+                ]
                   .filter(Boolean)
                   .join(' · ')}
               />
