@@ -31,9 +31,9 @@ const LABELS = {
   crate: ['crate', 'क्रेट', 'क्रेट'],
   quintal: ['quintal', 'क्विंटल', 'क्विंटल'],
   finalNote: [
-    'Pay the transporter directly. This is not a receipt.',
-    'पैसे सीधे गाड़ी मालिक को दें। यह रसीद नहीं है।',
-    'पैसे थेट गाडी मालकाला द्या. ही पावती नाही.',
+    'Pay the driver directly. This is not a receipt.',
+    'पैसे सीधे ड्राइवर को दें। यह रसीद नहीं है।',
+    'पैसे थेट ड्रायव्हरला द्या. ही पावती नाही.',
   ],
   proformaNote: [
     'The final invoice follows on delivery.',

@@ -2,13 +2,15 @@ import type { Booking } from '@rural-cargo/shared/wire';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/useFormat';
 
-/** A passing vehicle's time is worked out from its route, so it is only "about". */
+/** The real time once it is known. Until then a passing vehicle's is only "about". */
 export function usePickupTime({
   hireType,
   pickupAt,
-}: Pick<Booking, 'hireType' | 'pickupAt'>): string {
+  events,
+}: Pick<Booking, 'hireType' | 'pickupAt' | 'events'>): string {
   const { t } = useTranslation();
   const format = useFormat();
-  if (hireType === 'fixed') return format.dayTime(pickupAt);
+  const pickedUp = events.find(({ stage }) => stage === 'picked_up');
+  if (pickedUp || hireType === 'fixed') return format.dayTime(pickedUp?.at ?? pickupAt);
   return `${format.day(pickupAt)}, ${t('booking.about', { value: format.time(pickupAt) })}`;
 }

@@ -16,7 +16,7 @@ export interface TripChoice {
 export function ChosenTrip({ match, pickup, drop }: TripChoice): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const when = usePickupTime({ hireType: 'shared', pickupAt: match.pickupAt });
+  const when = usePickupTime({ hireType: 'shared', pickupAt: match.pickupAt, events: [] });
   const free = t('customer.match.free', { weight: format.kg(match.freeKg) });
   const rate = t('common.perKg', { amount: format.rupees(match.ratePerKg) });
   return (
