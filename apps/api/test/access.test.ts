@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect, onTestFinished, test } from 'vitest';
 import { connect, outcomeOf, type Person } from './support/client';
-import { serverForFile } from './support/file-server';
 import {
   addVehicle,
   advance,
@@ -18,8 +17,9 @@ import {
   requestFixed,
   sharedBooking,
 } from './support/fixtures';
+import { serverPairForFile } from './support/server-pair';
 
-const server = await serverForFile();
+const server = await serverPairForFile();
 
 const WEEKLY = { weekdays: [1], departTime: '15:00', capacityKg: 500, ratePerKg: 2 };
 const ROUTE = { origin: LASALGAON, destination: NASHIK };
@@ -31,7 +31,7 @@ const ANY_BODY = {
 };
 
 async function listen(person: Person) {
-  const line = await connect(person);
+  const line = await connect({ url: server.socketUrl, token: person.token });
   onTestFinished(() => void line.socket.close());
   const join = async (id: unknown) => (await line.socket.emitWithAck('booking:join', id)).ok;
   return { ...line, join };
