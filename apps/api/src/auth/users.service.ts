@@ -66,6 +66,14 @@ export function requireGoodStanding(user: UserRow): void {
   if (user.deletionRequestedAt) throw new Refusal('deletion_requested');
 }
 
+export function saveStanding(
+  tx: Tx,
+  id: string,
+  change: Partial<Pick<UserRow, 'deletionRequestedAt' | 'suspendedAt'>>,
+): Promise<UserRow> {
+  return updateUser(tx.db, id, change);
+}
+
 export async function changeUser(tx: Tx, id: string, change: UserChange): Promise<User> {
   const { preferences, roles, ...fields } = change;
   const before = toUser(await lockUser(tx, id));

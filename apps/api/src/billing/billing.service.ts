@@ -1,7 +1,6 @@
-import { includedTaxPaise, type Language } from '@rural-cargo/shared';
+import { includedTaxPaise } from '@rural-cargo/shared';
 import type { Contact, Invoice } from '@rural-cargo/shared/wire';
 import { randomUUID } from 'node:crypto';
-import { getUser } from '../auth/users.service';
 import type { Context, Tx } from '../platform/context';
 import { groupBy } from '../platform/sql';
 import { financialYear, invoiceNumber } from './invoice-number';
@@ -10,7 +9,7 @@ import * as invoices from './invoices.sql';
 
 export type InvoiceRow = invoices.InvoiceRow;
 
-interface NewInvoice extends Omit<invoices.Snapshot, 'pickupAt' | 'language'> {
+interface NewInvoice extends Omit<invoices.Snapshot, 'pickupAt'> {
   kind: Invoice['kind'];
   bookingId: string;
   pickupAt: Date;
@@ -19,11 +18,11 @@ interface NewInvoice extends Omit<invoices.Snapshot, 'pickupAt' | 'language'> {
 }
 
 /** Picks each field, since a caller's records hold more than an invoice may keep. */
-function freeze(invoice: NewInvoice, language: Language): invoices.Snapshot {
+function freeze(invoice: NewInvoice): invoices.Snapshot {
   const party = ({ id, name, phone }: Contact): Contact => ({ id, name, phone });
   return {
     ref: invoice.ref,
-    language,
+    language: invoice.language,
     customer: party(invoice.customer),
     carrier: party(invoice.carrier),
     driver: party(invoice.driver),
@@ -40,7 +39,6 @@ function freeze(invoice: NewInvoice, language: Language): invoices.Snapshot {
 /** Every other invoice of the kind waits from here to the commit, so call it late. */
 export async function issueInvoice(tx: Tx, invoice: NewInvoice): Promise<void> {
   const { kind, bookingId, agreedPaise, totalPaise, customer, carrier, driver } = invoice;
-  const { language } = await getUser(tx, customer.id);
   const issuedAt = tx.clock.now();
   const year = financialYear(issuedAt);
   const serial = await invoices.takeSerial(tx.db, kind, year);
@@ -52,7 +50,7 @@ export async function issueInvoice(tx: Tx, invoice: NewInvoice): Promise<void> {
     taxPercent: tx.config.TAX_PERCENT,
     taxPaise: includedTaxPaise(totalPaise, tx.config.TAX_PERCENT),
     partyIds: [customer.id, carrier.id, driver.id],
-    snapshot: JSON.stringify(freeze(invoice, language)),
+    snapshot: JSON.stringify(freeze(invoice)),
   });
 }
 

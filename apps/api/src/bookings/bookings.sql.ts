@@ -90,6 +90,18 @@ export function selectBookings(
     .execute();
 }
 
+/** Of these, the ones that are still requests. One order for all keeps two writers from crossing. */
+export async function lockRequestRows(db: Db, ids: string[]): Promise<void> {
+  await db
+    .selectFrom('bookings')
+    .select('id')
+    .where('id', '=', anyOf(ids))
+    .where(REQUESTED)
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+}
+
 export function updateBookings(
   db: Db,
   ids: string[],

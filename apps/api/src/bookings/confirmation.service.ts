@@ -3,7 +3,7 @@ import { pairingOf, type DrivenCrew } from '../fleet/crew.service';
 import { freeReservation, reserve } from '../fleet/reservations.service';
 import { queueMessages } from '../notifications/notifications.service';
 import type { Tx } from '../platform/context';
-import { changeLoad } from '../trips/trips.service';
+import { changeLoad, getTrip, hoursOfTrip } from '../trips/trips.service';
 import { hoursOfHire, partiesOf } from './booking-rules';
 import { announceBooking, saveBooking } from './bookings.service';
 import type { BookingRow } from './bookings.sql';
@@ -14,19 +14,16 @@ import { changeStage } from './stages.service';
 /** Takes the driver's allowance and a fixed hire's hours, and withdraws offers he cannot now keep. */
 async function commitCrew(tx: Tx, booking: BookingRow, crew: DrivenCrew): Promise<void> {
   const pairing = pairingOf(crew);
-  if (booking.hireType === 'fixed') {
-    const hours = hoursOfHire(booking);
-    await reserve(tx, booking.id, pairing, hours);
-    await settleOffers(tx, { clashingWith: pairing, hours }, 'withdrawn');
-  }
-  if (isBlocked(tx, await countBooking(tx, pairing.driverId))) {
-    await settleOffers(tx, { by: 'driverId', ids: [pairing.driverId] }, 'withdrawn');
-  }
+  const { tripId } = booking;
+  const hours = tripId ? hoursOfTrip(await getTrip(tx, tripId)) : hoursOfHire(booking);
+  if (!tripId) await reserve(tx, booking.id, pairing, hours);
+  const blocked = isBlocked(tx, await countBooking(tx, pairing.driverId));
+  await settleOffers(tx, { crew: pairing, during: blocked ? undefined : hours }, 'withdrawn');
 }
 
 /**
- * The one way that a booking is confirmed. The caller holds the locks of the crew and the booking,
- * and has checked that the crew is ready and has the room.
+ * The one way that a booking is confirmed. The caller holds the locks of the crew and of its trip
+ * or requests, and has checked that the crew is ready and has the room.
  */
 export async function confirmBooking(
   tx: Tx,

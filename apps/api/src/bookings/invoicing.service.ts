@@ -16,6 +16,7 @@ export async function invoiceBooking(tx: Tx, booking: BookingRow): Promise<void>
     kind: finalPaise === null ? 'proforma' : 'final',
     bookingId: booking.id,
     ref: booking.ref,
+    language: follow(users, customerId).language,
     customer: toContact(follow(users, customerId), true),
     carrier: toContact(follow(users, ownerId), true),
     driver: toContact(follow(users, driverId), true),

@@ -10,8 +10,23 @@ import type { Tx } from '../platform/context';
 import { emitToUsers } from '../platform/realtime';
 import { byId, follow } from '../platform/sql';
 import { announceBooking, saveBooking } from './bookings.service';
-import { updateBookings, type BookingRow } from './bookings.sql';
+import { lockRequestRows, updateBookings, type BookingRow } from './bookings.sql';
 import { recipientsOf } from './recipients.service';
+
+/**
+ * Locks these requests and those that the offers are on, and gives the offers. A write that may touch
+ * several requests calls this first, with them all, and holds what stops new offers from joining.
+ */
+export async function lockRequests(
+  tx: Tx,
+  filter: OfferFilter,
+  requestIds: string[] = [],
+): Promise<OfferRow[]> {
+  const offers = await unclosedOffers(tx, filter);
+  const ids = [...requestIds, ...offers.map(({ bookingId }) => bookingId)];
+  if (ids.length > 0) await lockRequestRows(tx.db, ids);
+  return offers;
+}
 
 /** The one way that an offer stops being pending. Gives the offers that it closed. */
 export async function settleOffers(
@@ -20,17 +35,10 @@ export async function settleOffers(
   status: OfferStatus,
   asOf = tx.clock.now(),
 ): Promise<OfferRow[]> {
-  const pending = await unclosedOffers(tx, filter);
-  if (pending.length === 0) return [];
-  // Raising the versions first also takes the bookings' locks before the offers'.
-  const bookings = byId(
-    await updateBookings(
-      tx.db,
-      pending.map(({ bookingId }) => bookingId),
-      {},
-    ),
-  );
-  const closed = await closeOffers(tx, pending, status, asOf);
+  const closed = await closeOffers(tx, await lockRequests(tx, filter), status, asOf);
+  if (closed.length === 0) return [];
+  const changedIds = closed.map(({ bookingId }) => bookingId);
+  const bookings = byId(await updateBookings(tx.db, changedIds, {}));
   for (const { id: offerId, bookingId, driverId, ownerId, status: outcome } of closed) {
     const { customerId, version } = follow(bookings, bookingId);
     const event = { bookingId, version, offerId, status: outcome };

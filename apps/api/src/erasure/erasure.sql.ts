@@ -3,19 +3,6 @@ import type { UserRow } from '../auth/users.service';
 import type { VehicleRow } from '../fleet/vehicles.service';
 import type { Db, Tables } from '../platform/database';
 
-export function updateStanding(
-  db: Db,
-  id: string,
-  change: Partial<Pick<UserRow, 'deletionRequestedAt' | 'suspendedAt'>>,
-): Promise<UserRow> {
-  return db
-    .updateTable('users')
-    .set(change)
-    .where('id', '=', id)
-    .returningAll()
-    .executeTakeFirstOrThrow();
-}
-
 export function selectDueForErasure(db: Db, requestedBy: Date): Promise<{ id: string }[]> {
   return db
     .selectFrom('users')

@@ -1,18 +1,14 @@
 import { holdUser, requireGoodStanding } from '../auth/users.service';
 import { isOpen } from '../bookings/booking-rules';
-import {
-  getBooking,
-  lockBooking,
-  requirePriceSeen,
-  type BookingRow,
-} from '../bookings/bookings.service';
+import { getBooking, requirePriceSeen, type BookingRow } from '../bookings/bookings.service';
 import { confirmBooking } from '../bookings/confirmation.service';
 import { settleOffers } from '../bookings/offer-changes.service';
-import { lockCrew, requireReady } from '../fleet/crew.service';
+import { requireReady } from '../fleet/crew.service';
 import { getOffer, offerStatus } from '../offers/offers.service';
 import type { Tx } from '../platform/context';
 import { found, Refusal } from '../platform/errors';
 import { requireFree, requireRoom } from './crew-checks';
+import { lockHire } from './hire-lock.service';
 
 export async function acceptOffer(
   tx: Tx,
@@ -23,8 +19,7 @@ export async function acceptOffer(
   const { bookingId, vehicleId } = await getOffer(tx, offerId);
   found((await getBooking(tx, bookingId)).customerId === customerId);
   requireGoodStanding(await holdUser(tx, customerId));
-  const crew = await lockCrew(tx, vehicleId);
-  const booking = await lockBooking(tx, bookingId);
+  const { crew, booking } = await lockHire(tx, vehicleId, bookingId);
   const offer = await getOffer(tx, offerId);
   if (offer.status === 'accepted' && booking.status !== 'cancelled') return booking;
 

@@ -7,7 +7,6 @@ import { directDriverOf, hoursOfHire, isOpen, requestExpiry } from '../bookings/
 import {
   bookingsById,
   getBooking,
-  lockBooking,
   requirePriceSeen,
   saveBooking,
   type BookingRow,
@@ -16,7 +15,7 @@ import { confirmBooking } from '../bookings/confirmation.service';
 import { settleOffers } from '../bookings/offer-changes.service';
 import { recipientsOf, recordAnswer } from '../bookings/recipients.service';
 import { presetFor, vehiclesFor } from '../bookings/request-view';
-import { lockCrew, pairingOf, requireReady } from '../fleet/crew.service';
+import { pairingOf, requireReady } from '../fleet/crew.service';
 import { vehiclesDrivenBy, type VehicleRow } from '../fleet/vehicles.service';
 import { queueMessages } from '../notifications/notifications.service';
 import {
@@ -37,6 +36,7 @@ import { emitToUsers } from '../platform/realtime';
 import { follow } from '../platform/sql';
 import { busyTest } from '../trips/trips.service';
 import { requireFree, requireRoom } from './crew-checks';
+import { lockHire } from './hire-lock.service';
 
 /** The smallest that fits and is free; failing that, the largest, whose refusal will say why. */
 async function chooseVehicle(
@@ -95,8 +95,8 @@ export async function makeOffer(
   found(await isAsked(tx, seen, driverId));
   // Every confirmation holds its customer, so that a deletion sees the job whole or not at all.
   if (directDriverOf(seen)) await holdUser(tx, seen.customerId);
-  const crew = await lockCrew(tx, (await chooseVehicle(tx, seen, driverId, input.vehicleId)).id);
-  const booking = await lockBooking(tx, bookingId);
+  const vehicle = await chooseVehicle(tx, seen, driverId, input.vehicleId);
+  const { crew, booking } = await lockHire(tx, vehicle.id, bookingId);
   if (!isOpen(tx, booking)) throw new Refusal('request_closed');
   requireReady(tx, crew, driverId);
   const pairing = pairingOf(crew);

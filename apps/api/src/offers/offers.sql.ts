@@ -27,15 +27,19 @@ declare module '../platform/database' {
 }
 
 export type OfferFilter =
-  | { by: 'id' | 'bookingId' | 'driverId' | 'vehicleId' | 'ownerId'; ids: string[] }
-  | { clashingWith: Pairing; hours: Hours }
+  | { by: 'id' | 'bookingId' | 'driverId' | 'vehicleId'; ids: string[] }
+  | { driverOrOwner: string }
+  | { crew: Pairing; during?: Hours }
   | { expiredBy: Date };
 
 function matches(filter: OfferFilter): RawBuilder<boolean> {
   if ('by' in filter) return sql`${sql.ref(filter.by)} = ${anyOf(filter.ids)}`;
   if ('expiredBy' in filter) return sql`expires_at <= ${filter.expiredBy}`;
-  const { vehicleId, driverId } = filter.clashingWith;
-  return sql`(vehicle_id = ${vehicleId} or driver_id = ${driverId}) and hours && ${rangeOf(filter.hours)}`;
+  if ('driverOrOwner' in filter)
+    return sql`(driver_id = ${filter.driverOrOwner} or owner_id = ${filter.driverOrOwner})`;
+  const { crew, during } = filter;
+  const ofCrew = sql<boolean>`(vehicle_id = ${crew.vehicleId} or driver_id = ${crew.driverId})`;
+  return during ? sql`${ofCrew} and hours && ${rangeOf(during)}` : ofCrew;
 }
 
 const PENDING = sql<boolean>`status = 'pending'`;
@@ -70,12 +74,13 @@ export async function selectOfferingDrivers(db: Db): Promise<string[]> {
 }
 
 /** An offer that had already run out is recorded as expired, whatever closes it. */
-export function closePending(
+export async function closePending(
   db: Db,
   ids: string[],
   status: OfferStatus,
   now: Date,
 ): Promise<OfferRow[]> {
+  if (ids.length === 0) return [];
   return db
     .updateTable('offers')
     .set({ status: sql`case when expires_at <= ${now} then 'expired' else ${status} end` })

@@ -10,6 +10,7 @@ import {
 import { hoursOfHire } from '../bookings/booking-rules';
 import { liveBookings } from '../bookings/bookings.service';
 import { handOver } from '../bookings/confirmation.service';
+import { lockRequests } from '../bookings/offer-changes.service';
 import { isBlocked } from '../fleet/allowance.service';
 import { lockCrew, type DrivenCrew } from '../fleet/crew.service';
 import { lockDriver } from '../fleet/drivers.service';
@@ -57,6 +58,7 @@ async function seatDriver(tx: Tx, before: VehicleRow, user: UserRow): Promise<Ve
   const profile = await lockDriver(tx, user.id);
   const vehicle = await saveVehicle(tx, before, { driverId: user.id, invitedPhone: null });
   if (before.driverId === user.id) return vehicle;
+  await lockRequests(tx, { crew: { vehicleId: vehicle.id, driverId: user.id } });
   await withdrawOffersOf(tx, vehicle);
   await moveWork(tx, {
     vehicle,

@@ -30,8 +30,9 @@ const DEADLOCK = '40P01';
 const ATTEMPTS = 4;
 
 /**
- * Rows are locked in one order: user, driver, vehicle, trip, booking, offer, invoice counter.
- * Two confirmations can still cross on each other's offers; the loser is run again.
+ * Rows are locked in one order: user, driver, vehicle, trip, booking, offer, invoice counter; and
+ * open requests all at once, by `lockRequests`. A write that learns of a row late, as a swap of
+ * drivers does, can still cross another. The loser is run again.
  */
 export async function transact<Result>(
   ctx: Context,
@@ -43,10 +44,12 @@ export async function transact<Result>(
     try {
       const result = await ctx.db.transaction().execute((db) => work({ ...ctx, db, afterCommit }));
       await outwaitReadLeases();
-      effects.forEach((effect) => effect());
+      // The caller's reply leaves first.
+      setImmediate(() => effects.forEach((effect) => effect()));
       return result;
     } catch (error) {
       if (postgresError(error).code !== DEADLOCK || attempt === ATTEMPTS) throw error;
+      ctx.log.warn({ err: error }, 'write run again');
     }
   }
 }

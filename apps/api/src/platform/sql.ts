@@ -4,9 +4,12 @@ import { sql, type ColumnType, type RawBuilder } from 'kysely';
 /** A jsonb column. It is written as text, because the driver would send an array as an SQL array. */
 export type Json<Value> = ColumnType<Value, string, string>;
 
-/** For `where(column, '=', anyOf(ids))`: one parameter, however many ids, and none is fine. */
+/**
+ * For `where(column, '=', anyOf(ids))`: one parameter, however many ids, and none is fine. The subquery
+ * hides their number from PostgreSQL, which would otherwise plan the statement anew on every call.
+ */
 export function anyOf(ids: Iterable<string>): RawBuilder<string> {
-  return sql`any(${[...new Set(ids)]}::uuid[])`;
+  return sql`any((select ${[...new Set(ids)]}::uuid[])::uuid[])`;
 }
 
 export interface Hours {

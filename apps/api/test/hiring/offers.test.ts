@@ -194,8 +194,11 @@ describe('a confirmed hire', () => {
 
     await cancel(farmer, job);
     expect(await found()).toHaveLength(1);
-    const offer = await quote(driver, await ask());
+    const [clashing, later] = [await ask(), await ask(at('12:00'))];
+    const [offer] = [await quote(driver, clashing), await quote(driver, later)];
     await bookShared(farmer, trip);
+    expect(await offerStatuses(farmer, clashing)).toEqual(['withdrawn']);
+    expect(await offerStatuses(farmer, later)).toEqual(['pending']);
     expect(await outcomeOf(accept(farmer, offer))).toBe('vehicle_busy');
   });
 });

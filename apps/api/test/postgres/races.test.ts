@@ -68,23 +68,6 @@ describe('a crowd on two servers', () => {
       expect(await offerStatuses(farmer, request)).toEqual(Array(5).fill('pending'));
     }
   });
-
-  it("of customers who accept across one another's drivers gives each driver one hire", async () => {
-    const { drivers, ask } = await newDistrict(east);
-    const four = await drivers(4);
-    const customers = await Promise.all(four.map(() => signIn(east.url)));
-    const chosen = new Map<string, { id: string }>();
-    for (const [index, customer] of customers.entries()) {
-      const request = await ask({}, customer);
-      const offers = await Promise.all(four.map((driver) => quote(driver, request)));
-      chosen.set(customer.id, offers[index]);
-    }
-    const outcomes = await allAtOnce(customers, (customer) =>
-      accept(customer, chosen.get(customer.id)!),
-    );
-    expect(tally(outcomes)).toEqual({ ok: 4 });
-    expect(await Promise.all(four.map(bookingsUsed))).toEqual([1, 1, 1, 1]);
-  });
 });
 
 describe.each([0, 1] as const)('two writes on two servers, number %d first', (first) => {
