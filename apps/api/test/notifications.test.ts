@@ -22,7 +22,7 @@ beforeEach(() => void (answer = async () => undefined));
 
 const booking = { id: randomUUID(), ref: 100042 };
 const queue = (messages: Messages) =>
-  transact(server.ctx, (tx) => queueMessages(tx, { booking, ...messages }));
+  transact(server.ctx, async (tx) => queueMessages(tx, { booking, ...messages }));
 const textsTo = (person: Person) =>
   taken.filter(({ to }) => to === person.phone).map(({ text }) => text);
 const inbox = async (person: Person, channel?: string) =>
@@ -48,10 +48,23 @@ test("a stage goes by push and SMS in the reader's language", async () => {
   socket.close();
 });
 
+test("one write's messages reach a person in the order that they were queued", async () => {
+  const farmer = await server.signIn();
+  const refs = [100005, 100001, 100004, 100002, 100003];
+  await transact(server.ctx, async (tx) => {
+    for (const ref of refs)
+      queueMessages(tx, { kind: 'arrived', to: [farmer.id], booking: { ...booking, ref } });
+  });
+  const inOrder = refs.map((ref) => expect.stringContaining(String(ref)));
+  await soon(() => expect(textsTo(farmer)).toEqual(inOrder));
+  const pushes: { text: string }[] = await inbox(farmer, 'push');
+  expect(pushes.map(({ text }) => text).reverse()).toEqual(inOrder);
+});
+
 test('a change that is rolled back sends nothing', async () => {
   const farmer = await server.signIn();
   const failing = transact(server.ctx, async (tx) => {
-    await queueMessages(tx, { kind: 'confirmed', to: [farmer.id], booking });
+    queueMessages(tx, { kind: 'confirmed', to: [farmer.id], booking });
     throw new Error('rolled back');
   });
   await expect(failing).rejects.toThrow('rolled back');

@@ -24,7 +24,7 @@ async function cancel(
   if (status === 'requested') await closeRequest(tx, booking);
   const driverId = booking.driverId ?? directDriverOf(booking);
   if (driverId && by !== 'driver')
-    await queueMessages(tx, { kind: 'job_cancelled', to: [driverId], booking });
+    queueMessages(tx, { kind: 'job_cancelled', to: [driverId], booking });
   return changeStage(tx, booking, {
     stage: 'cancelled',
     at,

@@ -37,7 +37,7 @@ export async function confirmBooking(
   const change = { ...pairingOf(crew), ownerId: crew.owner.id, farePaise };
   const confirmed = await changeStage(tx, booking, { stage: 'confirmed', change });
   const kind = booking.tripId ? 'new_load' : 'offer_accepted';
-  await queueMessages(tx, { kind, to: [change.driverId], booking });
+  queueMessages(tx, { kind, to: [change.driverId], booking });
   await invoiceBooking(tx, confirmed);
   return confirmed;
 }
@@ -50,10 +50,10 @@ export async function handOver(tx: Tx, before: BookingRow, crew: DrivenCrew): Pr
   const booking = await saveBooking(tx, before.id, { driverId });
   if (before.driverId) {
     await giveBookingBack(tx, before.driverId);
-    await queueMessages(tx, { kind: 'job_cancelled', to: [before.driverId], booking });
+    queueMessages(tx, { kind: 'job_cancelled', to: [before.driverId], booking });
   }
-  await queueMessages(tx, { kind: 'driver_changed', to: [booking.customerId], booking });
-  await queueMessages(tx, { kind: 'job_assigned', to: [driverId], booking });
+  queueMessages(tx, { kind: 'driver_changed', to: [booking.customerId], booking });
+  queueMessages(tx, { kind: 'job_assigned', to: [driverId], booking });
   announceBooking(tx, booking, [...partiesOf(booking), before.driverId]);
   await invoiceBooking(tx, booking);
 }

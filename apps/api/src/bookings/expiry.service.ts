@@ -12,7 +12,7 @@ async function expireRequest(tx: Tx, id: string): Promise<void> {
   if ((await lockBooking(tx, id)).status !== 'requested') return;
   const booking = await saveBooking(tx, id, { status: 'expired' });
   await closeRequest(tx, booking);
-  await queueMessages(tx, { kind: 'request_expired', to: [booking.customerId], booking });
+  queueMessages(tx, { kind: 'request_expired', to: [booking.customerId], booking });
   announceBooking(tx, booking, [booking.customerId]);
 }
 

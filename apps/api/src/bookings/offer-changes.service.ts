@@ -55,7 +55,7 @@ export async function closeRequest(tx: Tx, booking: BookingRow): Promise<void> {
   const losers = closed
     .filter(({ status }) => status === 'rejected')
     .map(({ driverId }) => driverId);
-  if (losers.length > 0) await queueMessages(tx, { kind: 'offer_lost', to: losers, booking });
+  queueMessages(tx, { kind: 'offer_lost', to: losers, booking });
   const asked = await recipientsOf(tx, [booking.id]);
   // A phone ignores a version that it already has.
   announceBooking(

@@ -49,7 +49,7 @@ export async function changeStage(
   const booking = await saveBooking(tx, before.id, { ...change, status: stage });
   const { id: bookingId, version } = booking;
   const stored = await insertStageEvent(tx.db, { bookingId, stage, at, lat, lng });
-  await queueMessages(tx, { kind: message, to: [booking.customerId], booking });
+  queueMessages(tx, { kind: message, to: [booking.customerId], booking });
   const event = { bookingId, version, stage, at: stored.at.toISOString(), lat, lng };
   tx.afterCommit(() => emitToUsers(tx.realtime, partiesOf(booking), 'stage:update', event));
   return booking;

@@ -28,7 +28,7 @@ const WARNINGS = new Map<number, 'allowance_80' | 'allowance_95' | 'allowance_us
 export async function countBooking(tx: Tx, driverId: string): Promise<DriverRow> {
   const driver = await addToCounts(tx.db, driverId, { bookings: 1 });
   const kind = WARNINGS.get(driver.freeBookingsUsed);
-  if (kind && !hasPlan(tx, driver)) await queueMessages(tx, { kind, to: [driverId] });
+  if (kind && !hasPlan(tx, driver)) queueMessages(tx, { kind, to: [driverId] });
   announceFleetChange(tx, [driverId]);
   return driver;
 }
@@ -57,7 +57,7 @@ export async function activatePlan(tx: Tx, driverId: string, planId: string): Pr
   const coveredTo = (hasPlan(tx, driver) && driver.subscriptionUntil) || yesterday;
   const subscriptionUntil = addIndiaDays(coveredTo, planNamed(tx, planId).days);
   await updateDriver(tx.db, driverId, { subscriptionUntil, requestedPlanId: null });
-  await queueMessages(tx, { kind: 'plan_activated', to: [driverId] });
+  queueMessages(tx, { kind: 'plan_activated', to: [driverId] });
   announceFleetChange(tx, [driverId]);
   return subscriptionUntil;
 }

@@ -66,6 +66,6 @@ export async function declineRequest(tx: Tx, driverId: string, bookingId: string
   await recordAnswer(tx, { bookingId, driverId, declined: true });
   const booking = await saveBooking(tx, bookingId);
   if (directDriverOf(booking))
-    await queueMessages(tx, { kind: 'direct_declined', to: [booking.customerId], booking });
+    queueMessages(tx, { kind: 'direct_declined', to: [booking.customerId], booking });
   announceBooking(tx, booking, [booking.customerId]);
 }

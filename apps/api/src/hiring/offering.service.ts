@@ -75,7 +75,7 @@ function priceOf(input: NewOffer, booking: BookingRow, vehicle: VehicleRow): num
 
 async function announceOffer(tx: Tx, row: OfferRow, isFirst: boolean): Promise<Offer> {
   const booking = await saveBooking(tx, row.bookingId);
-  if (isFirst) await queueMessages(tx, { kind: 'first_offer', to: [booking.customerId], booking });
+  if (isFirst) queueMessages(tx, { kind: 'first_offer', to: [booking.customerId], booking });
   const offer = await presentOffer(tx, row);
   const event = { bookingId: booking.id, version: booking.version, offer };
   tx.afterCommit(() =>

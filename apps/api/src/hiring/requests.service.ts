@@ -44,7 +44,7 @@ async function broadcast(tx: Tx, booking: BookingRow, crews: NearbyCrew[]): Prom
   const able = await ableAmong(tx, crews, booking.weightGrams, hoursOfHire(booking));
   const smsTo = driversOf(able).slice(0, FIXED_HIRE.textedDrivers);
   await addRecipients(tx, booking.id, to);
-  await queueMessages(tx, { kind: 'new_request', to, smsTo, booking });
+  queueMessages(tx, { kind: 'new_request', to, smsTo, booking });
   announceBooking(tx, booking, to, 'request:new');
 }
 
@@ -97,7 +97,7 @@ async function askOneDriver(
     directDriverId: driverId,
   });
   await addRecipients(tx, booking.id, [driverId]);
-  await queueMessages(tx, { kind: 'direct_request', to: [driverId], booking });
+  queueMessages(tx, { kind: 'direct_request', to: [driverId], booking });
   announceBooking(tx, booking, [driverId], 'request:new');
   return booking;
 }

@@ -1,8 +1,9 @@
 import { CHANNELS } from '@rural-cargo/shared';
 import type { Inbox, NotificationListQuery } from '@rural-cargo/shared/wire';
-import { usersById } from '../auth/users.service';
+import { usersById, type UserRow } from '../auth/users.service';
 import type { Context, Tx } from '../platform/context';
 import { signed } from '../platform/sms/templates';
+import { follow } from '../platform/sql';
 import { goesBySms, messageText, type MessageKind } from './message-kinds';
 import * as notifications from './notifications.sql';
 import { postToOutbox } from './outbox';
@@ -17,24 +18,47 @@ export interface Messages {
   smsTo?: string[];
 }
 
-/** The messages stand or fall with the change that they report, and leave once it is committed. */
-export async function queueMessages(tx: Tx, messages: Messages): Promise<void> {
+const waiting = new WeakMap<Tx, Messages[]>();
+
+function draftsOf(messages: Messages, readers: Map<string, UserRow>): notifications.Draft[] {
   const { kind, to, booking, smsTo = to } = messages;
-  if (to.length === 0) return;
   const mayText = new Set(smsTo);
-  const readers = [...(await usersById(tx, to)).values()].filter((user) => !user.erasedAt);
-  const drafts = readers.flatMap(({ id: userId, language, muted }): notifications.Draft[] => {
+  return [...new Set(to)].flatMap((userId): notifications.Draft[] => {
+    const { language, muted, erasedAt } = follow(readers, userId);
+    if (erasedAt) return [];
     const text = messageText(kind, language, booking?.ref);
-    const push = { userId, language, channel: 'push', text } as const;
+    const push = {
+      userId,
+      bookingId: booking?.id ?? null,
+      kind,
+      language,
+      channel: 'push',
+      text,
+    } as const;
     const texted = mayText.has(userId) && goesBySms(kind, muted);
     return texted ? [push, { ...push, channel: 'sms', text: signed(text) }] : [push];
   });
-  const about = { kind, bookingId: booking?.id ?? null, sentAt: tx.clock.now() };
-  const rows = await notifications.insertNotifications(tx.db, about, drafts);
+}
+
+async function storeWaiting(tx: Tx): Promise<void> {
+  const all = waiting.get(tx) ?? [];
+  const readers = await usersById(
+    tx,
+    all.flatMap(({ to }) => to),
+  );
+  const drafts = all.flatMap((messages) => draftsOf(messages, readers));
+  const rows = await notifications.insertNotifications(tx.db, drafts, tx.clock.now());
   for (const channel of CHANNELS) {
     const ids = rows.filter((row) => row.channel === channel).map((row) => row.id);
     await postToOutbox(tx, channel, ids);
   }
+}
+
+/** A write's messages are stored together as it ends, and leave once it is committed. */
+export function queueMessages(tx: Tx, messages: Messages): void {
+  if (messages.to.length === 0) return;
+  waiting.set(tx, [...(waiting.get(tx) ?? []), messages]);
+  tx.beforeCommit(storeWaiting);
 }
 
 export async function readInbox(

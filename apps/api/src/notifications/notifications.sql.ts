@@ -27,7 +27,10 @@ declare module '../platform/database' {
   }
 }
 
-export type Draft = Pick<NotificationRow, 'userId' | 'language' | 'channel' | 'text'>;
+export type Draft = Pick<
+  NotificationRow,
+  'userId' | 'bookingId' | 'kind' | 'language' | 'channel' | 'text'
+>;
 
 export function toNotification(row: NotificationRow): Notification {
   const { id, userId, bookingId, channel, text, status } = row;
@@ -42,18 +45,20 @@ export function toNotification(row: NotificationRow): Notification {
 /** Each row is timed after its reader's last, so an inbox keeps its order when servers' clocks differ. */
 export async function insertNotifications(
   db: Db,
-  about: Pick<NotificationRow, 'kind' | 'bookingId' | 'sentAt'>,
   drafts: Draft[],
+  now: Date,
 ): Promise<Pick<NotificationRow, 'id' | 'channel'>[]> {
   const { rows } = await sql<Pick<NotificationRow, 'id' | 'channel'>>`
     insert into notifications (user_id, booking_id, kind, language, channel, text, status, sent_at)
-    select "userId", ${about.bookingId}::uuid, ${about.kind}, language, channel, text,
+    select "userId", "bookingId", kind, language, channel, text,
       case channel when 'push' then 'sent' else 'queued' end,
       greatest(
-        ${about.sentAt}::timestamptz,
+        ${now}::timestamptz,
         (select max(sent_at) + interval '1 ms' from notifications where user_id = "userId"))
-    from json_to_recordset(${JSON.stringify(drafts)}::text::json)
-      as draft("userId" uuid, language text, channel text, text text)
+      + interval '1 ms' * (row_number() over (partition by "userId", channel order by ordinality) - 1)
+    from rows from (json_to_recordset(${JSON.stringify(drafts)}::text::json)
+      as ("userId" uuid, "bookingId" uuid, kind text, language text, channel text, text text))
+      with ordinality
     returning id, channel`.execute(db);
   return rows;
 }

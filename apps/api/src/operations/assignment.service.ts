@@ -82,7 +82,7 @@ export async function chooseDriver(
     return presentVehicle(tx, await seatDriver(tx, before, await holdUser(tx, user.id)), ownerId);
   }
   if (user && before.invitedPhone !== phone) {
-    await queueMessages(tx, { kind: 'vehicle_invitation', to: [user.id] });
+    queueMessages(tx, { kind: 'vehicle_invitation', to: [user.id] });
     announceFleetChange(tx, [user.id]);
   }
   return presentVehicle(tx, await saveVehicle(tx, before, { invitedPhone: phone }), ownerId);
@@ -98,7 +98,7 @@ export async function answerInvitation(
   const { vehicle } = await lockCrew(tx, id);
   found(user.phone !== null && vehicle.invitedPhone === user.phone);
   await (accept ? seatDriver(tx, vehicle, user) : saveVehicle(tx, vehicle, { invitedPhone: null }));
-  await queueMessages(tx, {
+  queueMessages(tx, {
     kind: accept ? 'invitation_accepted' : 'invitation_declined',
     to: [vehicle.ownerId],
   });

@@ -23,6 +23,8 @@ export interface Context {
 
 /** A service that takes a `Tx` writes, and its writes stand or fall with the caller's. */
 export interface Tx extends Context {
+  /** Runs once, after the work, however often it is given. */
+  beforeCommit(step: (tx: Tx) => Promise<void>): void;
   afterCommit(effect: () => void): void;
 }
 
@@ -40,9 +42,18 @@ export async function transact<Result>(
 ): Promise<Result> {
   for (let attempt = 1; ; attempt++) {
     const effects: (() => void)[] = [];
-    const afterCommit = (effect: () => void): void => void effects.push(effect);
+    const steps = new Set<(tx: Tx) => Promise<void>>();
+    const hooks: Omit<Tx, keyof Context> = {
+      beforeCommit: (step) => void steps.add(step),
+      afterCommit: (effect) => void effects.push(effect),
+    };
     try {
-      const result = await ctx.db.transaction().execute((db) => work({ ...ctx, db, afterCommit }));
+      const result = await ctx.db.transaction().execute(async (db) => {
+        const tx = { ...ctx, ...hooks, db };
+        const done = await work(tx);
+        for (const step of steps) await step(tx);
+        return done;
+      });
       await outwaitReadLeases();
       // The caller's reply leaves first.
       setImmediate(() => effects.forEach((effect) => effect()));

@@ -55,7 +55,9 @@ export function addRoute(ctx: Context, points: LatLng[]) {
   const ends = { origin: points[0]!, destination: points.at(-1)! };
   const store = (tx: Parameters<typeof storeRoute>[0]) =>
     storeRoute(tx, { ...ends, routePolyline: encodePolyline(points) });
-  return ctx.db.isTransaction ? store({ ...ctx, afterCommit() {} }) : transact(ctx, store);
+  return ctx.db.isTransaction
+    ? store({ ...ctx, beforeCommit() {}, afterCommit() {} })
+    : transact(ctx, store);
 }
 
 export async function journeyColumns(

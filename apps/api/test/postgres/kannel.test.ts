@@ -41,7 +41,7 @@ describe.runIf(hasKannel)('through real Kannel', () => {
     const { token, user } = await server.anonymous.post('/auth/verify', { phone, code });
     await createClient(server.url, token).patch('/me', { language: 'mr' });
     const booking = { id: randomUUID(), ref: 100042 };
-    await transact(server.ctx, (tx) =>
+    await transact(server.ctx, async (tx) =>
       queueMessages(tx, { kind: 'delivered', to: [user.id], booking }),
     );
     expect((await arrived(phone, 2)).text).toBe(
