@@ -30,9 +30,10 @@ export async function confirmBooking(
   booking: BookingRow,
   crew: DrivenCrew,
   farePaise: number,
+  offerId?: string,
 ): Promise<BookingRow> {
   if (booking.tripId) await changeLoad(tx, booking.tripId, booking.weightGrams, 1);
-  else await closeRequest(tx, booking);
+  else await closeRequest(tx, booking, offerId);
   await commitCrew(tx, booking, crew);
   const change = { ...pairingOf(crew), ownerId: crew.owner.id, farePaise };
   const confirmed = await changeStage(tx, booking, { stage: 'confirmed', change });

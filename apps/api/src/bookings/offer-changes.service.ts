@@ -4,6 +4,7 @@ import {
   closeOffers,
   unclosedOffers,
   type OfferFilter,
+  type OfferOutcome,
   type OfferRow,
 } from '../offers/offers.service';
 import type { Tx } from '../platform/context';
@@ -29,19 +30,18 @@ export async function lockRequests(
 }
 
 /** The one way that an offer stops being pending. Gives the offers that it closed. */
-export async function settleOffers(
+async function recordOutcome(
   tx: Tx,
   filter: OfferFilter,
-  status: OfferStatus,
-  asOf = tx.clock.now(),
+  outcome: OfferOutcome,
 ): Promise<OfferRow[]> {
-  const closed = await closeOffers(tx, await lockRequests(tx, filter), status, asOf);
+  const closed = await closeOffers(tx, filter, outcome);
   if (closed.length === 0) return [];
   const changedIds = closed.map(({ bookingId }) => bookingId);
   const bookings = byId(await updateBookings(tx.db, changedIds, {}));
-  for (const { id: offerId, bookingId, driverId, ownerId, status: outcome } of closed) {
+  for (const { id: offerId, bookingId, driverId, ownerId, status } of closed) {
     const { customerId, version } = follow(bookings, bookingId);
-    const event = { bookingId, version, offerId, status: outcome };
+    const event = { bookingId, version, offerId, status };
     tx.afterCommit(() =>
       emitToUsers(tx.realtime, [customerId, driverId, ownerId], 'offer:update', event),
     );
@@ -49,9 +49,23 @@ export async function settleOffers(
   return closed;
 }
 
-/** Rejects what is still pending, and takes the request off every driver's list. */
-export async function closeRequest(tx: Tx, booking: BookingRow): Promise<void> {
-  const closed = await settleOffers(tx, { by: 'bookingId', ids: [booking.id] }, 'rejected');
+export async function settleOffers(
+  tx: Tx,
+  filter: OfferFilter,
+  status: OfferStatus,
+): Promise<void> {
+  const ids = (await lockRequests(tx, filter)).map(({ id }) => id);
+  if (ids.length > 0) await recordOutcome(tx, { by: 'id', ids }, { status });
+}
+
+/** Rejects the other offers, and takes the request off every driver's list. The caller holds its lock. */
+export async function closeRequest(
+  tx: Tx,
+  booking: BookingRow,
+  acceptedId?: string,
+): Promise<void> {
+  const outcome = { status: 'rejected', acceptedId } as const;
+  const closed = await recordOutcome(tx, { by: 'bookingId', ids: [booking.id] }, outcome);
   const losers = closed
     .filter(({ status }) => status === 'rejected')
     .map(({ driverId }) => driverId);

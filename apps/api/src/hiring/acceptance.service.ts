@@ -1,8 +1,7 @@
 import { holdUser, requireGoodStanding } from '../auth/users.service';
 import { isOpen } from '../bookings/booking-rules';
-import { getBooking, requirePriceSeen, type BookingRow } from '../bookings/bookings.service';
+import { requirePriceSeen, type BookingRow } from '../bookings/bookings.service';
 import { confirmBooking } from '../bookings/confirmation.service';
-import { settleOffers } from '../bookings/offer-changes.service';
 import { requireReady } from '../fleet/crew.service';
 import { getOffer, offerStatus } from '../offers/offers.service';
 import type { Tx } from '../platform/context';
@@ -17,13 +16,13 @@ export async function acceptOffer(
   expectedAmount?: number,
 ): Promise<BookingRow> {
   const { bookingId, vehicleId } = await getOffer(tx, offerId);
-  found((await getBooking(tx, bookingId)).customerId === customerId);
-  requireGoodStanding(await holdUser(tx, customerId));
+  const customer = await holdUser(tx, customerId);
   const { crew, booking } = await lockHire(tx, vehicleId, bookingId);
+  found(booking.customerId === customerId);
+  requireGoodStanding(customer);
   const offer = await getOffer(tx, offerId);
   if (offer.status === 'accepted' && booking.status !== 'cancelled') return booking;
 
-  const asOf = tx.clock.now();
   const status = offerStatus(tx, offer);
   if (status === 'expired') throw new Refusal('offer_expired');
   if (!isOpen(tx, booking)) throw new Refusal('request_closed');
@@ -34,6 +33,5 @@ export async function acceptOffer(
     throw new Refusal('offer_closed');
   requireRoom(crew.vehicle, booking.weightGrams);
   requirePriceSeen(expectedAmount, offer.paise);
-  await settleOffers(tx, { by: 'id', ids: [offerId] }, 'accepted', asOf);
-  return confirmBooking(tx, booking, crew, offer.paise);
+  return confirmBooking(tx, booking, crew, offer.paise, offerId);
 }

@@ -5,9 +5,9 @@ import type { Context, Tx } from '../platform/context';
 import { found } from '../platform/errors';
 import type { Hours } from '../platform/sql';
 import * as offers from './offers.sql';
-import type { OfferFilter, OfferRow } from './offers.sql';
+import type { OfferFilter, OfferOutcome, OfferRow } from './offers.sql';
 
-export type { OfferFilter, OfferRow };
+export type { OfferFilter, OfferOutcome, OfferRow };
 
 export function offerStatus(ctx: Context, offer: OfferRow): OfferStatus {
   return offer.status === 'pending' && ctx.clock.now() >= offer.expiresAt
@@ -76,19 +76,13 @@ export function saveOffer(tx: Tx, offer: OfferRow, hours: Hours): Promise<void> 
   return offers.insertOffer(tx.db, offer, hours);
 }
 
-/** The caller holds their bookings' locks, and took `asOf` before it judged them live. */
+/** The caller holds their bookings' locks. */
 export function closeOffers(
   tx: Tx,
-  rows: OfferRow[],
-  status: OfferStatus,
-  asOf: Date,
+  filter: OfferFilter,
+  outcome: OfferOutcome,
 ): Promise<OfferRow[]> {
-  return offers.closePending(
-    tx.db,
-    rows.map(({ id }) => id),
-    status,
-    asOf,
-  );
+  return offers.closePending(tx.db, filter, outcome, tx.clock.now());
 }
 
 export async function presentOffer(ctx: Context, row: OfferRow): Promise<Offer> {

@@ -73,18 +73,26 @@ export async function selectOfferingDrivers(db: Db): Promise<string[]> {
   return rows.map(({ driverId }) => driverId);
 }
 
+/** What becomes of pending offers: `status`, but for the one that is accepted. */
+export interface OfferOutcome {
+  status: OfferStatus;
+  acceptedId?: string;
+}
+
 /** An offer that had already run out is recorded as expired, whatever closes it. */
-export async function closePending(
+export function closePending(
   db: Db,
-  ids: string[],
-  status: OfferStatus,
+  filter: OfferFilter,
+  { status, acceptedId }: OfferOutcome,
   now: Date,
 ): Promise<OfferRow[]> {
-  if (ids.length === 0) return [];
   return db
     .updateTable('offers')
-    .set({ status: sql`case when expires_at <= ${now} then 'expired' else ${status} end` })
-    .where('id', '=', anyOf(ids))
+    .set({
+      status: sql`case when id = ${acceptedId ?? null} then 'accepted'
+        when expires_at <= ${now} then 'expired' else ${status} end`,
+    })
+    .where(matches(filter))
     .where(PENDING)
     .returningAll()
     .execute();

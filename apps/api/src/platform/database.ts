@@ -42,6 +42,8 @@ function openPostgres(config: Config, log: Logger): Database {
     connectionString: config.DATABASE_URL,
     max: config.DATABASE_POOL,
     connectionTimeoutMillis: 10_000,
+    // A new connection must plan every statement again, which triples the time of a write.
+    idleTimeoutMillis: 0,
     types,
   });
   // An error event with no listener would end the process when PostgreSQL restarts.

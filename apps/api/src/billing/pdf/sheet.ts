@@ -47,8 +47,7 @@ export class Sheet {
   heightOf(cells: Cell[], { padding }: RowLook): number {
     const heights = cells.map(({ column, paragraphs }) =>
       paragraphs.reduce(
-        (sum, [text, style]) =>
-          sum + wrap(this.pdf, text, style, column.width).length * lineHeight(style),
+        (sum, [text, style]) => sum + wrap(text, style, column.width).length * lineHeight(style),
         0,
       ),
     );

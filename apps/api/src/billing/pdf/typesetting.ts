@@ -31,23 +31,29 @@ function select(pdf: Pdf, run: Run, style: TextStyle): PDFKit.Mixins.TextOptions
   };
 }
 
-function widthOf(pdf: Pdf, text: string, style: TextStyle): number {
-  return splitIntoRuns(text).reduce(
-    (sum, run) => sum + pdf.widthOfString(run.text, select(pdf, run, style)),
-    0,
-  );
+/** Word by word, since the shapes of words are remembered. */
+function widthOf(text: string, style: TextStyle): number {
+  let ems = 0;
+  for (const run of splitIntoRuns(text)) {
+    const font = fontOf(run.script, style.bold);
+    for (const word of run.text.split(/(?<= )/))
+      ems += font.layout(word).advanceWidth / font.unitsPerEm;
+  }
+  return ems * style.size;
 }
 
 /** Breaks at spaces, and inside a word only if it is wider than the column. */
-export function wrap(pdf: Pdf, text: string, style: TextStyle, width: number): string[] {
-  const fits = (line: string): boolean => widthOf(pdf, line, style) <= width;
+export function wrap(text: string, style: TextStyle, width: number): string[] {
+  const fits = (line: string): boolean => widthOf(line, style) <= width;
+  const words = text.normalize().match(/[^\s\p{Cc}]+/gu) ?? [];
+  if (words.length > 0 && fits(words.join(' '))) return [words.join(' ')];
   const lines: string[] = [];
   const add = (piece: string, gap: string): void => {
     const last = lines.at(-1);
     if (last !== undefined && fits(last + gap + piece)) lines[lines.length - 1] += gap + piece;
     else lines.push(piece);
   };
-  for (const word of text.normalize().match(/[^\s\p{Cc}]+/gu) ?? []) {
+  for (const word of words) {
     if (fits(word)) add(word, ' ');
     else for (const { segment, index } of graphemes.segment(word)) add(segment, index ? '' : ' ');
   }
@@ -73,8 +79,8 @@ export function drawText(
 ): number {
   let y = top;
   pdf.fillColor(style.color);
-  for (const line of wrap(pdf, text, style, column.width)) {
-    let x = column.x + (column.align ? column.width - widthOf(pdf, line, style) : 0);
+  for (const line of wrap(text, style, column.width)) {
+    let x = column.x + (column.align ? column.width - widthOf(line, style) : 0);
     for (const run of splitIntoRuns(line)) x += drawRun(pdf, run, style, x, y + style.size * 1.1);
     y += lineHeight(style);
   }
