@@ -1,10 +1,11 @@
 import { authFeature } from './auth/auth.routes';
 import { bookingsFeature } from './bookings/bookings.routes';
+import { invoicesFeature } from './bookings/invoices.routes';
 import { demoFeature } from './demo/demo.routes';
 import { erasureFeature } from './erasure/erasure.routes';
 import { fleetFeature } from './fleet/fleet.routes';
 import { hiringFeature } from './hiring/hiring.routes';
-import { offeringFeature } from './hiring/offering.routes';
+import { offersFeature } from './hiring/offers.routes';
 import { matchingFeature } from './matching/matching.routes';
 import { notificationsFeature } from './notifications/notifications.routes';
 import { operationsFeature } from './operations/operations.routes';
@@ -26,8 +27,9 @@ export const FEATURES: Feature[] = [
   schedulesFeature,
   matchingFeature,
   bookingsFeature,
+  invoicesFeature,
   hiringFeature,
-  offeringFeature,
+  offersFeature,
   operationsFeature,
   trackingFeature,
   erasureFeature,

@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { DestinationStream } from 'pino';
 import { requireSignIn } from './auth/guard';
 import { FEATURES } from './features';
@@ -13,7 +14,7 @@ import { serveWebApp } from './platform/http/pages';
 import { startJobs } from './platform/jobs';
 import { createLog } from './platform/log';
 import { migrate } from './platform/migrations';
-import { createRealtime } from './platform/realtime';
+import { openRealtime } from './platform/realtime';
 import type { SmsGateway } from './platform/sms/gateway';
 
 export interface ContextOptions {
@@ -38,12 +39,14 @@ export async function openContext(options: ContextOptions): Promise<OpenContext>
   const database = options.database ?? (await openDatabase(config, log));
   await migrate(database.db);
   const jobs = await startJobs(database, log, chores);
-  const realtime = createRealtime(database, log);
+  const { realtime, close: closeRealtime } = openRealtime(database, log);
   const ctx: Context = { config, clock, log, db: database.db, database, jobs, realtime, sms };
   for (const feature of FEATURES) await feature.prepare?.(ctx);
   const close = async (): Promise<void> => {
+    // The last write's events are sent on the next turn.
+    await nextTurn();
     await jobs.stop({ timeout: 10_000 });
-    await realtime.sockets.adapter.close();
+    await closeRealtime();
     await database.close();
   };
   return { ctx, close };

@@ -59,5 +59,5 @@ test('a bad number is kept in its field, as text', async () => {
   const { status, page } = await submit({ phone: '"><b>98' });
   expect(status).toBe(400);
   expect(page).toContain('Enter a 10-digit mobile number.');
-  expect(page).toContain('value="&#34;&#62;&#60;b&#62;98"');
+  expect(page).toContain('value="&quot;&gt;&lt;b&gt;98"');
 });

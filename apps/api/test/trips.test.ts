@@ -160,6 +160,9 @@ test('an open trip says why it takes no bookings', async () => {
   await driver.patch(`/vehicles/${trip.vehicleId}`, { active: false });
   expect(await pausedBy()).toBe('vehicle_inactive');
   await driver.patch(`/vehicles/${trip.vehicleId}`, { active: true });
+  await driver.post('/me/deletion');
+  expect(await pausedBy()).toBe('driver_unavailable');
+  await driver.delete('/me/deletion');
   await setBookingsUsed(server, driver, 100);
   expect(await pausedBy()).toBe('allowance_exhausted');
   expect((await driver.post(`/trips/${trip.id}/cancel`)).pausedBy).toBeUndefined();

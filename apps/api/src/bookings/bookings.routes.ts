@@ -4,22 +4,18 @@ import {
   bookingPollSchema,
   bookingSchema,
   idParams,
-  invoiceSchema,
   newRatingSchema,
   pageOf,
   releaseSchema,
   stageChangeSchema,
 } from '@rural-cargo/shared/wire';
-import { bookingOfInvoice, invoicesOf } from '../billing/billing.service';
-import { invoicePdf } from '../billing/invoice-pdf.service';
-import { found } from '../platform/errors';
 import type { Feature } from '../platform/feature';
 import { tappedAt } from '../platform/http/api';
 import { mapPage } from '../platform/paging';
 import { getReadableBooking } from './access.service';
 import { oneBooking, writeBooking } from './booking-reply';
 import { presentBooking, presentBookings } from './booking-view';
-import { bookingsOf, getBooking, requireParty } from './bookings.service';
+import { bookingsOf } from './bookings.service';
 import { cancelBooking, releaseBooking } from './cancellation.service';
 import { recordExpiries } from './expiry.service';
 import { rateBooking } from './rating.service';
@@ -112,37 +108,6 @@ export const bookingsFeature: Feature = {
         writeBooking(request, (tx) =>
           rateBooking(tx, request.userId, request.params.id, request.body.stars),
         ),
-    );
-
-    api.get(
-      '/bookings/:id/invoices',
-      {
-        schema: {
-          summary: "A booking's proforma and invoice",
-          params: idParams,
-          response: { 200: pageOf(invoiceSchema) },
-        },
-      },
-      async ({ userId, params }) => {
-        const { id } = requireParty(await getBooking(ctx, params.id), userId);
-        return { items: (await invoicesOf(ctx, [id])).get(id) ?? [], nextCursor: null };
-      },
-    );
-
-    api.get(
-      '/invoices/:id/pdf',
-      {
-        compress: false,
-        schema: { summary: 'An invoice as a PDF', params: idParams, produces: ['application/pdf'] },
-      },
-      async ({ userId, params }, reply) => {
-        requireParty(await getBooking(ctx, found(await bookingOfInvoice(ctx, params.id))), userId);
-        const { fileName, bytes } = await invoicePdf(ctx, params.id);
-        return reply
-          .type('application/pdf')
-          .header('content-disposition', `attachment; filename="${fileName}"`)
-          .send(bytes);
-      },
     );
   },
 };

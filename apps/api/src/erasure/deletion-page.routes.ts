@@ -1,3 +1,4 @@
+import formBody from '@fastify/formbody';
 import { LANGUAGES, parsePhone, type Language } from '@rural-cargo/shared';
 import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
@@ -51,12 +52,8 @@ function show(reply: FastifyReply, language: Language, answer: Answer): FastifyR
 
 /** For someone who no longer has the app. It is plain forms, with no script. */
 export function addDeletionPage(api: Api, ctx: Context): void {
-  addPages(api, (pages) => {
-    pages.addContentTypeParser<string>(
-      'application/x-www-form-urlencoded',
-      { parseAs: 'string' },
-      (_request, form, done) => done(null, Object.fromEntries(new URLSearchParams(form))),
-    );
+  addPages(api, async (pages) => {
+    await pages.register(formBody);
     const config = { public: true };
     pages.get(PATH, { config, schema: { hide: true, querystring } }, ({ query }, reply) =>
       show(reply, query.language, { step: 'number', phone: '' }),

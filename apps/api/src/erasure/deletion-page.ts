@@ -1,4 +1,5 @@
 import { formatPhone, LANGUAGES, type Language } from '@rural-cargo/shared';
+import escapeHtml from 'escape-html';
 import { PAGE_TEXTS, type PageProblem } from './deletion-page-texts';
 
 export interface PageState {
@@ -25,9 +26,6 @@ const STYLE = `
   [role=alert] { color: #FCA5A5; margin: 0.5rem 0 0 }
   [role=status] { color: #4ADE80 }`;
 
-const escaped = (text: string): string =>
-  text.replace(/[&<>"']/g, (sign) => `&#${sign.charCodeAt(0)};`);
-
 function stepOf(language: Language, { step, phone, problem }: PageState): string {
   const texts = PAGE_TEXTS[language];
   if (step === 'done' || step === 'noAccount') return `<p role="status">${texts[step]}</p>`;
@@ -35,12 +33,12 @@ function stepOf(language: Language, { step, phone, problem }: PageState): string
   if (step === 'number') {
     return `<form method="post">
       <label>${texts.phone}
-        <input name="phone" type="tel" autocomplete="tel" required value="${escaped(phone)}"></label>
+        <input name="phone" type="tel" autocomplete="tel" required value="${escapeHtml(phone)}"></label>
       ${alert}<button>${texts.sendCode}</button></form>`;
   }
   return `<form method="post">
-    <input name="phone" type="hidden" value="${escaped(phone)}">
-    <label>${texts.code} ${escaped(formatPhone(phone)).replaceAll(' ', '&nbsp;')}
+    <input name="phone" type="hidden" value="${escapeHtml(phone)}">
+    <label>${texts.code} ${escapeHtml(formatPhone(phone)).replaceAll(' ', '&nbsp;')}
       <input name="code" inputmode="numeric" autocomplete="one-time-code" required autofocus></label>
     ${alert}<button>${texts.confirm}</button></form>
     <a href="?language=${language}">${texts.startAgain}</a>`;

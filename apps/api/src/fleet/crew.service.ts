@@ -1,4 +1,4 @@
-import type { ErrorCode } from '@rural-cargo/shared';
+import type { Trip } from '@rural-cargo/shared/wire';
 import {
   holdUser,
   isInGoodStanding,
@@ -22,6 +22,8 @@ export interface Crew {
 
 export type DrivenCrew = Crew & { driver: NonNullable<Crew['driver']> };
 
+type Obstacle = NonNullable<Trip['pausedBy']>;
+
 /** Locks the people and then the vehicle, which is the order that every writer keeps. */
 export async function lockCrew(tx: Tx, vehicleId: string): Promise<Crew> {
   const { ownerId, driverId } = await getVehicle(tx, vehicleId);
@@ -38,9 +40,8 @@ export async function lockCrew(tx: Tx, vehicleId: string): Promise<Crew> {
 }
 
 /** Why the crew can take no new work, or null if it can. */
-export function obstacleTo(ctx: Context, { vehicle, owner, driver }: Crew): ErrorCode | null {
+export function obstacleTo(ctx: Context, { vehicle, owner, driver }: DrivenCrew): Obstacle | null {
   if (!vehicle.active) return 'vehicle_inactive';
-  if (!driver) return 'vehicle_no_driver';
   if (!isInGoodStanding(owner) || !isInGoodStanding(driver.user)) return 'driver_unavailable';
   return isBlocked(ctx, driver.profile) ? 'allowance_exhausted' : null;
 }
@@ -53,7 +54,9 @@ export function requireReady(
 ): asserts crew is DrivenCrew {
   const asker = [crew.owner, crew.driver?.user].find((user) => user?.id === askerId);
   if (asker) requireGoodStanding(asker);
-  const obstacle = obstacleTo(ctx, crew);
+  const { driver, vehicle } = crew;
+  const undriven = vehicle.active ? 'vehicle_no_driver' : 'vehicle_inactive';
+  const obstacle = driver ? obstacleTo(ctx, { ...crew, driver }) : undriven;
   if (obstacle) throw new Refusal(asker ? obstacle : 'driver_unavailable');
 }
 

@@ -9,7 +9,8 @@ import { shifted } from '../platform/clock';
 import type { Context } from '../platform/context';
 import { mapPage } from '../platform/paging';
 import { follow, present } from '../platform/sql';
-import { presentTrips, tripsDuring } from '../trips/trips.service';
+import { presentTrips } from '../trips/trip-view';
+import { tripsDuring } from '../trips/trips.service';
 
 export function ownerDay(
   ctx: Context,

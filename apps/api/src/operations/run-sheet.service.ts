@@ -7,14 +7,8 @@ import { releaseBooking } from '../bookings/cancellation.service';
 import { advanceStage } from '../bookings/stages.service';
 import type { Context, Tx } from '../platform/context';
 import { found, Refusal } from '../platform/errors';
-import {
-  getTrip,
-  lockTrip,
-  presentTrip,
-  presentTrips,
-  requireOwnTrip,
-  saveTrips,
-} from '../trips/trips.service';
+import { presentTrip, presentTrips } from '../trips/trip-view';
+import { getTrip, lockTrip, requireOwnTrip, saveTrips } from '../trips/trips.service';
 
 export async function runSheet(ctx: Context, userId: string, tripId: string): Promise<RunSheet> {
   const [row, loads] = await Promise.all([getTrip(ctx, tripId), bookingsOnTrip(ctx, tripId)]);

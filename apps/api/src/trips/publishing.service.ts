@@ -9,11 +9,11 @@ import type { Context, Tx } from '../platform/context';
 import { found, Refusal } from '../platform/errors';
 import type { Hours } from '../platform/sql';
 import { changeOffering, makeOffering, toOfferingColumns, type TimedOffering } from './offering';
+import { presentTrip } from './trip-view';
 import {
   hoursOfTrip,
   isTakingLoads,
   lockTrip,
-  presentTrip,
   requireOwnTrip,
   saveTrips,
   tripsDuring,

@@ -9,7 +9,8 @@ import {
 import type { Feature } from '../platform/feature';
 import { write } from '../platform/http/api';
 import { changeTrip, closeTrip, publishTrip } from './publishing.service';
-import { getTrip, listTrips, presentTrip, requireOwnTrip } from './trips.service';
+import { listTrips, presentTrip } from './trip-view';
+import { getTrip, requireOwnTrip } from './trips.service';
 
 export const tripsFeature: Feature = {
   routes(api, ctx) {

@@ -1,16 +1,9 @@
-import { toKg, type TripStatus } from '@rural-cargo/shared';
-import type { Page, Trip, TripListQuery } from '@rural-cargo/shared/wire';
-import { isBlocked } from '../fleet/allowance.service';
+import type { TripStatus } from '@rural-cargo/shared';
 import { lockCrew, type Crew } from '../fleet/crew.service';
-import { driversById } from '../fleet/drivers.service';
 import { reservedAmong, type Pairing } from '../fleet/reservations.service';
-import { vehiclesById } from '../fleet/vehicles.service';
 import type { Context, Tx } from '../platform/context';
 import { found } from '../platform/errors';
-import { mapPage } from '../platform/paging';
-import { follow, type Hours } from '../platform/sql';
-import { polylineOf } from '../roads/roads.service';
-import { presentOffering } from './offering';
+import type { Hours } from '../platform/sql';
 import * as trips from './trips.sql';
 import type { TripRow, TripUpdate } from './trips.sql';
 
@@ -21,7 +14,7 @@ export const hoursOfTrip = (trip: Pick<TripRow, 'departAt' | 'arriveAt'>): Hours
 
 export const freeGrams = (trip: TripRow): number => trip.capacityGrams - trip.bookedGrams;
 
-function tripStatus(ctx: Context, trip: TripRow): TripStatus {
+export function tripStatus(ctx: Context, trip: TripRow): TripStatus {
   if (trip.state === 'cancelled' || trip.state === 'withdrawn') return 'cancelled';
   if (trip.state === 'closed' || ctx.clock.now() >= trip.arriveAt) {
     return trip.liveBookings > 0 ? 'departed' : 'completed';
@@ -31,41 +24,6 @@ function tripStatus(ctx: Context, trip: TripRow): TripStatus {
 
 export function isTakingLoads(ctx: Context, trip: TripRow): boolean {
   return ['open', 'full'].includes(tripStatus(ctx, trip));
-}
-
-export async function presentTrips(ctx: Context, rows: TripRow[]): Promise<Trip[]> {
-  const vehicles = await vehiclesById(
-    ctx,
-    rows.map(({ vehicleId }) => vehicleId),
-  );
-  const drivers = await driversById(
-    ctx,
-    rows.map(({ driverId }) => driverId),
-  );
-  const pausedBy = (row: TripRow): Trip['pausedBy'] => {
-    if (tripStatus(ctx, row) !== 'open') return undefined;
-    if (!follow(vehicles, row.vehicleId).active) return 'vehicle_inactive';
-    const driver = drivers.get(row.driverId);
-    return driver && isBlocked(ctx, driver) ? 'allowance_exhausted' : undefined;
-  };
-  return rows.map((row) => ({
-    id: row.id,
-    ...presentOffering(row, follow(vehicles, row.vehicleId)),
-    driverId: row.driverId,
-    departAt: row.departAt.toISOString(),
-    arriveAt: row.arriveAt.toISOString(),
-    bookedKg: toKg(row.bookedGrams),
-    freeKg: toKg(freeGrams(row)),
-    liveBookings: row.liveBookings,
-    scheduleId: row.scheduleId,
-    status: tripStatus(ctx, row),
-    pausedBy: pausedBy(row),
-  }));
-}
-
-export async function presentTrip(ctx: Context, row: TripRow): Promise<Trip> {
-  const [trip] = await presentTrips(ctx, [row]);
-  return { ...found(trip), routePolyline: await polylineOf(ctx, row.routeId) };
 }
 
 export async function getTrip(ctx: Context, id: string): Promise<TripRow> {
@@ -79,12 +37,6 @@ export function requireOwnTrip(trip: TripRow, userId: string): TripRow {
 export async function lockTrip(tx: Tx, id: string): Promise<{ trip: TripRow; crew: Crew }> {
   const crew = await lockCrew(tx, (await getTrip(tx, id)).vehicleId);
   return { crew, trip: found(await trips.selectTrip(tx.db, id, true)) };
-}
-
-export function listTrips(ctx: Context, userId: string, query: TripListQuery): Promise<Page<Trip>> {
-  return mapPage(trips.pageTrips(ctx.db, userId, query, ctx.clock.now()), (rows) =>
-    presentTrips(ctx, rows),
-  );
 }
 
 export function tripsDuring(ctx: Context, vehicleIds: string[], hours: Hours): Promise<TripRow[]> {

@@ -37,7 +37,7 @@ export const tripSchema = offeringSchema.extend({
   scheduleId: z.string().nullable(),
   status: z.enum(TRIP_STATUSES),
   pausedBy: z
-    .enum(['vehicle_inactive', 'allowance_exhausted'])
+    .enum(['vehicle_inactive', 'driver_unavailable', 'allowance_exhausted'])
     .optional()
     .describe('Why an open trip takes no bookings for now'),
 });

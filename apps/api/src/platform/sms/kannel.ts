@@ -1,4 +1,4 @@
-import { setTimeout as pause } from 'node:timers/promises';
+import retry from 'p-retry';
 import { SmsRefused, type Sms, type SmsGateway } from './gateway';
 
 interface KannelSettings {
@@ -10,8 +10,6 @@ interface KannelSettings {
   timeoutMs: number;
   dlt?: { entityId: string; templateIds: Map<string, string> };
 }
-
-const RETRY_PAUSES_MS = [200, 600];
 
 function requestUrl(settings: KannelSettings, sms: Sms): URL {
   const { dlt } = settings;
@@ -55,17 +53,12 @@ async function submit(url: URL, timeoutMs: number): Promise<void> {
 /** Rides out a brief fault itself, since a sign-in code has no outbox to try it again. */
 export function kannelGateway(settings: KannelSettings): SmsGateway {
   return {
-    async send(sms) {
-      const url = requestUrl(settings, sms);
-      for (const pauseMs of RETRY_PAUSES_MS) {
-        try {
-          return await submit(url, settings.timeoutMs);
-        } catch (error) {
-          if (!(error instanceof NotTaken)) throw error;
-          await pause(pauseMs);
-        }
-      }
-      return submit(url, settings.timeoutMs);
-    },
+    send: (sms) =>
+      retry(() => submit(requestUrl(settings, sms), settings.timeoutMs), {
+        retries: 2,
+        minTimeout: 200,
+        factor: 3,
+        shouldRetry: ({ error }) => error instanceof NotTaken,
+      }),
   };
 }

@@ -117,6 +117,8 @@ export const en = {
     loads_other: '{{count}} loads',
     paused: 'Paused',
     pausedBy: {
+      driver_unavailable:
+        'Takes no bookings while the owner’s or the driver’s account is being deleted or is suspended.',
       vehicle_inactive: 'Takes no bookings while the vehicle is off the road.',
       allowance_exhausted: 'Takes no bookings until the driver has a plan.',
     },

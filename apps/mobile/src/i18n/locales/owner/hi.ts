@@ -116,6 +116,8 @@ export const hi: Translation<typeof en> = {
     loads_other: '{{count}} बुकिंग',
     paused: 'बुकिंग बंद',
     pausedBy: {
+      driver_unavailable:
+        'मालिक या ड्राइवर का खाता हटाया जा रहा है या रोका गया है, इसलिए नई बुकिंग नहीं आएगी।',
       vehicle_inactive: 'गाड़ी बंद है, इसलिए नई बुकिंग नहीं आएगी।',
       allowance_exhausted: 'ड्राइवर के प्लान लेने तक नई बुकिंग नहीं आएगी।',
     },

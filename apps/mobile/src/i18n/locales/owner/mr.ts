@@ -117,6 +117,8 @@ export const mr: Translation<typeof en> = {
     loads_other: '{{count}} बुकिंग',
     paused: 'बुकिंग बंद',
     pausedBy: {
+      driver_unavailable:
+        'मालकाचे किंवा ड्रायव्हरचे खाते हटवले जात आहे किंवा थांबवले आहे, म्हणून नवीन बुकिंग येणार नाही.',
       vehicle_inactive: 'गाडी बंद आहे, म्हणून नवीन बुकिंग येणार नाही.',
       allowance_exhausted: 'ड्रायव्हरने प्लॅन घेईपर्यंत नवीन बुकिंग येणार नाही.',
     },

@@ -12,9 +12,9 @@ import { presentBooking } from '../bookings/booking-view';
 import type { Feature } from '../platform/feature';
 import { write } from '../platform/http/api';
 import { pageOfList } from '../platform/paging';
-import { makeOffer, sentOffers, withdrawOffer } from './offering.service';
+import { makeOffer, sentOffers, withdrawOffer } from './quoting.service';
 
-export const offeringFeature: Feature = {
+export const offersFeature: Feature = {
   routes(api, ctx) {
     const oneOffer = { params: idParams, response: { 200: offerSchema } };
 
