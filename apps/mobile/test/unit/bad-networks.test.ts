@@ -44,6 +44,20 @@ test('a write whose reply is lost has one effect, also across a server restart',
   expect(await freeKg()).toBe(400);
 });
 
+test('a write that is never answered does not hold up the next, and has one effect', async () => {
+  const { farmer, trip, freeKg } = await farmerWithTrip();
+  phone.link.mischief = (call) => (isWrite(call) ? 'lose_reply' : undefined);
+  await phone.app.queue.submit(book(100, trip));
+  await phone.app.queue.submit({ type: 'updateMe', input: { name: 'Test trader' } });
+  await expect.poll(() => phone.app.waiting()).toMatchObject([{ type: 'bookShared' }]);
+  expect(await farmer.get('/me')).toMatchObject({ name: 'Test trader' });
+
+  phone.link.mischief = () => undefined;
+  await phone.app.queue.retry();
+  await phone.reconnectAndSend();
+  expect(await freeKg()).toBe(400);
+});
+
 test.each(['portal', 'cut_short'] as const)(
   'a 200 that is not our whole reply (%s) keeps the action',
   async (mischief) => {

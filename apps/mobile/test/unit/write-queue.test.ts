@@ -163,6 +163,61 @@ describe('an action that keeps failing', () => {
   });
 });
 
+describe('an action that is never answered while the API is up', () => {
+  test.each(['lose_request', 'lose_reply', 'busy'] as const)(
+    'lets the rest pass but for its dependants, and ends with one effect and no tap: %s',
+    async (fault) => {
+      const world = await queueWorld();
+      world.curse = ({ id }) => (id === 'key-1' ? fault : null);
+      for (const request of [book(1), cancel('key-1'), book(2)]) await world.submit(request);
+      await world.passMinutes(10);
+      expect(world.snapshot.actions).toMatchObject([
+        { id: 'key-1', setAside: false },
+        { id: 'key-2', attempted: false },
+      ]);
+
+      world.curse = () => null;
+      await world.passMinutes(1);
+      expect(idsOf(world.applied)).toEqual(
+        fault === 'lose_reply' ? ['key-1', 'key-3', 'key-2'] : ['key-3', 'key-1', 'key-2'],
+      );
+      expect(world.snapshot).toMatchObject({ actions: [], refusals: [] });
+    },
+  );
+
+  test('gives way although the app is closed after each attempt', async () => {
+    const world = await queueWorld();
+    world.curse = ({ id }) => (id === 'key-1' ? 'lose_request' : null);
+    await world.submit(book(1));
+    await world.restart();
+    await world.restart();
+    await world.submit(book(2));
+    expect(idsOf(world.applied)).toEqual(['key-2']);
+  });
+
+  test('takes turns with another such action', async () => {
+    const world = await queueWorld();
+    world.curse = () => 'lose_request';
+    for (const request of [book(1), book(2)]) await world.submit(request);
+    await world.passMinutes(10);
+    world.curse = ({ id }) => (id === 'key-1' ? 'lose_request' : null);
+    await world.passMinutes(2);
+    expect(idsOf(world.applied)).toEqual(['key-2']);
+  });
+
+  test('keeps its place through a long time with no network', async () => {
+    const world = await queueWorld();
+    world.faults = ['lose_request'];
+    await world.submit(book(1));
+    world.setConnected(false);
+    await world.submit(book(2));
+    await world.passMinutes(60);
+    world.setConnected(true);
+    await world.passMinutes(1);
+    expect(idsOf(world.applied)).toEqual(['key-1', 'key-2']);
+  });
+});
+
 describe('discarding', () => {
   test('whose answer is lost ends in a notice, not in silence', async () => {
     const world = await queueWorld();

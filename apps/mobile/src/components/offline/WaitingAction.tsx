@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUserData } from '../../hooks/useUserData';
 import { useFormat } from '../../i18n/useFormat';
+import { givesWay } from '../../offline/queue/queue-state';
 import type { Action } from '../../offline/queue/types';
 import { toServerTime } from '../../store/clock.store';
 import { Button, Card, confirm, Pill, Row, Stack, Text, toast } from '../ui';
@@ -50,6 +51,7 @@ export function WaitingAction({ action, held }: Props): ReactElement {
           {t(action.setAside ? 'offline.stuckMessage' : 'offline.heldMessage')}
         </Text>
       )}
+      {!held && givesWay(action) && <Text color="warning">{t('offline.unansweredMessage')}</Text>}
       <Row wrap justify="between">
         <Stack>
           {action.setAside ? (

@@ -2,6 +2,8 @@ import type { Failure } from '../../services/api-error';
 import { linksOf } from '../actions';
 import type { Action, QueueState, Refusal } from './types';
 
+const MISSES_BEFORE_GIVING_WAY = 3;
+
 function overlap(some: string[], others: string[]): boolean {
   return some.some((name) => others.includes(name));
 }
@@ -23,9 +25,23 @@ export function heldActions(actions: Action[]): Action[] {
   return held;
 }
 
+/**
+ * It is not set aside, because a weak signal loses calls too, and it may have been applied. It is
+ * sent again whenever nothing else can be.
+ */
+export function givesWay({ misses }: Action): boolean {
+  return !!misses && misses.count >= MISSES_BEFORE_GIVING_WAY;
+}
+
+/** The oldest action that waits for no other. Those that give way come last, and take turns. */
 export function nextToSend(actions: Action[]): Action | undefined {
-  const held = heldActions(actions);
-  return actions.find((action) => !held.includes(action));
+  const isFree = (action: Action, index: number): boolean =>
+    !action.setAside && !actions.slice(0, index).some((earlier) => mustFollow(action, earlier));
+  const missedAt = ({ misses }: Action): number => misses?.lastAt ?? 0;
+  return (
+    actions.find((action, index) => !givesWay(action) && isFree(action, index)) ??
+    actions.filter(isFree).sort((a, b) => missedAt(a) - missedAt(b))[0]
+  );
 }
 
 export function withAction(state: QueueState, action: Action): QueueState {
@@ -35,7 +51,7 @@ export function withAction(state: QueueState, action: Action): QueueState {
 export function withFlags(
   state: QueueState,
   id: string,
-  flags: Partial<Pick<Action, 'attempted' | 'setAside'>>,
+  flags: Partial<Pick<Action, 'attempted' | 'setAside' | 'misses'>>,
 ): QueueState {
   const actions = state.actions.map((action) =>
     action.id === id ? { ...action, ...flags } : action,

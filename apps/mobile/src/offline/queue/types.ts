@@ -6,7 +6,7 @@ import type { ActionRequest } from '../actions/inputs';
 export interface FormLink {
   route: string;
   params?: object;
-  draft: { name: string; values: unknown };
+  draft: { name: string; values: object };
 }
 
 export type Action = ActionRequest & {
@@ -18,6 +18,8 @@ export type Action = ActionRequest & {
   attempted: boolean;
   /** It kept failing while the API was otherwise up, and now waits for the person. */
   setAside: boolean;
+  /** The attempts that got no answer, or a 429, although the API had answered just before. */
+  misses?: { count: number; lastAt: number };
   form?: FormLink;
 };
 

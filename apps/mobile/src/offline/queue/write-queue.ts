@@ -215,7 +215,13 @@ export class WriteQueue {
         return true;
       case 'failing':
         return this.countServerError(id);
-      default:
+      case 'unreachable':
+      case 'busy': {
+        const misses = { count: (action.misses?.count ?? 0) + 1, lastAt: clock.now() };
+        await this.stored.attempt((state) => withFlags(state, id, { misses }));
+        return false;
+      }
+      case 'unauthorized':
         return false;
     }
   }

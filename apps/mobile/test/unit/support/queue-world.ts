@@ -28,6 +28,8 @@ export async function queueWorld(stored: string | null = null) {
     believesOnline: true,
     /** One is used up by each attempt. */
     faults: [] as (Fault | null)[],
+    /** A fault that every attempt of an action meets. */
+    curse: (_: Action): Fault | null => null,
     judge: (_: Action): ErrorCode | null => null,
     attempts: [] as { action: Action; waitedMs: number }[],
     applied: [] as Action[],
@@ -69,7 +71,7 @@ export async function queueWorld(stored: string | null = null) {
 
   async function send(action: Action, waitedMs: number): Promise<Reply> {
     world.attempts.push({ action, waitedMs });
-    const fault = world.connected ? world.faults.shift() : 'lose_request';
+    const fault = world.connected ? (world.curse(action) ?? world.faults.shift()) : 'lose_request';
     if (!fault) return answer(action);
     if (fault === 'hang') return new Promise(() => undefined);
     if (fault !== 'lose_request' && fault !== 'lose_reply') {
