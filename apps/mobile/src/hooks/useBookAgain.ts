@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { indiaDate } from '@rural-cargo/shared';
 import type { Booking } from '@rural-cargo/shared/wire';
+import { replaceDraft } from '../components/form';
 import { rowsOf } from '../components/items/item-rows';
-import { SHARED_LOAD_DRAFT } from '../components/items/load-form';
+import { SHARED_LOAD_DRAFT, type LoadForm } from '../components/items/load-form';
 import { FIXED_REQUEST_DRAFT, type FixedForm } from '../components/request/fixed-form';
-import { saveDraft } from '../store/draft.store';
 
 interface BookAgain {
   again: (booking: Booking) => void;
@@ -15,34 +15,30 @@ interface BookAgain {
 export function useBookAgain(): BookAgain {
   const navigation = useNavigation();
 
-  const fillFixedRequest = ({ pickup, drop, items, note, vehicle, request }: Booking): void => {
+  const openFixed = async (booking: Booking, driver?: Booking['driver']): Promise<void> => {
+    const { pickup, drop, items, note, vehicle, request } = booking;
     const vehicleType = vehicle?.type ?? request?.vehicleType;
-    const values: Partial<FixedForm> = { pickup, drop, note, items: rowsOf(items) };
-    saveDraft({
-      name: FIXED_REQUEST_DRAFT,
-      values: { ...values, ...(vehicleType && { vehicleType }) },
-    });
+    const values: Partial<FixedForm> = {
+      pickup,
+      drop,
+      note,
+      items: rowsOf(items),
+      ...(vehicleType && { vehicleType }),
+    };
+    if (await replaceDraft({ name: FIXED_REQUEST_DRAFT, values, copied: true }))
+      navigation.navigate('FixedRequest', driver ? { driver } : undefined);
+  };
+
+  const openShared = async (booking: Booking): Promise<void> => {
+    const { pickup, drop, weightKg, items, note, pickupAt } = booking;
+    const values: LoadForm = { items: rowsOf(items), note };
+    const date = indiaDate(Date.parse(pickupAt));
+    if (await replaceDraft({ name: SHARED_LOAD_DRAFT, values, copied: true }))
+      navigation.navigate('SharedSearch', { pickup, drop, weightKg, date });
   };
 
   return {
-    again(booking) {
-      if (booking.hireType === 'fixed') {
-        fillFixedRequest(booking);
-        navigation.navigate('FixedRequest');
-        return;
-      }
-      const { pickup, drop, weightKg, items, note, pickupAt } = booking;
-      saveDraft({ name: SHARED_LOAD_DRAFT, values: { items: rowsOf(items), note } });
-      navigation.navigate('SharedSearch', {
-        pickup,
-        drop,
-        weightKg,
-        date: indiaDate(Date.parse(pickupAt)),
-      });
-    },
-    withSameDriver(booking) {
-      fillFixedRequest(booking);
-      navigation.navigate('FixedRequest', { driver: booking.driver ?? undefined });
-    },
+    again: (booking) => void (booking.hireType === 'fixed' ? openFixed : openShared)(booking),
+    withSameDriver: (booking) => void openFixed(booking, booking.driver),
   };
 }

@@ -1,6 +1,7 @@
 import { useRoute } from '@react-navigation/native';
 import type { FormikProps } from 'formik';
 import { useEffect, useEffectEvent, useRef } from 'react';
+import { useDebouncedCallback } from 'use-debounce';
 import type { FormLink } from '../offline/queue/types';
 import { clearDraft, findDraft, saveDraft } from '../store/draft.store';
 
@@ -18,43 +19,37 @@ type Form<Values> = Pick<FormikProps<Values>, 'values' | 'dirty' | 'setValues'>;
 export function useDraft<Values extends object>(name: string, form: Form<Values>): FormDraft {
   const { name: route, params } = useRoute();
   const { values, dirty } = form;
-  const unsaved = useRef<Values | null>(null);
-  const cleared = useRef<Values | null>(null);
-  const edited = useRef(false);
+  /** Values that are no work of the person's to keep: they were copied in, or have been sent. */
+  const notTyped = useRef<Values | null>(null);
+  const wasDirty = useRef(false);
+  const save = useDebouncedCallback(saveDraft, SAVE_DELAY_MS, {
+    flushOnExit: true,
+    debounceOnServer: true,
+  });
 
   const restore = useEffectEvent(() => {
     const draft = findDraft(name);
-    if (draft) void form.setValues({ ...values, ...(draft.values as Values) }, false);
+    if (!draft) return;
+    const restored = { ...values, ...draft.values };
+    if (draft.copied) notTyped.current = restored;
+    void form.setValues(restored, false);
   });
-  useEffect(() => {
-    restore();
-    return () => {
-      if (unsaved.current) saveDraft({ name, values: unsaved.current });
-      unsaved.current = null;
-      edited.current = false;
-    };
-  }, [name]);
+  useEffect(() => restore(), [name]);
 
   useEffect(() => {
-    if (!dirty || values === cleared.current) {
-      unsaved.current = null;
-      if (edited.current) clearDraft(name);
-      return;
+    if (dirty && values !== notTyped.current) save({ name, values });
+    if (!dirty && wasDirty.current) {
+      save.cancel();
+      clearDraft(name);
     }
-    edited.current = true;
-    unsaved.current = values;
-    const timer = setTimeout(() => {
-      if (unsaved.current) saveDraft({ name, values: unsaved.current });
-      unsaved.current = null;
-    }, SAVE_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [name, values, dirty]);
+    wasDirty.current = dirty;
+  }, [name, values, dirty, save]);
 
   return {
     link: () => ({ route, params, draft: { name, values } }),
     clear() {
-      cleared.current = values;
-      unsaved.current = null;
+      notTyped.current = values;
+      save.cancel();
       clearDraft(name);
     },
   };

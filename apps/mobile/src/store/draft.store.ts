@@ -7,12 +7,14 @@ import { persistedAs } from './persisted';
 const MOST_DRAFTS = 20;
 const DRAFT_LIFE_MS = 7 * DAY_MS;
 
-interface Draft {
+export interface Draft {
   name: string;
-  values: unknown;
+  values: object;
   savedAt: number;
   /** Set when a refusal put the values back, so that a form inside a sheet opens by itself. */
   reopened?: boolean;
+  /** The app filled it in from something that is kept elsewhere, and nothing was typed since. */
+  copied?: boolean;
 }
 
 /** Half-written forms, newest first. */
@@ -38,10 +40,17 @@ export function findDraft(name: string): Draft | undefined {
   return useDrafts.getState().drafts.find((draft) => draft.name === name);
 }
 
+/** The values of a draft that holds something which the person typed or chose. */
+export function typedValues(name: string): object | undefined {
+  const draft = findDraft(name);
+  return draft?.copied ? undefined : draft?.values;
+}
+
 function draftsExcept(name: string): Draft[] {
   return useDrafts.getState().drafts.filter((draft) => draft.name !== name);
 }
 
+/** For the form itself. Anything else goes through `replaceDraft`, which asks first. */
 export function saveDraft(draft: Omit<Draft, 'savedAt'>): void {
   const drafts = [{ ...draft, savedAt: Date.now() }, ...draftsExcept(draft.name)];
   useDrafts.setState({ drafts: drafts.slice(0, MOST_DRAFTS) });

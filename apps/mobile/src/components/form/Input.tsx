@@ -21,7 +21,7 @@ export interface InputProps extends FieldProps, Omit<TextInputProps, 'style'> {
   ref?: Ref<InputHandle>;
 }
 
-/** A text box that belongs to no form. Memoised, so that a key in one of 40 rows redraws that row only. */
+/** A text box that belongs to no form. Memoised, so that a key in another box does not redraw it. */
 export const Input = memo(function Input(props: InputProps): ReactElement {
   const { label, hint, error, grow, hideLabel, icon, prefix, suffix, right, ...input } = props;
   const [focused, setFocused] = useState(false);

@@ -5,6 +5,7 @@ export { Field } from './Field';
 export { Form, SubmitButton } from './Form';
 export { Input, inputBox } from './Input';
 export { PhoneField } from './PhoneField';
+export { replaceDraft } from './replace-draft';
 export * from './rules';
 export { NumberField, TextField } from './TextField';
 export { TimeField } from './TimeField';

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { useUserData } from '../../hooks/useUserData';
 import { isLostRace } from '../../offline/actions';
 import type { FormLink, Refusal } from '../../offline/queue/types';
-import { findDraft, saveDraft } from '../../store/draft.store';
 import { CallButton } from '../booking/CallButton';
-import { Banner, Button, confirm, Text } from '../ui';
+import { replaceDraft } from '../form';
+import { Banner, Button, Text } from '../ui';
 import { refusalReason, refusalTitle } from './action-text';
 import { useActionSubject } from './useActionSubject';
 
@@ -26,13 +26,7 @@ export function RefusalNotice({
 
   const dismiss = (): void => void queue.dismiss([id]);
   const reopen = async ({ route, params, draft }: FormLink): Promise<void> => {
-    const question = {
-      title: t('offline.replaceTitle'),
-      message: t('offline.replaceMessage'),
-      confirmLabel: t('offline.reopen'),
-    };
-    if (findDraft(draft.name) && !(await confirm(question))) return;
-    saveDraft({ ...draft, reopened: true });
+    if (!(await replaceDraft({ ...draft, reopened: true }))) return;
     navigation.dispatch(StackActions.push(route, params));
     dismiss();
   };

@@ -4,10 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { useLastSearch } from '../../hooks/useTripSearch';
 import { useFormat } from '../../i18n/useFormat';
 import type { TripSearch } from '../../offline/cache/queries';
-import { findDraft, saveDraft } from '../../store/draft.store';
+import { findDraft, typedValues } from '../../store/draft.store';
+import { replaceDraft } from '../form';
 import { blankRow, withWeight } from '../items/item-rows';
-import { SHARED_LOAD_DRAFT, type LoadForm } from '../items/load-form';
-import { FIXED_REQUEST_DRAFT, type FixedForm } from '../request/fixed-form';
+import { SHARED_LOAD_DRAFT } from '../items/load-form';
+import { FIXED_REQUEST_DRAFT } from '../request/fixed-form';
 import { Button, Card, Chip, IconTile, Row, Stack, Text } from '../ui';
 import { SampleSearch } from './SearchStart';
 import type { SearchForm } from './useSearchForm';
@@ -20,12 +21,12 @@ interface Props {
   offline: boolean;
 }
 
-function carryToFixedRequest({ pickup, drop, date, weightKg }: TripSearch): void {
-  const begun = findDraft(FIXED_REQUEST_DRAFT)?.values as Partial<FixedForm> | undefined;
-  const load = findDraft(SHARED_LOAD_DRAFT)?.values as LoadForm | undefined;
+function carryToFixedRequest({ pickup, drop, date, weightKg }: TripSearch): Promise<boolean> {
+  const begun = typedValues(FIXED_REQUEST_DRAFT);
+  const load = findDraft(SHARED_LOAD_DRAFT)?.values;
   const weighed = weightKg && { items: [withWeight(blankRow(), String(weightKg))] };
   const values = { ...weighed, ...begun, ...load, pickup, drop, date };
-  saveDraft({ name: FIXED_REQUEST_DRAFT, values });
+  return replaceDraft({ name: FIXED_REQUEST_DRAFT, values, copied: !begun });
 }
 
 /** The usual result in a new district, so it always leads somewhere. */
@@ -75,9 +76,8 @@ export function NoMatches({ form, search, nearestDates, offline }: Props): React
         variant={next === 'noDates' ? 'primary' : 'secondary'}
         icon="truck"
         label={t('customer.search.tryFixed')}
-        onPress={() => {
-          carryToFixedRequest(search);
-          navigation.navigate('FixedRequest');
+        onPress={async () => {
+          if (await carryToFixedRequest(search)) navigation.navigate('FixedRequest');
         }}
       />
       {!offline && nearestDates.length === 0 && <SampleSearch form={form} />}
