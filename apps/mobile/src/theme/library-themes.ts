@@ -1,5 +1,6 @@
 import { DarkTheme, type Theme } from '@react-navigation/native';
-import { MD3DarkTheme } from 'react-native-paper';
+// Paper's Babel plugin does not know this name, and would bundle the whole library for it.
+import { MD3DarkTheme } from 'react-native-paper/lib/module/styles/themes/v3/DarkTheme';
 import { colors } from './colors';
 
 export const paperTheme: typeof MD3DarkTheme = {
