@@ -2,7 +2,7 @@ import { LIMITS, toKg, totalGrams } from '@rural-cargo/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useLastBooking } from '../../hooks/useLastBooking';
+import { useLastBooking } from '../../store/last-booking.store';
 import { useFormat } from '../../i18n/useFormat';
 import { space } from '../../theme';
 import { Button, Card, ListRow, Stack, Text } from '../ui';

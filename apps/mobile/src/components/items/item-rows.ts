@@ -42,6 +42,8 @@ export function isBlank({ name, quantity, weightKg }: ItemRow): boolean {
   return name === '' && quantity === '' && weightKg === '';
 }
 
+export const withName = (row: ItemRow, name: string): ItemRow => ({ ...row, name });
+
 export function withQuantity(row: ItemRow, quantity: string): ItemRow {
   if (row.kgEach === null) return { ...row, quantity };
   const count = positive(quantity);

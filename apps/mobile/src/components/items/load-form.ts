@@ -16,15 +16,15 @@ export const EMPTY_LOAD: LoadForm = { items: [blankRow()], note: '' };
 
 const LEAST_QUANTITY = 0.001;
 
+export const rowSchema = object({
+  name: textRule(LIMITS.itemNameChars),
+  quantity: numberRule({ min: LEAST_QUANTITY, max: LIMITS.itemQuantity }),
+  unit: choiceRule<Unit>(),
+  weightKg: numberRule({ min: LIMITS.minItemKg, max: LIMITS.maxItemKg }),
+});
+
 export const loadSchema = object({
-  items: array(
-    object({
-      name: textRule(LIMITS.itemNameChars),
-      quantity: numberRule({ min: LEAST_QUANTITY, max: LIMITS.itemQuantity }),
-      unit: choiceRule<Unit>(),
-      weightKg: numberRule({ min: LIMITS.minItemKg, max: LIMITS.maxItemKg }),
-    }),
-  ).required(),
+  items: array(rowSchema).required(),
   note: optionalTextRule(LIMITS.noteChars),
 });
 

@@ -1,22 +1,28 @@
-import { getIn, useFormikContext, type FormikErrors } from 'formik';
+import {
+  getIn,
+  setIn,
+  useFormikContext,
+  validateYupSchema,
+  yupToFormErrors,
+  type FormikErrors,
+  type FormikState,
+} from 'formik';
 import { useMemo, useState } from 'react';
 import { showsError } from '../form/useFormField';
 import type { ItemRow } from './item-rows';
-import type { LoadForm } from './load-form';
+import { rowSchema, type LoadForm } from './load-form';
 
 const TYPED_FIELDS = ['name', 'quantity', 'weightKg'] as const;
 export type TypedField = (typeof TYPED_FIELDS)[number];
 
 export interface RowActions {
-  change: (index: number, row: ItemRow, validate: boolean) => void;
+  change: (index: number, edit: (row: ItemRow) => ItemRow) => void;
   leave: (index: number, field: TypedField) => void;
   remove: (index: number) => void;
 }
 
 /** Plain values only, so that a memoised row can tell that nothing has changed. */
 export type RowState = { [Field in TypedField as `${Field}Error`]: string | undefined } & {
-  /** It has an error, shown or not, so each key must check it again. */
-  wrong: boolean;
   /** The field to which a failed submit moves the cursor, and the number of that submit. */
   focusField?: TypedField;
   focusAfterSubmit?: number;
@@ -35,16 +41,49 @@ interface Focus {
   field?: TypedField;
 }
 
+type State = FormikState<LoadForm>;
+type RowErrors = (FormikErrors<ItemRow> | undefined)[];
+
+const rowErrorsIn = ({ errors }: State): RowErrors => (errors.items ?? []) as RowErrors;
+
 function without<Entry>(list: Entry[] | undefined, index: number): Entry[] {
   return Array.from(list ?? []).filter((_, each) => each !== index);
 }
 
-/** The form's one listener for all rows. With a listener in each box, a key woke all 120 of them. */
+function withRowErrors(state: State, rowErrors: RowErrors): State {
+  return setIn(state, 'errors.items', rowErrors.some(Boolean) ? rowErrors : undefined);
+}
+
+function errorsOf(row: ItemRow): RowErrors[number] {
+  try {
+    void validateYupSchema(row, rowSchema, true);
+    return undefined;
+  } catch (failure) {
+    return yupToFormErrors(failure);
+  }
+}
+
+/** Checks the one row. Formik's own check would go through all forty at each key. */
+function withEditedRow(state: State, index: number, edit: (row: ItemRow) => ItemRow): State {
+  const before = state.values.items[index];
+  if (!before) return state;
+  const row = edit(before);
+  const rowErrors = [...rowErrorsIn(state)];
+  rowErrors[index] = errorsOf(row);
+  return withRowErrors(setIn(state, `values.items.${index}`, row), rowErrors);
+}
+
+function withoutRow(state: State, index: number): State {
+  const values = { ...state.values, items: without(state.values.items, index) };
+  const touched = { ...state.touched, items: without(state.touched.items, index) };
+  return withRowErrors({ ...state, values, touched }, without(rowErrorsIn(state), index));
+}
+
+/** The form's one listener for all rows, so that a key wakes no other box. */
 export function useItemRows(): ItemRowsForm {
   const form = useFormikContext<LoadForm>();
-  const { values, errors, touched, submitCount, isSubmitting } = form;
-  const { setFieldValue, setFieldTouched, setFormikState } = form;
-  const rowErrors = (errors.items ?? []) as (FormikErrors<ItemRow> | undefined)[];
+  const { values, touched, submitCount, isSubmitting, setFieldValue, setFormikState } = form;
+  const rowErrors = rowErrorsIn(form);
 
   const [focus, setFocus] = useState<Focus>({ submit: submitCount });
   if (!isSubmitting && focus.submit !== submitCount) {
@@ -55,21 +94,14 @@ export function useItemRows(): ItemRowsForm {
 
   const actions = useMemo<RowActions>(
     () => ({
-      change: (index, row, validate) => void setFieldValue(`items.${index}`, row, validate),
-      leave: (index, field) => void setFieldTouched(`items.${index}.${field}`),
-      remove: (index) =>
-        setFormikState((state) => {
-          const { items: before, ...others } = state.errors;
-          const left = without(before as FormikErrors<ItemRow>[] | undefined, index);
-          return {
-            ...state,
-            values: { ...state.values, items: without(state.values.items, index) },
-            touched: { ...state.touched, items: without(state.touched.items, index) },
-            errors: left.some(Boolean) ? { ...others, items: left } : others,
-          };
-        }),
+      change: (index, edit) => setFormikState((state) => withEditedRow(state, index, edit)),
+      leave: (index, field) =>
+        setFormikState((state) =>
+          withEditedRow(setIn(state, `touched.items.${index}.${field}`, true), index, (row) => row),
+        ),
+      remove: (index) => setFormikState((state) => withoutRow(state, index)),
     }),
-    [setFieldValue, setFieldTouched, setFormikState],
+    [setFormikState],
   );
 
   const stateOf = (row: ItemRow, index: number): RowState => {
@@ -79,7 +111,6 @@ export function useItemRows(): ItemRowsForm {
         ? own[field]
         : undefined;
     return {
-      wrong: !!own,
       nameError: shown('name'),
       quantityError: shown('quantity'),
       weightKgError: shown('weightKg'),

@@ -1,0 +1,90 @@
+import { UNITS, type Unit } from '@rural-cargo/shared';
+import { memo, startTransition, useMemo, useOptimistic, type ReactElement, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Input, type InputHandle } from '../form/Input';
+import { ChipGroup, IconButton } from '../ui';
+import { withName, withQuantity, withUnit, withWeight } from './item-rows';
+import type { RowActions, TypedField } from './useItemRows';
+
+// Each control is memoised and takes plain values, so that a key redraws only the box it changes.
+
+interface InRow {
+  index: number;
+  actions: RowActions;
+}
+
+interface BoxProps extends InRow {
+  field: TypedField;
+  value: string;
+  error: string | undefined;
+  /** The box holds the button that removes its row. */
+  removes?: boolean;
+  ref: Ref<InputHandle>;
+}
+
+const BOXES = {
+  name: { label: 'customer.items.name', typed: withName },
+  quantity: { label: 'customer.items.quantity', typed: withQuantity },
+  weightKg: { label: 'customer.items.weight', typed: withWeight },
+} as const;
+
+export const RowBox = memo(function RowBox(props: BoxProps): ReactElement {
+  const { index, actions, field, removes, value, ...input } = props;
+  const { t } = useTranslation();
+  const { label, typed } = BOXES[field];
+  const unchanging = useMemo(() => {
+    const inRow = (words: string): string =>
+      t('customer.items.inRow', { field: words, number: index + 1 });
+    return {
+      label: t(label),
+      'aria-label': inRow(t(label)),
+      ...(field === 'name'
+        ? { placeholder: t('customer.items.namePrompt') }
+        : { grow: true, inputMode: 'decimal' as const }),
+      suffix: field === 'weightKg' ? t('common.unit.kg') : undefined,
+      right: removes && (
+        <IconButton
+          plain
+          icon="delete"
+          color="secondary"
+          label={inRow(t('common.remove'))}
+          onPress={() => actions.remove(index)}
+        />
+      ),
+    };
+  }, [t, label, index, actions, field, removes]);
+  // The key is drawn first. The rest of the form follows, with the row's weight and the totals.
+  const [shown, show] = useOptimistic(value);
+  const change = (text: string): void =>
+    startTransition(() => {
+      show(text);
+      actions.change(index, (row) => typed(row, text));
+    });
+  return (
+    <Input
+      {...unchanging}
+      {...input}
+      autoComplete="off"
+      value={shown}
+      onChangeText={change}
+      onBlur={() => actions.leave(index, field)}
+    />
+  );
+});
+
+export const RowUnit = memo(function RowUnit({
+  index,
+  actions,
+  unit,
+}: InRow & { unit: Unit }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ChipGroup
+      fill
+      label={t('customer.items.inRow', { field: t('customer.items.unit'), number: index + 1 })}
+      options={UNITS.map((value) => ({ value, label: t(`common.unit.${value}`) }))}
+      value={unit}
+      onChange={(chosen) => actions.change(index, (row) => withUnit(row, chosen))}
+    />
+  );
+});
