@@ -12,7 +12,7 @@ const project = (platform) => ({
   // The tests call the real API, over Node's own HTTP.
   moduleNameMapper: { '^axios$': require.resolve('axios') },
   transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
-    pattern.replace('(?!(', '(?!(@shopify/flash-list|'),
+    pattern.replace('(?!(', '(?!(@shopify/flash-list|p-limit|p-timeout|quick-lru|yocto-queue|'),
   ),
 });
 
@@ -21,6 +21,4 @@ module.exports = {
   globalSetup: './test/native/support/start-api.js',
   globalTeardown: './test/native/support/stop-api.js',
   testTimeout: 240_000,
-  // The app keeps timers for as long as it runs, and a phone never asks it to stop them.
-  forceExit: true,
 };

@@ -1,6 +1,6 @@
 import { CommonActions, useNavigation, useRoute } from '@react-navigation/native';
 import { Keyboard } from 'react-native';
-import { useLastBooking, type LastBooking } from './useLastBooking';
+import { rememberBooking, type LastBooking } from '../store/last-booking.store';
 
 type Placed = (route: 'BookingDetail' | 'Offers', bookingId: string, sent: LastBooking) => void;
 
@@ -8,9 +8,8 @@ type Placed = (route: 'BookingDetail' | 'Offers', bookingId: string, sent: LastB
 export function useBookingPlaced(): Placed {
   const navigation = useNavigation();
   const { key } = useRoute();
-  const { remember } = useLastBooking();
   return (name, bookingId, sent) => {
-    remember(sent);
+    rememberBooking(sent);
     const formIsOpen = navigation.getState()?.routes.some((route) => route.key === key);
     if (!formIsOpen) return;
     Keyboard.dismiss();

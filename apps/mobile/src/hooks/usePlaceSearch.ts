@@ -11,7 +11,8 @@ import type { ListedPlace } from '@rural-cargo/shared/wire';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useDebounce } from 'use-debounce';
-import { fetchPlaces } from '../services/places.service';
+import { request } from '../services/client';
+import { placesService } from '../services/places.service';
 import { useKeptPlaces } from '../store/places.store';
 
 const TYPING_PAUSE_MS = 400;
@@ -43,7 +44,7 @@ export function usePlaceSearch(
   const [asked] = useDebounce(text, TYPING_PAUSE_MS);
   const server = useQuery({
     queryKey: ['places', 'search', asked, near?.lat, near?.lng],
-    queryFn: () => fetchPlaces(asked, near),
+    queryFn: () => request(placesService.search(asked, near)),
     enabled: isWorthAsking(asked),
     placeholderData: keepPreviousData,
     staleTime: Infinity,
@@ -58,7 +59,7 @@ export function usePlaceSearch(
     ],
     [recent, area],
   );
-  const fetched = useMemo(() => indexPlaces(server.data ?? []), [server.data]);
+  const fetched = useMemo(() => indexPlaces(server.data?.items ?? []), [server.data]);
   const places = useMemo(() => {
     const options = { near, marketsFirst, limit: PAGE_SIZE };
     return searchPlaces([...kept, fetched], parsePlaceQuery(text), options);

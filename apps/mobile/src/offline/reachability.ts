@@ -18,20 +18,21 @@ export function isOnline(): boolean {
 
 /** Asks our API whether it is up. Like any call, this sets whether we count as online. */
 export function probe(): Promise<boolean> {
-  probing ??= send(serverService.health()).then((reply) => {
-    probing = null;
-    return reply.kind === 'ok';
-  });
+  probing ??= send(serverService.health())
+    .then(({ kind }) => kind === 'ok')
+    .finally(() => (probing = null));
   return probing;
 }
 
 function probeWhileOffline(): () => void {
   let failures = 0;
   let onlineSince = 0;
+  let stopped = false;
   let timer: ReturnType<typeof setTimeout> | undefined;
   const probeLater = (): void => {
     clearTimeout(timer);
-    if (!isOnline()) timer = setTimeout(() => void probe().then(probeLater), backoffMs(failures++));
+    if (stopped || isOnline()) return;
+    timer = setTimeout(() => void probe().then(probeLater), backoffMs(failures++));
   };
   const unsubscribe = useConnection.subscribe((now, before) => {
     if (now.online === before.online) return;
@@ -40,6 +41,7 @@ function probeWhileOffline(): () => void {
     probeLater();
   });
   return () => {
+    stopped = true;
     unsubscribe();
     clearTimeout(timer);
   };

@@ -1,11 +1,13 @@
 import type { Session, User } from '@rural-cargo/shared/wire';
 import { randomUUID } from 'expo-crypto';
+import pLimit from 'p-limit';
 import { send } from '../services/client';
 import { sendUnsentPosition } from '../services/position.service';
 import { openSocket, reconnectSocket } from '../services/socket.service';
 import { useConnection } from '../store/connection.store';
 import { openDrafts } from '../store/draft.store';
-import { openKeptPlaces } from '../store/places.store';
+import { useLastBooking } from '../store/last-booking.store';
+import { useKeptPlaces } from '../store/places.store';
 import { EMPTY_QUEUE, useQueue } from '../store/queue.store';
 import { rememberUser } from '../store/session.store';
 import { declarationOf, linksOf } from './actions';
@@ -86,7 +88,8 @@ async function openUserData(session: Session): Promise<UserData> {
     wipeUserStorage(user.id),
     stored.open(),
     openDrafts(user.id),
-    openKeptPlaces(user.id),
+    useKeptPlaces.open(user.id),
+    useLastBooking.open(user.id),
   ]);
   client.setQueryData(['me'], user);
   await queue.open();
@@ -122,7 +125,7 @@ async function openUserData(session: Session): Promise<UserData> {
 }
 
 let opened: UserData | null = null;
-let lastSwitch: Promise<UserData | null> = Promise.resolve(null);
+const inTurn = pLimit(1);
 
 export function openedUserData(): UserData | null {
   return opened;
@@ -130,12 +133,11 @@ export function openedUserData(): UserData | null {
 
 /** Closes what belongs to any other sign-in, and opens this one's if it is not open yet. */
 export function userDataFor(session: Session | null): Promise<UserData | null> {
-  lastSwitch = lastSwitch.then(async () => {
+  return inTurn(async () => {
     if (opened?.token === session?.token) return opened;
     opened?.close();
     opened = null;
     opened = session && (await openUserData(session));
     return opened;
   });
-  return lastSwitch;
 }

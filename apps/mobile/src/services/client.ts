@@ -1,17 +1,20 @@
 import { create } from 'axios';
+import QuickLRU from 'quick-lru';
 import { noteServerTime } from '../store/clock.store';
 import { setOnline } from '../store/connection.store';
 import { endSession, useSession } from '../store/session.store';
-import { get, type ApiCall } from './api-call';
+import type { ApiCall } from './api-call';
 import { ApiError } from './api-error';
 import { API_URL } from './api-url';
 import { exchange, type ExchangeOptions, type Reply } from './exchange';
 
-const REMEMBERED_REPLIES = 60;
+const REMEMBERED_REPLIES = 40;
 
 const http = create({ baseURL: API_URL });
 
-const lastReplies = new Map<string, { etag: string; data: unknown }>();
+const lastReplies = new QuickLRU<string, { etag: string; data: unknown }>({
+  maxSize: REMEMBERED_REPLIES,
+});
 useSession.subscribe((now, before) => {
   if (now.session?.token !== before.session?.token) lastReplies.clear();
 });
@@ -40,19 +43,6 @@ export async function request<Result>(
   const reply = await send(call, { token, signal, known } as ExchangeOptions<Result>);
   if (reply.kind !== 'ok') throw new ApiError(reply.failure);
 
-  if (conditional && reply.etag) {
-    lastReplies.delete(address);
-    lastReplies.set(address, { etag: reply.etag, data: reply.data });
-    const [oldest] = lastReplies.keys();
-    if (oldest && lastReplies.size > REMEMBERED_REPLIES) lastReplies.delete(oldest);
-  }
+  if (conditional && reply.etag) lastReplies.set(address, { etag: reply.etag, data: reply.data });
   return reply.data;
-}
-
-export function apiGet<Result>(
-  path: string,
-  query?: object,
-  signal?: AbortSignal,
-): Promise<Result> {
-  return request(get<Result>(path, query), signal);
 }

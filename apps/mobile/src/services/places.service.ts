@@ -1,15 +1,11 @@
 import { encodePolyline, type LatLng } from '@rural-cargo/shared/geo';
 import type { ListedPlace, Page, PlacesAround, ViaSuggestions } from '@rural-cargo/shared/wire';
-import { apiGet } from './client';
+import { get, type ApiCall } from './api-call';
 
-export async function fetchPlaces(q: string, near: LatLng | null): Promise<ListedPlace[]> {
-  return (await apiGet<Page<ListedPlace>>('/places', { q, lat: near?.lat, lng: near?.lng })).items;
-}
-
-export async function fetchPlacesAround({ lat, lng }: LatLng): Promise<ListedPlace[]> {
-  return (await apiGet<PlacesAround>('/places/around', { lat, lng })).places;
-}
-
-export function fetchViaSuggestions(stops: readonly LatLng[]): Promise<ViaSuggestions> {
-  return apiGet('/places/along', { stops: encodePolyline(stops) });
-}
+export const placesService = {
+  search: (q: string, near: LatLng | null): ApiCall<Page<ListedPlace>> =>
+    get('/places', { q, lat: near?.lat, lng: near?.lng }),
+  around: ({ lat, lng }: LatLng): ApiCall<PlacesAround> => get('/places/around', { lat, lng }),
+  along: (stops: readonly LatLng[]): ApiCall<ViaSuggestions> =>
+    get('/places/along', { stops: encodePolyline(stops) }),
+};

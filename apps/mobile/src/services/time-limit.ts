@@ -1,7 +1,6 @@
+import pTimeout from 'p-timeout';
+
 /** The result, or null if it fails or is late. */
 export function within<Result>(ms: number, work: Promise<Result>): Promise<Result | null> {
-  return new Promise((resolve) => {
-    const timer = setTimeout(() => resolve(null), ms);
-    void work.then(resolve, () => resolve(null)).finally(() => clearTimeout(timer));
-  });
+  return pTimeout(work, { milliseconds: ms }).catch(() => null);
 }

@@ -3,7 +3,7 @@ import { openedUserData, userDataFor } from '../offline/user-data';
 import { wipeUserStorage } from '../offline/user-storage';
 import { accountService } from '../services/account.service';
 import { request, send } from '../services/client';
-import { endSession, startSession, useSession } from './session.store';
+import { endSession, setSession, useSession } from './session.store';
 import { useSettings } from './settings.store';
 
 /** Throws an ApiError. */
@@ -20,7 +20,7 @@ export async function signIn(phone: string, code: string): Promise<void> {
   const role = user.roles.find((held) => held === settings.role) ?? user.roles[0] ?? null;
   useSettings.setState({ language, languageJustChosen: false, role });
 
-  await startSession(session);
+  await setSession(session);
   if (language !== user.language) {
     void (await userDataFor(session))?.queue.submit({ type: 'updateMe', input: { language } });
   }

@@ -1,8 +1,5 @@
 import { DAY_MS } from '@rural-cargo/shared';
-import { create } from 'zustand';
-import { persist } from 'zustand/middleware';
-import { userKey } from '../offline/user-storage';
-import { persistedAs } from './persisted';
+import { personalStore } from './persisted';
 
 const MOST_DRAFTS = 20;
 const DRAFT_LIFE_MS = 7 * DAY_MS;
@@ -18,26 +15,16 @@ export interface Draft {
 }
 
 /** Half-written forms, newest first. */
-const useDrafts = create(
-  persist(() => ({ drafts: [] as Draft[] }), {
-    ...persistedAs('drafts'),
-    merge: (stored) => ({
-      drafts: ((stored as { drafts: Draft[] } | undefined)?.drafts ?? []).filter(
-        ({ savedAt }) => Date.now() - savedAt < DRAFT_LIFE_MS,
-      ),
-    }),
-  }),
-);
+const useDrafts = personalStore<{ drafts: Draft[] }>('drafts', { drafts: [] });
 
-export async function openDrafts(userId: string): Promise<void> {
-  useDrafts.persist.setOptions({ name: userKey(userId, 'drafts') });
-  await useDrafts.persist.rehydrate();
-  // Unreadable storage must not leave the last person's drafts in place.
-  if (!useDrafts.persist.hasHydrated()) useDrafts.setState({ drafts: [] });
+export const openDrafts = useDrafts.open;
+
+function liveDrafts(): Draft[] {
+  return useDrafts.getState().drafts.filter(({ savedAt }) => Date.now() - savedAt < DRAFT_LIFE_MS);
 }
 
 export function findDraft(name: string): Draft | undefined {
-  return useDrafts.getState().drafts.find((draft) => draft.name === name);
+  return liveDrafts().find((draft) => draft.name === name);
 }
 
 /** The values of a draft that holds something which the person typed or chose. */
@@ -47,7 +34,7 @@ export function typedValues(name: string): object | undefined {
 }
 
 function draftsExcept(name: string): Draft[] {
-  return useDrafts.getState().drafts.filter((draft) => draft.name !== name);
+  return liveDrafts().filter((draft) => draft.name !== name);
 }
 
 /** For the form itself. Anything else goes through `replaceDraft`, which asks first. */

@@ -1,11 +1,10 @@
 import { DAY_MS } from '@rural-cargo/shared';
 import { distanceKm, type LatLng } from '@rural-cargo/shared/geo';
 import type { ListedPlace } from '@rural-cargo/shared/wire';
-import { create } from 'zustand';
-import { persist } from 'zustand/middleware';
-import { userKey } from '../offline/user-storage';
-import { fetchPlacesAround } from '../services/places.service';
-import { persistedAs } from './persisted';
+import { request } from '../services/client';
+import { placesService } from '../services/places.service';
+import { personalStore } from './persisted';
+import { useSession } from './session.store';
 
 const MOST_RECENT = 8;
 const SAME_AREA_KM = 10;
@@ -20,21 +19,10 @@ interface KeptPlaces {
   area: { centre: LatLng; savedAt: number; places: ListedPlace[] } | null;
 }
 
-const NOTHING_KEPT: KeptPlaces = { recent: { pickup: [], destination: [], stop: [] }, area: null };
-
-export const useKeptPlaces = create(
-  persist(() => NOTHING_KEPT, {
-    ...persistedAs<KeptPlaces>('places'),
-    merge: (stored) => (stored as KeptPlaces | undefined) ?? NOTHING_KEPT,
-  }),
-);
-
-export async function openKeptPlaces(userId: string): Promise<void> {
-  useKeptPlaces.persist.setOptions({ name: userKey(userId, 'places') });
-  await useKeptPlaces.persist.rehydrate();
-  // Unreadable storage must not leave the last person's places in view.
-  if (!useKeptPlaces.persist.hasHydrated()) useKeptPlaces.setState(NOTHING_KEPT);
-}
+export const useKeptPlaces = personalStore<KeptPlaces>('places', {
+  recent: { pickup: [], destination: [], stop: [] },
+  area: null,
+});
 
 export function rememberPlace(purpose: PlacePurpose, place: ListedPlace): void {
   const { recent } = useKeptPlaces.getState();
@@ -52,9 +40,9 @@ export async function keepPlacesAround({ lat, lng }: LatLng): Promise<void> {
   const { area } = useKeptPlaces.getState();
   const isFresh = area && Date.now() - area.savedAt < AREA_LIFE_MS;
   if (isFresh && distanceKm(area.centre, centre) < SAME_AREA_KM) return;
-  const owner = useKeptPlaces.persist.getOptions().name;
-  const places = await fetchPlacesAround(centre).catch(() => null);
-  if (places && owner === useKeptPlaces.persist.getOptions().name) {
-    useKeptPlaces.setState({ area: { centre, savedAt: Date.now(), places } });
+  const asker = useSession.getState().session?.token;
+  const around = await request(placesService.around(centre)).catch(() => null);
+  if (around && asker === useSession.getState().session?.token) {
+    useKeptPlaces.setState({ area: { centre, savedAt: Date.now(), places: around.places } });
   }
 }

@@ -4,7 +4,7 @@ import { readSecret, writeSecret } from './secret';
 
 export const useSession = create<{ session: Session | null }>(() => ({ session: null }));
 
-async function setSession(session: Session | null): Promise<void> {
+export async function setSession(session: Session | null): Promise<void> {
   useSession.setState({ session });
   // A phone that cannot store the session still works until the app closes.
   await writeSecret(session && JSON.stringify(session)).catch(() => undefined);
@@ -18,10 +18,6 @@ export async function restoreSession(): Promise<void> {
     // Android cannot decrypt a value that was restored from another phone's backup.
     await setSession(null);
   }
-}
-
-export function startSession(session: Session): Promise<void> {
-  return setSession(session);
 }
 
 /** Does nothing if another sign-in has replaced that token. */

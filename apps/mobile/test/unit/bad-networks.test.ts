@@ -8,6 +8,7 @@ import {
   OZAR,
   publishTrip,
 } from '../../../api/test/support/fixtures';
+import { get } from '../../src/services/api-call';
 import { device, storedCharacters } from './stand-ins/device';
 import { phoneUnderTest } from './support/phone-under-test';
 import { advance, book, cancel } from './support/requests';
@@ -65,7 +66,7 @@ test.each(['portal', 'cut_short'] as const)(
     phone.link.mischief = () => mischief;
     expect(await phone.app.queue.submit(book(100, trip))).toMatchObject({ status: 'pending' });
     expect(phone.app.waiting()).toHaveLength(1);
-    expect(phone.app.connection().online).toBe(false);
+    await expect.poll(() => phone.app.connection().online).toBe(false);
 
     phone.link.mischief = () => undefined;
     await phone.reconnectAndSend();
@@ -164,7 +165,7 @@ test('after a server restart the booking is fetched again and its room is joined
 test('a slow poll that lands after a newer event does not move the booking backwards', async () => {
   const { farmer, driver, booking } = await confirmedLoad(server);
   await phone.signIn(farmer);
-  const { cache, queries, client } = phone.app;
+  const { cache, queries } = phone.app;
   cache.putBooking(booking);
   let land = () => undefined as void;
   const held = new Promise<void>((resolve) => (land = resolve));
@@ -177,9 +178,15 @@ test('a slow poll that lands after a newer event does not move the booking backw
   land();
   await poll;
   expect(cache.booking(booking.id)?.status).toBe('picked_up');
+});
 
-  const first = await client.apiGet(`/bookings/${booking.id}/invoices`);
-  expect(await client.apiGet(`/bookings/${booking.id}/invoices`)).toEqual(first);
+test('a read that has not changed costs a 304', async () => {
+  const { farmer, booking } = await confirmedLoad(server);
+  await phone.signIn(farmer);
+  const { client } = phone.app;
+  const invoices = get(`/bookings/${booking.id}/invoices`);
+  const first = await client.request(invoices);
+  expect(await client.request(invoices)).toEqual(first);
   expect(phone.link.seen.findLast(({ call }) => call.endsWith('/invoices'))?.status).toBe(304);
 });
 

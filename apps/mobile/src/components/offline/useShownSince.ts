@@ -1,17 +1,11 @@
-import { notifyManager, useQueryClient } from '@tanstack/react-query';
-import { useCallback, useSyncExternalStore } from 'react';
+import { useCacheValue } from '../../hooks/useCacheValue';
 
 /** Every screen reads these, or they never change, so their age says nothing about the screen. */
 const AGELESS = ['me', 'info', 'inbox', 'route', 'places'];
 
 /** When the oldest data on screen was fetched, by the phone's clock. Null if there is none. */
 export function useShownSince(): number | null {
-  const cache = useQueryClient().getQueryCache();
-  const subscribe = useCallback(
-    (onChange: () => void) => cache.subscribe(notifyManager.batchCalls(onChange)),
-    [cache],
-  );
-  return useSyncExternalStore(subscribe, () => {
+  return useCacheValue((cache) => {
     const times = cache
       .findAll({ type: 'active' })
       .filter(

@@ -4,7 +4,7 @@ import type { Place } from '@rural-cargo/shared/wire';
 import { useState } from 'react';
 import { useDebounce } from 'use-debounce';
 import { ValidationError } from 'yup';
-import { useLastBooking } from '../../hooks/useLastBooking';
+import { useLastBooking } from '../../store/last-booking.store';
 import { useServerNow } from '../../hooks/useServerNow';
 import { useLastSearch } from '../../hooks/useTripSearch';
 import type { TripSearch } from '../../offline/cache/queries';

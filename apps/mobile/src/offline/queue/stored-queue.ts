@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { isActionType } from '../actions';
 import type { QueueState, QueueStorage } from './types';
 
@@ -28,7 +29,7 @@ export class StoredQueue {
   private stored: { text: string | null; state: QueueState } = { text: null, state: EMPTY };
   /** Facts that storage refused to take. They are written with the next change that it does take. */
   private unsaved: Change[] = [];
-  private lastTurn: Promise<unknown> = Promise.resolve();
+  private readonly inTurn = pLimit(1);
 
   constructor(
     private readonly storage: QueueStorage,
@@ -56,12 +57,6 @@ export class StoredQueue {
       if (state) this.show(state);
       return state !== null;
     });
-  }
-
-  private inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
-    const turn = this.lastTurn.then(work);
-    this.lastTurn = turn.catch(() => undefined);
-    return turn;
   }
 
   private async read(): Promise<QueueState> {

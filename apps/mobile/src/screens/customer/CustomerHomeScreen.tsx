@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { CustomerBookingCard } from '../../components/booking/CustomerBookingCard';
 import { Banner, EmptyState, Hero, ListScreen, Row, Section, Tile } from '../../components/ui';
 import { useBookings } from '../../hooks/useBookings';
-import { useLastBooking } from '../../hooks/useLastBooking';
+import { useLastBooking } from '../../store/last-booking.store';
 import { useUser } from '../../hooks/useUser';
 import type { ScreenProps } from '../../navigation/routes';
 

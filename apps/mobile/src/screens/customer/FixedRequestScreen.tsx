@@ -15,7 +15,7 @@ import { WhereAndWhen } from '../../components/request/WhereAndWhen';
 import { Button, Screen, Section } from '../../components/ui';
 import { useAction } from '../../hooks/useAction';
 import { useBookingPlaced } from '../../hooks/useBookingPlaced';
-import { useLastBooking } from '../../hooks/useLastBooking';
+import { useLastBooking } from '../../store/last-booking.store';
 import type { ScreenProps } from '../../navigation/routes';
 
 interface OtherWayProps {

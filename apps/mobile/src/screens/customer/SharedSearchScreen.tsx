@@ -9,7 +9,7 @@ import { SearchFields } from '../../components/search/SearchFields';
 import { SearchStart } from '../../components/search/SearchStart';
 import { useSearchForm } from '../../components/search/useSearchForm';
 import { ListScreen, Section } from '../../components/ui';
-import { useLastBooking } from '../../hooks/useLastBooking';
+import { useLastBooking } from '../../store/last-booking.store';
 import { withData } from '../../hooks/useRead';
 import { useServerNow } from '../../hooks/useServerNow';
 import { useTripSearch } from '../../hooks/useTripSearch';

@@ -1,0 +1,13 @@
+import type { NewSharedBooking } from '@rural-cargo/shared/wire';
+import { personalStore } from './persisted';
+
+export type LastBooking = Pick<NewSharedBooking, 'pickup' | 'drop' | 'items'>;
+
+/** The journey and load that this person last booked from this phone. */
+export const useLastBooking = personalStore<{ last: LastBooking | null }>('last-booking', {
+  last: null,
+});
+
+export function rememberBooking({ pickup, drop, items }: LastBooking): void {
+  useLastBooking.setState({ last: { pickup, drop, items } });
+}
