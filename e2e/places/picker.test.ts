@@ -28,7 +28,7 @@ test('a name typed at speed costs one request, and is a recent place after a rel
   await phone.page.clock.install();
   await phone.byId('pickup').click();
   await phone.field('Village, market or PIN').waitFor();
-  await phone.page.clock.pauseAt(Date.now() + 10_000);
+  await phone.page.clock.pauseAt(Date.now() + 60_000);
   await phone.field('Village, market or PIN').pressSequentially('kothure');
   await phone.page.clock.resume();
   await row(phone, 'Kothure').click();

@@ -1,16 +1,14 @@
-import { existsSync } from 'node:fs';
-import { join } from 'node:path';
+import { HOUR_MS, indiaDate } from '@rural-cargo/shared';
 import { afterAll, afterEach } from 'vitest';
 import { serverForFile } from '../../apps/api/test/support/file-server';
 import type { ServerOptions } from '../../apps/api/test/support/server';
 import { launchChromium } from './chromium';
 import { openPhone, type Phone, type PhoneOptions } from './phone';
+import { builtWebApp } from './web-app';
 
 export * from '../../apps/api/test/support/fixtures';
 export { auditScreen } from './audit';
 export type { Phone } from './phone';
-
-const WEB_APP = join(import.meta.dirname, '../../apps/mobile/dist/web');
 
 /** Each screen is audited in both: the plainest reading, and the one most likely to overflow. */
 export const READERS = [
@@ -20,13 +18,15 @@ export const READERS = [
 
 /** The real API and a browser for one test file. Phones are closed after each test. */
 export async function appForFile(options: ServerOptions = {}) {
-  if (!existsSync(WEB_APP))
-    throw new Error('There is no web build. Run: npm run build:web -w apps/mobile');
   const [server, browser] = await Promise.all([
-    serverForFile({ webApp: WEB_APP, ...options }),
+    serverForFile({ webApp: builtWebApp(), ...options }),
     launchChromium(),
   ]);
   const phones: Phone[] = [];
+
+  // "Tomorrow" must not become today half way through a test.
+  const now = server.clock.now().getTime();
+  if (indiaDate(now) !== indiaDate(now + HOUR_MS)) server.clock.advance(HOUR_MS);
 
   afterEach(async ({ task }) => {
     const folder = task.result?.state === 'fail' ? process.env.SCREENSHOTS : undefined;
