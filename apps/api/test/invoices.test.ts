@@ -1,3 +1,4 @@
+import { indiaDate, indiaTime } from '@rural-cargo/shared';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { financialYear, invoiceNumber } from '../src/billing/invoice-number';
@@ -93,6 +94,17 @@ describe.runIf(canReadPdfs)('the PDF', () => {
     const load = [driver.vehicle.regNo.slice(-4), 'Lasalgaon', 'Nashik', 'टमाटर', '<b>=1+1 & 5%'];
     const bill = [invoice.number, booking.ref, 'एकूण', '₹2,400', '₹114.29', '₹2,390'];
     for (const part of [...parties, ...load, ...bill]) expect(text).toContain(part);
+  });
+
+  test('gives the planned pickup on the proforma, and the real one on the invoice', async () => {
+    const { farmer, driver, booking } = await confirmedLoad(server);
+    const { invoices, events } = await advance(driver, booking, 'delivered');
+    const instants = [booking.pickupAt, events[1].at].map((at) => new Date(at));
+    for (const [index, at] of instants.entries()) {
+      const day = indiaDate(at).split('-').reverse().join('-');
+      const text = textOfPdf(await download(farmer, invoices[index]));
+      expect(text).toContain(`${day}, ${indiaTime(at)}`);
+    }
   });
 
   test('keeps names in every major script, each in its own font', async () => {

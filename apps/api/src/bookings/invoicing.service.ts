@@ -5,6 +5,7 @@ import type { Tx } from '../platform/context';
 import { follow } from '../platform/sql';
 import { partiesOf } from './booking-rules';
 import type { BookingRow } from './bookings.sql';
+import { selectStageEvents } from './stage-events.sql';
 
 /** The final invoice once there is a final amount, and a proforma before. Call it last: numbers take turns. */
 export async function invoiceBooking(tx: Tx, booking: BookingRow): Promise<void> {
@@ -12,6 +13,7 @@ export async function invoiceBooking(tx: Tx, booking: BookingRow): Promise<void>
   if (!driverId || !ownerId || !vehicleId) throw new Error('Only a confirmed booking is invoiced');
   const users = await usersById(tx, partiesOf(booking));
   const { regNo, type } = await getVehicle(tx, vehicleId);
+  const events = finalPaise === null ? [] : await selectStageEvents(tx.db, [booking.id]);
   await issueInvoice(tx, {
     kind: finalPaise === null ? 'proforma' : 'final',
     bookingId: booking.id,
@@ -23,7 +25,7 @@ export async function invoiceBooking(tx: Tx, booking: BookingRow): Promise<void>
     vehicle: { regNo, type },
     pickup: booking.pickup,
     drop: booking.dropOff,
-    pickupAt: booking.pickupAt,
+    pickupAt: events.find(({ stage }) => stage === 'picked_up')?.at ?? booking.pickupAt,
     items: booking.items,
     agreedPaise: farePaise,
     totalPaise: finalPaise ?? farePaise,

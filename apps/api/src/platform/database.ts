@@ -44,6 +44,9 @@ function openPostgres(config: Config, log: Logger): Database {
     connectionTimeoutMillis: 10_000,
     // A new connection must plan every statement again, which triples the time of a write.
     idleTimeoutMillis: 0,
+    // A server that freezes in a write must not hold its locks, nor the others' connections, for long.
+    lock_timeout: 10_000,
+    idle_in_transaction_session_timeout: 60_000,
     types,
   });
   // An error event with no listener would end the process when PostgreSQL restarts.

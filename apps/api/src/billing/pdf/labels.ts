@@ -3,7 +3,7 @@ import type { Language } from '@rural-cargo/shared';
 /** English, Hindi, Marathi. */
 const LABELS = {
   final: ['Invoice', 'बिल', 'बिल'],
-  proforma: ['Proforma invoice', 'कच्चा बिल', 'कच्चे बिल'],
+  proforma: ['Proforma invoice', 'अस्थायी बिल', 'तात्पुरते बिल'],
   date: ['Date', 'तारीख', 'तारीख'],
   booking: ['Booking', 'बुकिंग', 'बुकिंग'],
   pickupAt: ['Pickup time', 'माल भरने का समय', 'माल भरण्याची वेळ'],
@@ -27,9 +27,12 @@ const LABELS = {
   'mini-truck': ['Mini-truck', 'छोटा ट्रक', 'छोटा ट्रक'],
   truck: ['Truck', 'ट्रक', 'ट्रक'],
   kg: ['kg', 'किलो', 'किलो'],
-  bag: ['bag', 'बोरी', 'पोती'],
+  bag: ['bag', 'बोरी', 'पोते'],
+  bags: ['bags', 'बोरी', 'पोती'],
   crate: ['crate', 'क्रेट', 'क्रेट'],
+  crates: ['crates', 'क्रेट', 'क्रेट'],
   quintal: ['quintal', 'क्विंटल', 'क्विंटल'],
+  quintals: ['quintals', 'क्विंटल', 'क्विंटल'],
   finalNote: [
     'Pay the driver directly. This is not a receipt.',
     'पैसे सीधे ड्राइवर को दें। यह रसीद नहीं है।',

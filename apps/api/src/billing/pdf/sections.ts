@@ -85,7 +85,7 @@ export function drawItems(sheet: Sheet, { snapshot: { items, language } }: Invoi
   sheet.skip(8);
   drawHead();
   items.forEach(({ name, quantity, unit, weightKg }, index) => {
-    const amount = `${figure(quantity)} ${say(unit)}`;
+    const amount = `${figure(quantity)} ${say(unit === 'kg' || quantity === 1 ? unit : `${unit}s`)}`;
     const row = cells([String(index + 1), name, amount, `${figure(weightKg)} kg`], 'body');
     if (sheet.makeRoom(sheet.heightOf(row, look))) drawHead();
     sheet.row(row, look);
