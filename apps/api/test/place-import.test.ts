@@ -1,6 +1,8 @@
+import { distanceKm } from '@rural-cargo/shared/geo';
 import type { ListedPlace } from '@rural-cargo/shared/wire';
 import { expect, test } from 'vitest';
 import { importPlaces } from '../src/places/import.service';
+import { forEachRow } from '../src/places/place-file';
 import { nearestPlace } from '../src/places/places.service';
 import { serverForFile } from './support/file-server';
 
@@ -68,4 +70,38 @@ test('an imported market is told from its town, and a bundled one is not doubled
     marketId: 'kalwan-nashik',
   });
   expect((await search('Sinnar')).filter(({ label }) => label === 'Sinnar Market')).toHaveLength(1);
+});
+
+test('other work of the process goes on while a long file is read', async () => {
+  let rows = 0;
+  const rowsAtNextTurn = new Promise((resolve) => setImmediate(() => resolve(rows)));
+  await forEachRow(CLEAN + 'Rui,Niphad,Nashik,20.2,74.3,\n'.repeat(20_000), () => rows++);
+  expect(await rowsAtNextTurn).toBeLessThan(rows / 2);
+});
+
+/** 400 villages named Xa0 to Xa399, on a square about 20 km wide. */
+const crowdAt = ({ lat, lng }: typeof NEAR) =>
+  Array.from({ length: 400 }, (_, index) => ({
+    label: `Xa${index}`,
+    lat: lat + (Math.floor(index / 20) - 10) / 100,
+    lng: lng + ((index % 20) - 10) / 100,
+  }));
+const importCrowd = (places: ReturnType<typeof crowdAt>) =>
+  importVillages(
+    `name,district,lat,lng\n${places.map(({ label, lat, lng }) => `${label},D,${lat},${lng}\n`).join('')}`,
+  );
+
+test('the villages round a point are the nearest in km, where a degree east is short', async () => {
+  const centre = { lat: 34.5031, lng: 78.5017 };
+  const crowd = crowdAt({ lat: 34.5, lng: 78.5 });
+  await importCrowd(crowd);
+  const nearest = crowd.sort((a, b) => distanceKm(a, centre) - distanceKm(b, centre)).slice(0, 250);
+  const { places } = await farmer.get('/places/around', centre);
+  expect(places).toMatchObject(nearest.map(({ label }) => ({ label })));
+  expect(await nearestPlace(server.ctx, { lat: 15, lng: 69 })).toBeNull();
+});
+
+test('a whole name farther off is found among many near names that start with it', async () => {
+  await importCrowd([...crowdAt({ lat: 20.3, lng: 74.3 }), { label: 'Xa', lat: 19.45, lng: 74.1 }]);
+  expect((await search('xa')).map(({ label }) => label)).toContain('Xa');
 });

@@ -85,3 +85,12 @@ test('a free address takes the point of its village and names it once', () => {
   expect(placeLabel(address, 'mr')).toBe('Behind the school, निफाड');
   expect(addressAt('Mill road, niphad', NIPHAD).label).toBe('Mill road, niphad');
 });
+
+test('a short list of results is the start of a long one', () => {
+  for (const typed of ['p', 'ka', 'market', 'na ma']) {
+    const best = (limit: number) =>
+      searchPlaces([markets], parsePlaceQuery(typed), { near: NIPHAD, limit });
+    expect(best(2), typed).toEqual(best(MARKETS.length).slice(0, 2));
+    expect(best(2), typed).toHaveLength(2);
+  }
+});

@@ -1,9 +1,9 @@
-import { indexPlaces, MARKETS } from '@rural-cargo/shared/places';
+import { indexPlaces, MARKETS, type PlaceIndex } from '@rural-cargo/shared/places';
 import type { ListedPlace } from '@rural-cargo/shared/wire';
 import { readFileSync } from 'node:fs';
 import { gunzipSync } from 'node:zlib';
 import { assetPath } from '../platform/assets';
-import { Grid } from './grid';
+import { PointIndex } from './point-index';
 
 export interface Settlement extends ListedPlace {
   /** People, in thousands. 0 for a village, and 1 for a town whose count is not known. */
@@ -31,20 +31,25 @@ function toSettlement(line: string): Settlement {
   };
 }
 
-/** Built at first use, so that a server starts without paying for it. */
-function lazy<Value>(build: () => Value): () => Value {
-  let value: Value | undefined;
-  return () => (value ??= build());
+interface BundledPlaces {
+  settlements: PointIndex<Settlement>;
+  towns: PointIndex<Settlement>;
+  names: PlaceIndex;
 }
 
-const settlements = lazy(() =>
-  gunzipSync(readFileSync(assetPath('data/places.tsv.gz')))
-    .toString()
-    .split('\n')
-    .map(toSettlement),
-);
+function load(): BundledPlaces {
+  const lines = gunzipSync(readFileSync(assetPath('data/places.tsv.gz'))).toString();
+  const settlements = lines.split('\n').map(toSettlement);
+  return {
+    settlements: new PointIndex(settlements),
+    towns: new PointIndex(settlements.filter(({ kind }) => kind !== 'village')),
+    names: indexPlaces([...settlements, ...MARKETS]),
+  };
+}
 
-export const bundledTowns = lazy(() => settlements().filter(({ kind }) => kind !== 'village'));
-export const townGrid = lazy(() => new Grid(bundledTowns()));
-export const settlementGrid = lazy(() => new Grid(settlements()));
-export const bundledIndex = lazy(() => indexPlaces([...settlements(), ...MARKETS]));
+let loaded: BundledPlaces | undefined;
+
+/** The first call takes about half a second, so a server makes it before it listens. */
+export function bundledPlaces(): BundledPlaces {
+  return (loaded ??= load());
+}

@@ -4,7 +4,7 @@ import { areaKeys, keyOf, looseKey, wordsOf } from '@rural-cargo/shared/places';
 import { deflateSync, inflateSync } from 'node:zlib';
 import { transact, type Context } from '../platform/context';
 import { OperatorError } from '../platform/errors';
-import { cellOf } from './grid';
+import { cellOf } from './cells';
 import { analysePlaces, beginImport, upsertPlaces } from './import.sql';
 import { forEachRow, type PlaceCells } from './place-file';
 import type { ImportedKind, ImportedRow } from './places.sql';

@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { Readable } from 'node:stream';
+import { setImmediate } from 'node:timers/promises';
 import { gunzipSync } from 'node:zlib';
 import Papa from 'papaparse';
 import { OperatorError } from '../platform/errors';
@@ -44,10 +45,11 @@ function findHeader(text: string): { line: number; delimiter: string; headings: 
   throw new OperatorError(`No header row has all the columns ${REQUIRED.join(', ')}.`);
 }
 
-/** Given the whole text, the parser would hold every line of it at once. */
-function* piecesOf(text: string): Generator<string> {
+/** In pieces, so that the parser holds few lines at once and the database's sockets are served. */
+async function* piecesOf(text: string): AsyncGenerator<string> {
   for (let start = 0; start < text.length; start += PIECE_CHARS) {
     yield text.slice(start, start + PIECE_CHARS);
+    await setImmediate();
   }
 }
 

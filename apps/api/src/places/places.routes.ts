@@ -8,10 +8,13 @@ import {
   viaSuggestionsSchema,
 } from '@rural-cargo/shared/wire';
 import type { Feature } from '../platform/feature';
+import { bundledPlaces } from './bundled';
 import { findPlaces, placesAround } from './places.service';
 import { townsAlong } from './via-towns';
 
 export const placesFeature: Feature = {
+  start: async () => void bundledPlaces(),
+
   routes(api, ctx) {
     api.get(
       '/places',

@@ -1,5 +1,4 @@
-import { PAGE_SIZE } from '@rural-cargo/shared';
-import { distanceKm, nearestFirst, type LatLng } from '@rural-cargo/shared/geo';
+import { nearestFirst, type LatLng } from '@rural-cargo/shared/geo';
 import {
   areTwins,
   indexPlaces,
@@ -10,25 +9,28 @@ import {
 import type { ListedPlace, Page, Place, PlaceSearchQuery } from '@rural-cargo/shared/wire';
 import type { Context } from '../platform/context';
 import { pageOfList } from '../platform/paging';
-import { bundledIndex, settlementGrid, townGrid } from './bundled';
+import { bundledPlaces } from './bundled';
 import { marketId, marketLabel } from './market-names';
 import {
+  MOST_BY_NAME,
+  MOST_BY_PIN,
   selectByPin,
   selectCandidates,
-  selectVillagesNear,
+  selectNearestVillages,
   type ImportedPlace,
 } from './places.sql';
 
-const MOST_BY_NAME = 3 * PAGE_SIZE;
-const MOST_BY_PIN = 25 * PAGE_SIZE;
 const NEAR_KM = 30;
 const AROUND = { villages: 250, villageKm: 30, towns: 40, townKm: 80 };
 
-function toListed({ name, devanagari, pin, ...rest }: ImportedPlace): ListedPlace {
+function toListed({ kind, name, devanagari, area, pin, lat, lng }: ImportedPlace): ListedPlace {
   const place = {
-    ...rest,
+    kind,
     label: name,
     devanagari: devanagari ?? undefined,
+    area,
+    lat,
+    lng,
     pin: pin ?? undefined,
   };
   if (place.kind === 'village') return place;
@@ -43,8 +45,8 @@ function toListed({ name, devanagari, pin, ...rest }: ImportedPlace): ListedPlac
 
 function withNearTown(place: ListedPlace): ListedPlace {
   if (place.kind !== 'village') return place;
-  const town = townGrid()
-    .within(place, NEAR_KM)
+  const town = bundledPlaces()
+    .towns.within(place, NEAR_KM)
     .find((candidate) => !areTwins(candidate, place));
   return { ...place, nearTown: town && { label: town.label, devanagari: town.devanagari } };
 }
@@ -59,8 +61,8 @@ export async function findPlaces(
     ...query.readings.map((reading) => selectCandidates(ctx.database, reading, near)),
     query.pin ? selectByPin(ctx.db, query.pin) : [],
   ]);
-  const distinct = new Map(found.flat().map((row) => [JSON.stringify(row), row]));
-  const lists = [bundledIndex(), indexPlaces(Array.from(distinct.values(), toListed))];
+  const distinct = new Map(found.flat().map((row) => [Object.values(row).join(), row]));
+  const lists = [bundledPlaces().names, indexPlaces(Array.from(distinct.values(), toListed))];
   const limit = query.pin ? MOST_BY_PIN : MOST_BY_NAME;
   const page = pageOfList(searchPlaces(lists, query, { near, limit }), cursor);
   return { ...page, items: page.items.map(withNearTown) };
@@ -72,11 +74,8 @@ async function settlementsWithin(
   km: number,
   most: number,
 ): Promise<ListedPlace[]> {
-  const bundled = settlementGrid().within(centre, km).slice(0, most);
-  // Nothing beyond the last of a full list can displace it.
-  const farthest = bundled[most - 1];
-  const reachKm = farthest ? distanceKm(centre, farthest) : km;
-  const imported = (await selectVillagesNear(ctx.db, centre, reachKm, most))
+  const bundled = bundledPlaces().settlements.within(centre, km).slice(0, most);
+  const imported = (await selectNearestVillages(ctx.db, centre, most))
     .map(toListed)
     .filter((place) => !bundled.some((known) => areTwins(known, place)));
   return nearestFirst([...bundled, ...imported], centre, km).slice(0, most);
@@ -85,7 +84,7 @@ async function settlementsWithin(
 /** What a phone keeps for searching with no network: the nearest villages, and towns farther out. */
 export async function placesAround(ctx: Context, centre: LatLng): Promise<ListedPlace[]> {
   const villages = await settlementsWithin(ctx, centre, AROUND.villageKm, AROUND.villages);
-  const towns = townGrid().within(centre, AROUND.townKm).slice(0, AROUND.towns);
+  const towns = bundledPlaces().towns.within(centre, AROUND.townKm).slice(0, AROUND.towns);
   return Array.from(new Set([...villages, ...towns]), withNearTown);
 }
 

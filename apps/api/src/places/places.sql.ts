@@ -1,8 +1,9 @@
-import { boundsAround, RADIANS_PER_DEGREE, type LatLng } from '@rural-cargo/shared/geo';
+import { PAGE_SIZE } from '@rural-cargo/shared';
+import { RADIANS_PER_DEGREE, type LatLng } from '@rural-cargo/shared/geo';
 import type { Reading } from '@rural-cargo/shared/places';
 import { sql } from 'kysely';
 import type { Database, Db, Statement } from '../platform/database';
-import { cellsWithin } from './grid';
+import { cellsWithin } from './cells';
 
 export type ImportedKind = 'village' | 'market';
 
@@ -32,19 +33,38 @@ declare module '../platform/database' {
 
 const SHOWN = ['kind', 'name', 'devanagari', 'area', 'pin', 'lat', 'lng'] as const;
 
+export const MOST_BY_NAME = 3 * PAGE_SIZE;
+export const MOST_BY_PIN = 25 * PAGE_SIZE;
+
 const NEAR_KM = 40;
 /** With no point to rank from, any fixed one keeps the pages of a search in one order. */
 const MIDDLE_OF_INDIA = { lat: 22, lng: 79 };
 
-// "{" is the byte after "z".
-const startsWith = (column: string): string => `${column} >= $1 and ${column} < $1 || '{'`;
+/**
+ * A subquery hides a value from the planner, which then plans the statement once. Shown the values,
+ * it plans every call, and starts parallel workers for a null loose key.
+ */
+const hidden = (position: number, type: string): string => `(select $${position}::${type})`;
+const KEY = hidden(1, 'text');
+const LOOSE_KEY = hidden(2, 'text');
+const CELLS = `${hidden(4, 'integer[]')}::integer[]`;
+
+/** Keys hold digits and small letters: "!" comes before them all, and "{" after. */
+const startsWith = (column: string, end = `'{'`): string =>
+  `${column} >= ${KEY} and ${column} < ${KEY} || ${end}`;
 const nearby = (test: string): string =>
-  `select * from imported_places where cell = any($4) and ${test}`;
+  `select * from imported_places where cell = any(${CELLS}) and ${test}`;
 const anywhere = (test: string, order: string): string =>
-  `select * from imported_places where ${test} order by ${order} limit $8`;
+  `select * from imported_places where ${test} order by ${order} limit ${hidden(8, 'integer')}`;
 const best = (rows: string, most: number): string => `(
   select ${SHOWN.join(', ')} from (${rows}) as found where strpos(area_keys, $3) > 0
   order by key = $1 desc, (lat - $5) * (lat - $5) + (lng - $6) * (lng - $6) * $7 limit ${most})`;
+
+/**
+ * For a key too short to have a loose form, a far name that only starts with it cannot displace a
+ * full list of near ones. Reading those would be most of the statement's work.
+ */
+const FAR_END = `(select case when ${LOOSE_KEY} is null and count(*) = ${MOST_BY_NAME} then '!' else '{' end from near)`;
 
 /**
  * Every match near the point is weighed, but only so many from the whole country. A name so common
@@ -53,16 +73,14 @@ const best = (rows: string, most: number): string => `(
 const CANDIDATES: Statement = {
   name: 'place-candidates',
   text: [
-    best(nearby(startsWith('key')), 60),
+    `with near as ${best(nearby(startsWith('key')), MOST_BY_NAME)} select * from near`,
     best(nearby(startsWith('tail_key')), 20),
-    best(nearby('loose_key = $2'), 10),
-    best(anywhere(startsWith('key'), 'key'), 60),
+    best(nearby(`loose_key = ${LOOSE_KEY}`), 10),
+    best(anywhere(startsWith('key', FAR_END), 'key'), MOST_BY_NAME),
     best(anywhere(`kind = 'market' and ${startsWith('key')}`, 'key'), 10),
-    best(anywhere('loose_key = $2', 'cell'), 20),
+    best(anywhere(`loose_key = ${LOOSE_KEY}`, 'cell'), 20),
   ].join(' union '),
 };
-
-const lngWeight = ({ lat }: LatLng): number => Math.cos(lat * RADIANS_PER_DEGREE) ** 2;
 
 export function selectCandidates(
   database: Database,
@@ -77,30 +95,31 @@ export function selectCandidates(
     near ? cellsWithin(near, NEAR_KM) : [],
     centre.lat,
     centre.lng,
-    lngWeight(centre),
+    Math.cos(centre.lat * RADIANS_PER_DEGREE) ** 2,
     areaKey ? 3000 : 800,
   ]);
 }
 
 export function selectByPin(db: Db, pin: string): Promise<ImportedPlace[]> {
-  return db.selectFrom('importedPlaces').select(SHOWN).where('pin', '=', pin).limit(500).execute();
-}
-
-/** Nearest first, from the box that holds the circle. */
-export function selectVillagesNear(
-  db: Db,
-  centre: LatLng,
-  km: number,
-  most: number,
-): Promise<ImportedPlace[]> {
-  const { south, west, north, east } = boundsAround(centre, km);
   return db
     .selectFrom('importedPlaces')
     .select(SHOWN)
-    .where('cell', 'in', cellsWithin(centre, km))
-    .where('kind', '=', 'village')
-    .where((where) => where.between('lat', south, north).and(where.between('lng', west, east)))
-    .orderBy(sql`(lat - ${centre.lat}) ^ 2 + (lng - ${centre.lng}) ^ 2 * ${lngWeight(centre)}`)
-    .limit(most)
+    .where('pin', '=', pin)
+    .limit(MOST_BY_PIN)
+    .execute();
+}
+
+/** However far away they are. */
+export function selectNearestVillages(
+  db: Db,
+  { lat, lng }: LatLng,
+  most: number,
+): Promise<ImportedPlace[]> {
+  return db
+    .selectFrom('importedPlaces')
+    .select(SHOWN)
+    .where('kind', '=', sql.lit('village' as const))
+    .orderBy(sql`mercator(lat, lng) <-> mercator(${lat}, ${lng})`)
+    .limit(sql.lit(most))
     .execute();
 }

@@ -8,7 +8,7 @@ import {
 } from '@rural-cargo/shared/geo';
 import type { ViaSuggestions } from '@rural-cargo/shared/wire';
 import { Refusal } from '../platform/errors';
-import { bundledTowns, type Settlement } from './bundled';
+import { bundledPlaces, type Settlement } from './bundled';
 
 const MOST_SUGGESTIONS = 10;
 const LEAST_GAP_KM = 8;
@@ -28,9 +28,9 @@ interface Candidate {
 
 function candidatesOn(leg: number, from: LatLng, to: LatLng): Candidate[] {
   const legKm = distanceKm(from, to);
-  return bundledTowns().flatMap((place) => {
+  return bundledPlaces().towns.all.flatMap((place) => {
     const fromKm = distanceKm(from, place);
-    if (fromKm > legKm) return [];
+    if (fromKm >= legKm) return [];
     const toKm = distanceKm(place, to);
     const detour = ((fromKm + toKm) / legKm - 1) / MOST_DETOUR;
     if (detour > 1 || toKm > legKm) return [];

@@ -5,3 +5,4 @@ export * from './markets';
 export * from './place-index';
 export * from './query';
 export * from './search';
+export * from './twins';

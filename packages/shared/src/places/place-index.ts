@@ -1,8 +1,8 @@
 import type { ListedPlace } from '../wire/places';
 import { keyOf, looseKey, wordsOf } from './fold';
 
-export interface IndexedName<Entry extends ListedPlace> {
-  place: Entry;
+export interface IndexedName {
+  place: ListedPlace;
   spelling: string;
   key: string;
   loose: string;
@@ -12,19 +12,17 @@ export interface IndexedName<Entry extends ListedPlace> {
   isTail: boolean;
 }
 
-export interface PlaceIndex<Entry extends ListedPlace = ListedPlace> {
-  places: readonly Entry[];
+export interface PlaceIndex {
+  places: readonly ListedPlace[];
   /** Names by the first letter of their loose key, which every kind of match shares. */
-  shelves: Map<string, IndexedName<Entry>[]>;
+  shelves: Map<string, IndexedName[]>;
 }
 
 /** A lone c may yet become Cuttack or Chakan. */
-export const shelfOf = (key: string): string => looseKey(key.charAt(0)).replace('c', 'k');
+export const shelfOf = (loose: string): string => loose.charAt(0).replace('c', 'k');
 
-export function indexPlaces<Entry extends ListedPlace>(
-  places: readonly Entry[],
-): PlaceIndex<Entry> {
-  const shelves = new Map<string, IndexedName<Entry>[]>();
+export function indexPlaces(places: readonly ListedPlace[]): PlaceIndex {
+  const shelves = new Map<string, IndexedName[]>();
   for (const place of places) {
     for (const name of [place.label, place.devanagari ?? '', ...(place.aliases ?? [])]) {
       const words = wordsOf(name);
@@ -33,7 +31,7 @@ export function indexPlaces<Entry extends ListedPlace>(
         const key = keyOf(part);
         const loose = looseKey(key);
         const firstWordKey = part.length > 1 ? keyOf(part.slice(0, 1)) : key;
-        const letter = shelfOf(key);
+        const letter = shelfOf(loose);
         const shelf = shelves.get(letter) ?? [];
         shelf.push({ place, spelling: part.join(''), key, loose, firstWordKey, isTail: start > 0 });
         shelves.set(letter, shelf);

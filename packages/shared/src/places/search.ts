@@ -1,8 +1,10 @@
 import { distanceKm, type LatLng } from '../geo/distance';
 import type { ListedPlace, PlaceKind } from '../wire/places';
-import { keyOf, looseKey, nameKey, wordsOf } from './fold';
+import { keyOf, looseKey, wordsOf } from './fold';
 import { shelfOf, type IndexedName, type PlaceIndex } from './place-index';
 import type { PlaceQuery, Reading } from './query';
+import { Shortlist } from './shortlist';
+import { areTwins } from './twins';
 
 interface SearchOptions {
   near: LatLng | null;
@@ -20,11 +22,12 @@ const COST = {
   mostForPrefix: 7,
   ignoredWords: 1,
   wanted: -4,
+  pinAndName: -8,
+  pinAlone: 7,
 };
-const TWIN_KM = { market: 15, other: 3 };
 
 /** The more is typed, the surer it is that a name that goes on is not the one meant. */
-function nameCost(name: IndexedName<ListedPlace>, reading: Reading): number | null {
+function nameCost(name: IndexedName, reading: Reading): number | null {
   const tail = name.isTail ? COST.tail : 0;
   const spelt = name.spelling.startsWith(reading.spelling);
   if (name.key === reading.key) {
@@ -59,60 +62,44 @@ function contextCost(place: ListedPlace, reading: Reading, isWhole: boolean): nu
   return isWhole ? 0 : COST.ignoredWords;
 }
 
-function matchesIn<Entry extends ListedPlace>(
-  index: PlaceIndex<Entry>,
+function placeCost(place: ListedPlace, { near, marketsFirst }: SearchOptions): number {
+  const ofKind = marketsFirst && place.kind === 'market' ? COST.wanted : KIND_COST[place.kind];
+  return ofKind + (near ? Math.log2(2 + distanceKm(near, place)) : 0);
+}
+
+/** A place may match several times, by different names or readings. */
+function forEachMatch(
+  index: PlaceIndex,
   { pin, readings }: PlaceQuery,
-): Map<Entry, number> {
-  const costs = new Map<Entry, number>();
+  take: (place: ListedPlace, cost: number) => void,
+): void {
   readings.forEach((reading, order) => {
-    for (const name of index.shelves.get(shelfOf(reading.key)) ?? []) {
+    for (const name of index.shelves.get(shelfOf(looseKey(reading.key))) ?? []) {
       const ofName = nameCost(name, reading);
       const ofContext = ofName === null ? null : contextCost(name.place, reading, order === 0);
       if (ofName === null || ofContext === null) continue;
-      costs.set(name.place, Math.min(ofName + ofContext, costs.get(name.place) ?? Infinity));
+      take(name.place, ofName + ofContext + (name.place.pin === pin ? COST.pinAndName : 0));
     }
   });
-  if (pin === null) return costs;
-  for (const place of index.places) {
-    if (place.pin !== pin) continue;
-    const byName = costs.get(place);
-    costs.set(place, byName === undefined ? COST.loose : byName + 2 * COST.wanted);
-  }
-  return costs;
-}
-
-/** One place as two lists give it: much the same name at much the same point. */
-export function areTwins(one: ListedPlace, other: ListedPlace): boolean {
-  return (
-    (one.kind === 'market') === (other.kind === 'market') &&
-    distanceKm(one, other) <= (one.kind === 'market' ? TWIN_KM.market : TWIN_KM.other) &&
-    looseKey(nameKey(one.label)) === looseKey(nameKey(other.label))
-  );
+  if (pin === null) return;
+  for (const place of index.places) if (place.pin === pin) take(place, COST.pinAlone);
 }
 
 /** The best matches of all the lists. A place that several lists hold comes from the earliest. */
-export function searchPlaces<Entry extends ListedPlace>(
-  indexes: readonly PlaceIndex<Entry>[],
+export function searchPlaces(
+  indexes: readonly PlaceIndex[],
   query: PlaceQuery,
-  { near, limit, marketsFirst = false }: SearchOptions,
-): Entry[] {
-  const matches: { place: Entry; list: number; cost: number }[] = [];
+  options: SearchOptions,
+): ListedPlace[] {
+  const shortlist = new Shortlist(options.limit * indexes.length);
   indexes.forEach((index, list) =>
-    matchesIn(index, query).forEach((cost, place) => {
-      const ofKind = marketsFirst && place.kind === 'market' ? COST.wanted : KIND_COST[place.kind];
-      const ofDistance = near ? Math.log2(2 + distanceKm(near, place)) : 0;
-      matches.push({ place, list, cost: cost + ofKind + ofDistance });
-    }),
+    forEachMatch(index, query, (place, cost) =>
+      shortlist.offer(place, list, cost + placeCost(place, options)),
+    ),
   );
-  const most = limit * indexes.length;
-  // One letter matches thousands, and bare numbers sort far faster than objects.
-  const highestCost = new Float64Array(matches.map(({ cost }) => cost)).sort()[most] ?? Infinity;
-  const hits = matches
-    .filter(({ cost }) => cost <= highestCost)
-    .sort((a, b) => a.cost - b.cost || a.place.lat - b.place.lat || a.place.lng - b.place.lng)
-    .slice(0, most);
+  const hits = shortlist.ranked();
   return hits
     .filter((hit) => !hits.some(({ list, place }) => list < hit.list && areTwins(place, hit.place)))
-    .slice(0, limit)
+    .slice(0, options.limit)
     .map(({ place }) => place);
 }

@@ -20,4 +20,8 @@ export const places = [
   `create index on imported_places (cell, tail_key) where tail_key is not null`,
   `create index on imported_places (loose_key, cell)`,
   `create index on imported_places (pin) where pin is not null`,
+  // On this map a kilometre is as long northward as eastward, so an index can give the nearest.
+  `create function mercator(lat float8, lng float8) returns point language sql immutable
+    return point(radians(lng), asinh(tan(radians(lat))))`,
+  `create index on imported_places using spgist (mercator(lat, lng)) where kind = 'village'`,
 ];

@@ -1,4 +1,4 @@
-import { boundsAround, nearestFirst, type LatLng } from '@rural-cargo/shared/geo';
+import { boundsAround, type LatLng } from '@rural-cargo/shared/geo';
 
 const CELLS_PER_DEGREE = 4;
 const COLUMNS = 1000;
@@ -19,22 +19,4 @@ export function cellsWithin(centre: LatLng, km: number): number[] {
     }
   }
   return cells;
-}
-
-export class Grid<Point extends LatLng> {
-  private readonly cells = new Map<number, Point[]>();
-
-  constructor(points: Point[]) {
-    for (const point of points) {
-      const cell = this.cells.get(cellOf(point)) ?? [];
-      cell.push(point);
-      this.cells.set(cellOf(point), cell);
-    }
-  }
-
-  /** Nearest first. */
-  within(centre: LatLng, km: number): Point[] {
-    const points = cellsWithin(centre, km).flatMap((cell) => this.cells.get(cell) ?? []);
-    return nearestFirst(points, centre, km);
-  }
 }
