@@ -1,4 +1,5 @@
 import { HOUR_MS, indiaDate } from '@rural-cargo/shared';
+import { join } from 'node:path';
 import { afterAll, afterEach } from 'vitest';
 import { serverForFile } from '../../apps/api/test/support/file-server';
 import type { ServerOptions } from '../../apps/api/test/support/server';
