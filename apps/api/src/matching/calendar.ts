@@ -21,40 +21,61 @@ interface LoadedDay {
   index: DayIndex;
   /** The index holds every change up to here. */
   bookmark: Bookmark;
-  /** When its last round of catching up began, on the monotonic clock. */
+  /** When the load or round that last brought it up to date began, on the monotonic clock. */
   checkedAt: number;
 }
 
 /**
- * This server's days, each loaded when it is first asked for. Before a search reads one, a round
- * of catching up applies what any server has committed. Searches that come within a
- * read lease of each other share a round.
+ * This server's days, each loaded when it is first asked for. A round of catching up applies what
+ * any server has committed. Rounds run one at a time, and searches within a lease share one.
  */
 export class Calendar {
   private readonly loading = new Map<number, Promise<LoadedDay>>();
+  private readonly filling = new Set<DayIndex>();
   private readonly loaded = new Map<number, LoadedDay>();
   private readonly otherDays = new LRUCache<number, true>({
     max: OTHER_DAYS_KEPT,
     dispose: (_value, day) => this.isKept(day) || this.loaded.delete(day),
   });
   private latestNow = 0;
-  private lastRound: Promise<unknown> = Promise.resolve();
-  private nextRound?: { days: Set<LoadedDay>; done: Promise<void> };
+  private lastRoundBegan = -Infinity;
+  private round?: Promise<void>;
 
   constructor(private readonly ctx: Context) {}
 
-  /** Each day that the returned function gives holds all that was acknowledged before this call. */
-  asOf(now: number): OpenDay {
+  /**
+   * Gives what `look` finds in days that hold every write acknowledged before this call. It looks
+   * while the database is being asked for changes, and again only if a day that it opened had some.
+   */
+  async read<Found>(now: number, look: (open: OpenDay) => Promise<Found>): Promise<Found> {
     this.follow(now);
-    const leasedSince = performance.now() - READ_LEASE_MS;
-    return async (number) => {
-      if (!this.isKept(number)) this.otherDays.set(number, true);
-      for (;;) {
-        const day = this.loaded.get(number) ?? (await this.loadOnce(number));
-        if (day.checkedAt < leasedSince) await this.joinNextRound(day);
-        if (day.checkedAt >= leasedSince) return day.index;
-      }
-    };
+    const since = performance.now() - READ_LEASE_MS;
+    const opened: { day: LoadedDay; edition: number }[] = [];
+    const [, found] = await Promise.all([
+      this.finishRoundAfter(since),
+      look(async (number) => {
+        const day = this.get(number) ?? (await this.loadOnce(number));
+        opened.push({ day, edition: day.index.edition });
+        return day.index;
+      }),
+    ]);
+    const stands = opened.every(
+      ({ day, edition }) => day.checkedAt > since && day.index.edition === edition,
+    );
+    return stands ? found : look((number) => this.openCheckedAfter(since, number));
+  }
+
+  private async openCheckedAfter(since: number, number: number): Promise<DayIndex> {
+    for (;;) {
+      const day = this.get(number) ?? (await this.loadOnce(number));
+      if (day.checkedAt <= since) await this.finishRoundAfter(performance.now());
+      if (day.checkedAt > since) return day.index;
+    }
+  }
+
+  private get(day: number): LoadedDay | undefined {
+    if (!this.isKept(day)) this.otherDays.set(day, true);
+    return this.loaded.get(day);
   }
 
   private isKept(day: number): boolean {
@@ -70,6 +91,14 @@ export class Calendar {
     for (const day of this.loaded.keys()) if (setBack || day < dayOf(now)) this.loaded.delete(day);
   }
 
+  /** The bytes of routes that may still be taken into memory. */
+  private room(): number {
+    let bytes = this.ctx.config.SEARCH_ROUTES_MB * 2 ** 20;
+    for (const { index } of this.loaded.values()) bytes -= index.routeBytes;
+    for (const index of this.filling) bytes -= index.routeBytes;
+    return bytes;
+  }
+
   private loadOnce(day: number): Promise<LoadedDay> {
     const loading = this.loading.get(day) ?? this.load(day).finally(() => this.loading.delete(day));
     this.loading.set(day, loading);
@@ -79,58 +108,47 @@ export class Calendar {
   /** Reads in batches, so that other calls are served meanwhile. The bookmark covers that time. */
   private async load(day: number): Promise<LoadedDay> {
     const { db } = this.ctx;
-    const loaded = {
-      index: new DayIndex(day),
-      bookmark: await takeBookmark(db),
-      checkedAt: -Infinity,
-    };
+    const index = new DayIndex(day);
+    const loaded = { index, checkedAt: performance.now(), bookmark: await takeBookmark(db) };
     const from = Math.max(startOfDay(day), this.latestNow - CLOCK_SLACK_MS);
-    await readTripsOnRoad(db, from, startOfDay(day + 1), (rows) => loaded.index.update(rows));
+    this.filling.add(index);
+    await readTripsOnRoad(db, from, startOfDay(day + 1), (rows) =>
+      index.update(rows, this.room()),
+    ).finally(() => this.filling.delete(index));
     if (this.isKept(day) || this.otherDays.has(day)) this.loaded.set(day, loaded);
     return loaded;
   }
 
-  /** A round takes in every loaded day, and this one even if it is dropped meanwhile. */
-  private joinNextRound(day: LoadedDay): Promise<void> {
-    if (!this.nextRound) {
-      const days = new Set<LoadedDay>();
-      const done = this.lastRound.then(() => {
-        this.nextRound = undefined;
-        return this.runRound(days);
-      });
-      this.nextRound = { days, done };
-      // The searches that wait on a failed round report its error; the next round still runs.
-      this.lastRound = done.catch(() => undefined);
+  private async finishRoundAfter(since: number): Promise<void> {
+    while (this.lastRoundBegan <= since) {
+      await (this.round ??= this.runRound().finally(() => (this.round = undefined)));
     }
-    this.nextRound.days.add(day);
-    return this.nextRound.done;
   }
 
-  private async runRound(days: Set<LoadedDay>): Promise<void> {
+  private async runRound(): Promise<void> {
     const began = performance.now();
-    for (const day of this.loaded.values()) days.add(day);
     let earliest: Bookmark | undefined;
-    for (const [since, group] of groupBy([...days], ({ bookmark }) => bookmark)) {
-      const reached = await this.catchUp(group, since);
+    for (const [since, days] of groupBy([...this.loaded.values()], ({ bookmark }) => bookmark)) {
+      const reached = await this.catchUp(days, since);
       // All take one bookmark, so that the next round is one query. A change seen twice is harmless.
       earliest ??= reached;
-      for (const day of group) {
+      for (const day of days) {
         if (reached && earliest) [day.bookmark, day.checkedAt] = [earliest, began];
         if (!reached || day.index.isWorn) this.loaded.delete(day.index.day);
       }
     }
+    this.lastRoundBegan = began;
   }
 
   private async catchUp(days: LoadedDay[], since: Bookmark): Promise<Bookmark | undefined> {
     const { database } = this.ctx;
     const changes = await selectChanges(database, since);
-    if (!changes) return undefined;
-    const subjects = [...new Set(changes.subjects)];
+    const subjects = [...new Set(changes?.subjects)];
     while (subjects.length > 0) {
       const some = subjects.splice(-SUBJECTS_A_QUERY);
       const rows = await selectTouchedTrips(database, some, this.latestNow - CLOCK_SLACK_MS);
-      for (const { index } of days) index.update(rows);
+      for (const { index } of days) index.update(rows, this.room());
     }
-    return { epoch: since.epoch, snapshot: changes.snapshot };
+    return changes?.reached;
   }
 }

@@ -1,13 +1,17 @@
-import { SHARED_HIRE } from '@rural-cargo/shared';
-import { createGrid, findRide, type Journey, type Ride } from '@rural-cargo/shared/geo';
+import {
+  findRide,
+  packPolyline,
+  type Journey,
+  type PackedRoute,
+  type Ride,
+} from '@rural-cargo/shared/geo';
+import { CellLists } from './cell-lists';
 import { dayOf } from './days';
-import { IntList } from './int-list';
+import { toSteps } from './route-steps';
 import type { TripRow, UnlistedTrip } from './searchable-trips.sql';
 import { TripRecords, type Departure, type Listing } from './trip-records';
 
-const GRID = createGrid(0.2, SHARED_HIRE.corridorKm);
-/** About 4 MB of records. */
-const TOLERATED_WASTE = 1_000_000;
+const TOLERATED_WASTE_BYTES = 2 ** 20;
 
 export interface Wanted {
   journey: Journey;
@@ -16,62 +20,98 @@ export interface Wanted {
   after?: Departure;
 }
 
-export interface Match {
+/** It has no ride if its route is not in memory, and so is still to be checked. */
+export interface Candidate {
   trip: Listing;
-  ride: Ride;
+  ride?: Ride;
 }
 
 /** The searchable trips that are on the road during one day, by the cells near their routes. */
 export class DayIndex {
+  /** Rises with every change. */
+  edition = 0;
+  routeBytes = 0;
   private readonly records = new TripRecords();
-  private readonly recordsByCell = new Map<number, IntList>();
-  private waste = 0;
+  private readonly cells = new CellLists();
+  private wasteBytes = 0;
 
   constructor(readonly day: number) {}
 
   /** Records are never removed, so a day with many replaced ones is better loaded again. */
   get isWorn(): boolean {
-    return this.waste > Math.max(TOLERATED_WASTE, this.records.size / 2);
+    return this.wasteBytes > Math.max(TOLERATED_WASTE_BYTES, this.records.bytes / 2);
   }
 
-  update(rows: (TripRow | UnlistedTrip)[]): void {
+  /** Keeps new routes in memory until they have taken `room` bytes. */
+  update(rows: (TripRow | UnlistedTrip)[], room: number): void {
+    const mostRouteBytes = this.routeBytes + room;
     for (const row of rows) {
       const known = this.records.find(row.id);
+      const belongs =
+        row.routeId !== null && dayOf(row.departAt) <= this.day && dayOf(row.arriveAt) >= this.day;
+      if (known !== undefined || belongs) this.edition++;
       if (known !== undefined) this.records.unlist(known);
-      if (row.routeId === null) continue;
-      if (dayOf(row.departAt) > this.day || dayOf(row.arriveAt) < this.day) continue;
-      if (known !== undefined && this.records.canHold(known, row)) this.records.list(known, row);
-      else this.add(row, known);
+      if (!belongs) continue;
+      if (known !== undefined && this.records.canHold(known, row)) {
+        this.records.list(known, row);
+        continue;
+      }
+      if (known !== undefined) this.wasteBytes += this.records.bytesOf(known);
+      this.add(row, mostRouteBytes - this.routeBytes);
     }
   }
 
-  /** In order of departure, then id. The exact check runs only until there are enough. */
-  find({ journey, grams, now, after }: Wanted, most: number): Match[] {
+  /** In order of departure, then id, until `most` are sure to match. */
+  first(wanted: Wanted, most: number): Candidate[] {
+    const passing: number[] = [];
+    this.cells.visitPassing(wanted.journey, (record) => void passing.push(record));
+    const open = passing.filter((record) => this.isOpen(record, wanted));
+    const candidates: Candidate[] = [];
+    let sure = 0;
+    for (const batch of this.records.inOrder(open)) {
+      if (batch.some((record) => this.consider(record, wanted, candidates) && ++sure === most))
+        break;
+    }
+    return candidates;
+  }
+
+  /** In any order, until one is sure to match. */
+  any(wanted: Wanted): Candidate[] {
+    const candidates: Candidate[] = [];
+    this.cells.visitPassing(
+      wanted.journey,
+      (record) => this.isOpen(record, wanted) && this.consider(record, wanted, candidates),
+    );
+    return candidates.slice(candidates.at(-1)?.ride ? -1 : 0);
+  }
+
+  /** The ride on this route, if the trip is listed for it on this day. */
+  rideOn(route: PackedRoute, departAt: number, { journey, now }: Wanted): Ride | undefined {
+    const ride = findRide(route, journey, departAt, now);
+    if (typeof ride === 'string') return undefined;
+    return dayOf(departAt) === this.day || dayOf(ride.pickupAt) === this.day ? ride : undefined;
+  }
+
+  private isOpen(record: number, { grams, now, after }: Wanted): boolean {
+    return (
+      this.records.canTake(record, grams, now) && (!after || this.records.follows(record, after))
+    );
+  }
+
+  /** Adds the trip to the candidates if it may match, and tells whether it is sure to. */
+  private consider(record: number, wanted: Wanted, candidates: Candidate[]): boolean {
     const { records } = this;
-    const nearPickup = this.recordsByCell.get(GRID.cellOf(journey.pickup.place));
-    const nearDrop = nearPickup && this.recordsByCell.get(GRID.cellOf(journey.drop.place));
-    if (!nearPickup || !nearDrop) return [];
-
-    const matches: Match[] = [];
-    for (const record of records.sort(nearPickup.sharedWith(nearDrop))) {
-      if (!records.canTake(record, grams, now)) continue;
-      if (after && !records.follows(record, after)) continue;
-      const departAt = records.departAt(record);
-      const ride = findRide(records.route(record), journey, departAt, now);
-      if (typeof ride === 'string') continue;
-      if (dayOf(departAt) !== this.day && dayOf(ride.pickupAt) !== this.day) continue;
-      if (matches.push({ trip: records.listing(record), ride }) === most) break;
-    }
-    return matches;
+    const route = records.route(record);
+    const ride = route && this.rideOn(route, records.departAt(record), wanted);
+    if (ride || !route) candidates.push({ trip: records.listing(record), ride });
+    return ride !== undefined;
   }
 
-  private add(row: TripRow, replaced?: number): void {
-    if (replaced !== undefined) this.waste += this.records.route(replaced).length;
-    const record = this.records.add(row);
-    for (const cell of GRID.cellsNear(this.records.route(record))) {
-      let records = this.recordsByCell.get(cell);
-      if (!records) this.recordsByCell.set(cell, (records = new IntList()));
-      records.push(record);
-    }
+  private add(row: TripRow, room: number): void {
+    const route = packPolyline(row.polyline);
+    const steps = toSteps(route);
+    const bytes = steps.length * Int32Array.BYTES_PER_ELEMENT;
+    if (bytes <= room) this.routeBytes += bytes;
+    this.cells.add(this.records.add(row, bytes <= room ? steps : []), route);
   }
 }

@@ -19,16 +19,4 @@ export class IntList {
     const position = this.extend(1);
     this.values[position] = value;
   }
-
-  /** Both lists must be in ascending order. */
-  sharedWith(other: IntList): number[] {
-    const shared: number[] = [];
-    const { values, length } = other;
-    for (let mine = 0, theirs = 0; mine < this.length && theirs < length; mine++) {
-      const value = this.values[mine]!;
-      while (theirs < length && values[theirs]! < value) theirs++;
-      if (theirs < length && values[theirs] === value) shared.push(value);
-    }
-    return shared;
-  }
 }

@@ -1,11 +1,5 @@
 import { indiaDate, indiaInstant, PAGE_SIZE, toGrams, toKg, toRupees } from '@rural-cargo/shared';
-import {
-  decodePolyline,
-  findRide,
-  journeyBetween,
-  packRoute,
-  type LatLng,
-} from '@rural-cargo/shared/geo';
+import { findRide, journeyBetween, packPolyline, type LatLng } from '@rural-cargo/shared/geo';
 import type { TripMatch, TripSearchQuery, TripSearchResult } from '@rural-cargo/shared/wire';
 import { perServer, type Context } from '../platform/context';
 import { Refusal } from '../platform/errors';
@@ -13,8 +7,9 @@ import { decodeCursor, encodeCursor } from '../platform/paging';
 import { polylineOf } from '../roads/roads.service';
 import { Calendar, DAYS_KEPT_AHEAD, type OpenDay } from './calendar';
 import { deleteOldChanges } from './changes.sql';
-import type { Match, Wanted } from './day-index';
+import type { Wanted } from './day-index';
 import { dayOf, startOfDay } from './days';
+import { settle, type Match } from './matches';
 
 const NEAREST_DATES = 3;
 const DAYS_EITHER_SIDE = 7;
@@ -28,7 +23,7 @@ export async function locateOnTrip(
   pickup: LatLng,
   drop: LatLng,
 ): Promise<{ pickupAt: Date }> {
-  const route = packRoute(decodePolyline(await polylineOf(ctx, trip.routeId)));
+  const route = packPolyline(await polylineOf(ctx, trip.routeId));
   const now = ctx.clock.now().getTime();
   const ride = findRide(route, journeyBetween(pickup, drop), trip.departAt.getTime(), now);
   if (typeof ride === 'string') throw new Refusal(ride);
@@ -58,19 +53,37 @@ function daysAround(asked: number, today: number): number[] {
   return [...days].sort((a, b) => Math.abs(a - asked) - Math.abs(b - asked) || a - b);
 }
 
-async function nearestDates(open: OpenDay, asked: number, wanted: Wanted): Promise<string[]> {
+async function nearestDates(
+  ctx: Context,
+  open: OpenDay,
+  asked: number,
+  wanted: Wanted,
+): Promise<string[]> {
   const dates: string[] = [];
   for (const day of daysAround(asked, dayOf(wanted.now))) {
-    if ((await open(day)).find(wanted, 1).length > 0) dates.push(indiaDate(startOfDay(day)));
+    const index = await open(day);
+    const [match] = await settle(ctx, index, index.any(wanted), wanted, 1);
+    if (match) dates.push(indiaDate(startOfDay(day)));
     if (dates.length === NEAREST_DATES) break;
   }
   return dates.sort();
 }
 
-async function findPage(open: OpenDay, day: number, wanted: Wanted): Promise<TripSearchResult> {
-  const matches = (await open(day)).find(wanted, PAGE_SIZE + 1);
+async function findPage(
+  ctx: Context,
+  open: OpenDay,
+  day: number,
+  wanted: Wanted,
+): Promise<TripSearchResult> {
+  const index = await open(day);
+  const most = PAGE_SIZE + 1;
+  const matches = await settle(ctx, index, index.first(wanted, most), wanted, most);
   if (matches.length === 0 && !wanted.after) {
-    return { items: [], nextCursor: null, nearestDates: await nearestDates(open, day, wanted) };
+    return {
+      items: [],
+      nextCursor: null,
+      nearestDates: await nearestDates(ctx, open, day, wanted),
+    };
   }
   const last = matches.length > PAGE_SIZE ? matches[PAGE_SIZE - 1]?.trip : undefined;
   return {
@@ -92,14 +105,14 @@ export async function searchTrips(ctx: Context, query: TripSearchQuery): Promise
     after: cursor && { departAt: cursor.at.getTime(), id: cursor.id },
   };
   const day = dayOf(indiaInstant(query.date).getTime());
-  return findPage(calendarOf(ctx).asOf(wanted.now), day, wanted);
+  return calendarOf(ctx).read(wanted.now, (open) => findPage(ctx, open, day, wanted));
 }
 
 /** Loads the coming days, today first, so that few searches have to wait for one. */
 export async function loadComingDays(ctx: Context, stop?: AbortSignal): Promise<void> {
   for (let ahead = 0; ahead <= DAYS_KEPT_AHEAD && !stop?.aborted; ahead++) {
     const now = ctx.clock.now().getTime();
-    await calendarOf(ctx).asOf(now)(dayOf(now) + ahead);
+    await calendarOf(ctx).read(now, (open) => open(dayOf(now) + ahead));
   }
 }
 

@@ -1,5 +1,6 @@
 import { LIMITS, travelMs, type VehicleType } from '@rural-cargo/shared';
 import { sql } from 'kysely';
+import { setImmediate } from 'node:timers/promises';
 import type { Database, Db } from '../platform/database';
 
 /** Times are in epoch milliseconds, which are far quicker to read in bulk than dates. */
@@ -31,7 +32,7 @@ const TOUCHED_TRIPS = {
     from (select touched, (trip).* from trips_touched_by($1, $2)) trips`,
 };
 
-/** The trips on the road between two times, in order of departure and a batch at a time. */
+/** The trips on the road between two times, a batch at a time. */
 export function readTripsOnRoad(
   db: Db,
   from: number,
@@ -43,10 +44,12 @@ export function readTripsOnRoad(
     await sql`declare batches no scroll cursor for
       select id, ${sql.raw(FIELDS)} from searchable_trips
       where depart_at > ${new Date(from - LONGEST_TRIP_MS)} and depart_at < ${new Date(until)}
-        and arrive_at >= ${new Date(from)}
-      order by depart_at, id`.execute(tx);
+        and arrive_at >= ${new Date(from)}`.execute(tx);
     const fetch = () => sql<TripRow>`fetch ${sql.lit(BATCH)} from batches`.execute(tx);
-    for (let { rows } = await fetch(); rows.length > 0; { rows } = await fetch()) take(rows);
+    for (let { rows } = await fetch(); rows.length > 0;) {
+      // PostgreSQL prepares the next batch meanwhile.
+      [{ rows }] = await Promise.all([fetch(), setImmediate(rows).then(take)]);
+    }
   });
 }
 

@@ -1,8 +1,9 @@
 import { VEHICLE_TYPES } from '@rural-cargo/shared';
-import { decodePolyline, packRoute, type PackedRoute } from '@rural-cargo/shared/geo';
+import type { PackedRoute } from '@rural-cargo/shared/geo';
 import { crc32 } from 'node:zlib';
 import { dayOf, startOfDay } from './days';
 import { IntList } from './int-list';
+import { fromSteps } from './route-steps';
 import type { TripRow } from './searchable-trips.sql';
 
 /** Where each field lies in a record. A time takes two places: its day, and the rest. */
@@ -14,15 +15,18 @@ const VEHICLE_TYPE = 6;
 const ROUTE_ID = 7;
 const NEXT_IN_BUCKET = 8;
 const ID = 9;
-const ROUTE_SIZE = 18;
-const ROUTE = 19;
+const STEP_COUNT = 18;
+const STEPS = 19;
 
+const INT_BYTES = Int32Array.BYTES_PER_ELEMENT;
 const ID_BYTES = 36;
 const BUCKETS = 2 ** 16;
+const SORTED_AT_ONCE = 32;
 const NONE = -1;
 
 export type Departure = Pick<TripRow, 'departAt' | 'id'>;
-export type Listing = Departure & Pick<TripRow, 'freeGrams' | 'paisePerKg' | 'vehicleType'>;
+export type Listing = Departure &
+  Pick<TripRow, 'freeGrams' | 'paisePerKg' | 'vehicleType' | 'routeId'>;
 
 /**
  * Trips and their routes end to end in one list of integers: a million of them as objects, or even
@@ -32,33 +36,30 @@ export class TripRecords {
   private readonly numbers = new IntList();
   /** The newest record for each hash of an id. Each record leads on to the one before. */
   private readonly buckets = new Int32Array(BUCKETS).fill(NONE);
-  private bytes = Buffer.from(this.numbers.values.buffer);
-  /** A day is loaded in order of departure, so up to this record the position gives the order. */
-  private lastInOrder = 0;
-  private last = 0;
+  private text = Buffer.from(this.numbers.values.buffer);
 
-  get size(): number {
-    return this.numbers.length;
+  get bytes(): number {
+    return this.numbers.length * INT_BYTES;
   }
 
-  add(row: TripRow): number {
-    const route = packRoute(decodePolyline(row.polyline));
-    const record = this.numbers.extend(ROUTE + route.length);
+  bytesOf(record: number): number {
+    return (STEPS + this.at(record + STEP_COUNT)) * INT_BYTES;
+  }
+
+  /** `steps` is empty for a trip whose route is not kept. */
+  add(row: TripRow, steps: number[]): number {
+    const record = this.numbers.extend(STEPS + steps.length);
     const { values } = this.numbers;
-    if (this.bytes.buffer !== values.buffer) this.bytes = Buffer.from(values.buffer);
-    this.bytes.write(row.id, (record + ID) * values.BYTES_PER_ELEMENT, 'latin1');
+    if (this.text.buffer !== values.buffer) this.text = Buffer.from(values.buffer);
+    this.text.write(row.id, (record + ID) * INT_BYTES, 'latin1');
     const bucket = crc32(row.id) % BUCKETS;
     values[record + NEXT_IN_BUCKET] = this.buckets[bucket]!;
     this.buckets[bucket] = record;
     values[record + ROUTE_ID] = row.routeId;
-    values[record + ROUTE_SIZE] = route.length;
-    values.set(route, record + ROUTE);
+    values[record + STEP_COUNT] = steps.length;
+    values.set(steps, record + STEPS);
     this.setTime(record + DEPART_AT, row.departAt);
     this.list(record, row);
-    if (this.lastInOrder === this.last && this.follows(record, this.listing(this.last))) {
-      this.lastInOrder = record;
-    }
-    this.last = record;
     return record;
   }
 
@@ -96,28 +97,34 @@ export class TripRecords {
     return later === 0 ? this.id(record) > other.id : later > 0;
   }
 
-  /** Takes records in order of position, and puts them in order of departure and then id. */
-  sort(records: number[]): number[] {
-    if ((records.at(-1) ?? 0) <= this.lastInOrder) return records;
-    return records.sort((a, b) => {
-      if (a <= this.lastInOrder && b <= this.lastInOrder) return a - b;
-      return this.departAt(a) - this.departAt(b) || (this.id(a) < this.id(b) ? -1 : 1);
-    });
+  /** By departure, then id. A page needs only the first few, so they are sorted a batch at a time. */
+  *inOrder(records: number[]): Generator<number[]> {
+    const times = records.map((record) => this.departAt(record));
+    const ascending = new Float64Array(times).sort();
+    for (let done = 0; done < records.length;) {
+      const from = ascending[done]!;
+      const until = ascending[done + SORTED_AT_ONCE] ?? Infinity;
+      const batch = records.filter((_, index) => times[index]! >= from && times[index]! <= until);
+      done += batch.length;
+      yield batch.sort((a, b) => this.departAt(a) - this.departAt(b) || this.compareIds(a, b));
+    }
   }
 
   departAt(record: number): number {
     return this.timeAt(record + DEPART_AT);
   }
 
-  route(record: number): PackedRoute {
-    const start = record + ROUTE;
-    return this.numbers.values.subarray(start, start + this.at(record + ROUTE_SIZE));
+  /** It lasts until the next call. */
+  route(record: number): PackedRoute | undefined {
+    const [start, count] = [record + STEPS, this.at(record + STEP_COUNT)];
+    return count > 0 ? fromSteps(this.numbers.values, start, start + count) : undefined;
   }
 
   listing(record: number): Listing {
     return {
       id: this.id(record),
       departAt: this.departAt(record),
+      routeId: this.at(record + ROUTE_ID),
       freeGrams: this.at(record + FREE_GRAMS),
       paisePerKg: this.at(record + PAISE_PER_KG),
       vehicleType: VEHICLE_TYPES[this.at(record + VEHICLE_TYPE)]!,
@@ -125,8 +132,16 @@ export class TripRecords {
   }
 
   private id(record: number): string {
-    const start = (record + ID) * Int32Array.BYTES_PER_ELEMENT;
-    return this.bytes.toString('latin1', start, start + ID_BYTES);
+    const start = (record + ID) * INT_BYTES;
+    return this.text.toString('latin1', start, start + ID_BYTES);
+  }
+
+  private compareIds(a: number, b: number): number {
+    let order = 0;
+    for (let byte = ID * INT_BYTES; order === 0 && byte < ID * INT_BYTES + ID_BYTES; byte++) {
+      order = this.text[a * INT_BYTES + byte]! - this.text[b * INT_BYTES + byte]!;
+    }
+    return order;
   }
 
   private at(place: number): number {

@@ -4,7 +4,7 @@ import type { Config } from './config';
 import type { Database, Db } from './database';
 import { postgresError } from './errors';
 import type { Jobs } from './jobs';
-import { outwaitReadLeases } from './read-lease';
+import { hasChangedSearches, outwaitReadLeases } from './read-lease';
 import type { Realtime } from './realtime';
 import type { SmsGateway } from './sms/gateway';
 
@@ -48,13 +48,13 @@ export async function transact<Result>(
       afterCommit: (effect) => void effects.push(effect),
     };
     try {
-      const result = await ctx.db.transaction().execute(async (db) => {
+      const { result, mustWait } = await ctx.db.transaction().execute(async (db) => {
         const tx = { ...ctx, ...hooks, db };
         const done = await work(tx);
         for (const step of steps) await step(tx);
-        return done;
+        return { result: done, mustWait: await hasChangedSearches(db) };
       });
-      await outwaitReadLeases();
+      if (mustWait) await outwaitReadLeases();
       // The caller's reply leaves first.
       setImmediate(() => effects.forEach((effect) => effect()));
       return result;

@@ -1,12 +1,13 @@
 import {
   createGrid,
-  decodePolyline,
   distanceKm,
-  packRoute,
+  packPolyline,
+  POINT_SIZE,
   roundKm,
   shortestStretchKm,
   Surroundings,
   type LatLng,
+  type PackedRoute,
 } from '@rural-cargo/shared/geo';
 import { createHash } from 'node:crypto';
 import type { Context, Tx } from '../platform/context';
@@ -28,10 +29,11 @@ const ROUTES_A_QUERY = 100;
 const GRID = createGrid(0.1, NEAR_ROAD_KM);
 
 export function toRouteRow(input: RouteInput): NewRoute {
-  const { polyline, points, lengthMetres } = checkRoute(input);
+  const { polyline, route, lengthMetres } = checkRoute(input);
   const digest = createHash('sha256').update(polyline).digest('base64url');
-  const cells = points.length > 2 ? [...GRID.cellsNear(packRoute(points))] : [];
-  return { digest, polyline, lengthMetres, cells };
+  const cells = new Set<number>();
+  if (route.length > 2 * POINT_SIZE) GRID.cover(route, (cell) => cells.add(cell));
+  return { digest, polyline, lengthMetres, cells: [...cells] };
 }
 
 /** Equal routes share one row, and a row never changes. */
@@ -44,8 +46,13 @@ export async function storeRoute(
 }
 
 export async function polylineOf(ctx: Context, routeId: number): Promise<string> {
-  const [polyline] = await selectPolylines(ctx.db, [routeId]);
-  return found(polyline);
+  const [row] = await selectPolylines(ctx.db, [routeId]);
+  return found(row).polyline;
+}
+
+export async function readRoutes(ctx: Context, ids: number[]): Promise<Map<number, PackedRoute>> {
+  const rows = await selectPolylines(ctx.db, ids);
+  return new Map(rows.map(({ id, polyline }) => [id, packPolyline(polyline)]));
 }
 
 export async function roadDistanceKm(ctx: Context, from: LatLng, to: LatLng): Promise<number> {
@@ -56,8 +63,8 @@ export async function roadDistanceKm(ctx: Context, from: LatLng, to: LatLng): Pr
   const ids = await selectRouteIdsThrough(ctx.db, [GRID.cellOf(from), GRID.cellOf(to)]);
   let shortestKm = Infinity;
   while (ids.length > 0 && shortestKm > leastKm) {
-    for (const polyline of await selectPolylines(ctx.db, ids.splice(0, ROUTES_A_QUERY))) {
-      const route = packRoute(decodePolyline(polyline));
+    const routes = await readRoutes(ctx, ids.splice(0, ROUTES_A_QUERY));
+    for (const route of routes.values()) {
       shortestKm = Math.min(shortestKm, shortestStretchKm(route, start, end));
     }
   }

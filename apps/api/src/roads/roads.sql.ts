@@ -30,13 +30,15 @@ export async function insertRouteOnce(db: Db, route: NewRoute): Promise<number> 
   return (await twin.executeTakeFirstOrThrow()).id;
 }
 
-export async function selectPolylines(db: Db, ids: number[]): Promise<string[]> {
-  const rows = await db
+export function selectPolylines(
+  db: Db,
+  ids: number[],
+): Promise<{ id: number; polyline: string }[]> {
+  return db
     .selectFrom('routes')
-    .select('polyline')
+    .select(['id', 'polyline'])
     .where('id', '=', sql<number>`any(${ids}::integer[])`)
     .execute();
-  return rows.map(({ polyline }) => polyline);
 }
 
 export async function selectRouteIdsThrough(db: Db, cells: number[]): Promise<number[]> {

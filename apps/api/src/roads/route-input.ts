@@ -3,8 +3,10 @@ import {
   decodePolyline,
   encodePolyline,
   isInIndia,
-  pathLengthKm,
+  packRoute,
+  routeKm,
   type LatLng,
+  type PackedRoute,
 } from '@rural-cargo/shared/geo';
 import { Refusal } from '../platform/errors';
 
@@ -18,7 +20,7 @@ export interface RouteInput {
 
 interface CheckedRoute {
   polyline: string;
-  points: LatLng[];
+  route: PackedRoute;
   lengthMetres: number;
 }
 
@@ -41,11 +43,12 @@ export function checkRoute(input: RouteInput): CheckedRoute {
   const stray = points.find((point) => !isInIndia(point));
   if (stray) throw invalid(`The route's point ${stray.lat}, ${stray.lng} is outside India.`);
 
-  const km = pathLengthKm(points);
+  const route = packRoute(points);
+  const km = routeKm(route);
   if (km === 0) throw invalid('The route has no length: it never leaves its first point.');
   if (km > LIMITS.routeKm) {
     throw tooLong(`The route is ${Math.ceil(km)} km; the most is ${LIMITS.routeKm} km.`);
   }
   // Rounded up, so that no pickup falls after the arrival.
-  return { polyline, points, lengthMetres: Math.ceil(km * 1000) };
+  return { polyline, route, lengthMetres: Math.ceil(km * 1000) };
 }

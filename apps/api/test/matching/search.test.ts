@@ -1,8 +1,8 @@
-import { outwaitReadLeases } from '../../src/platform/read-lease';
 import { addIndiaDays, ALLOWANCE, HOUR_MS, MINUTE_MS } from '@rural-cargo/shared';
 import { sql } from 'kysely';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { beside } from '../../../../packages/shared/test/geo/brute-force';
+import { outwaitReadLeases } from '../../src/platform/read-lease';
 import { outcomeOf } from '../support/client';
 import { serverForFile } from '../support/file-server';
 import {

@@ -3,12 +3,12 @@ import { sql } from 'kysely';
 import { afterAll, expect, test } from 'vitest';
 import { searchTrips } from '../../src/matching/matching.service';
 import { transact, type Tx } from '../../src/platform/context';
+import { hasChangedSearches, outwaitReadLeases } from '../../src/platform/read-lease';
+import { buildServer } from '../../src/server';
 import { expectBruteForceResults, randomDistrict, START } from '../matching/random-changes';
-import { addCrew, addTrip, update } from '../matching/rows';
+import { addCrew, addTrip, reserve, update } from '../matching/rows';
 import { serverForFile } from '../support/file-server';
 import { journey } from '../support/fixtures';
-import { buildServer } from '../../src/server';
-import { outwaitReadLeases } from '../../src/platform/read-lease';
 
 const server = await serverForFile();
 server.clock.set(START);
@@ -99,6 +99,36 @@ test('a crash, which empties the unlogged tables, loses no change', async () => 
   await addTrip(other, points, START);
   await sql`truncate search_changes, search_epoch`.execute(other.db);
   expect(await found()).toHaveLength(1);
+});
+
+test('a bulk load with triggers off is seen once the epoch is deleted', async () => {
+  const { points, found } = newRoad(17);
+  await addTrip(other, points, START);
+  expect([await found(), await found()].flat()).toHaveLength(2);
+  await transact(other, async (tx) => {
+    await sql`set local session_replication_role = replica`.execute(tx.db);
+    await addTrip(tx, points, START);
+    await sql`delete from search_epoch`.execute(tx.db);
+  });
+  expect(await found()).toHaveLength(2);
+});
+
+test('searches go on after their connection is lost', async () => {
+  const { points, found } = newRoad(18);
+  const whoAmI = { name: 'who-am-i', text: 'select pg_backend_pid() as pid' };
+  const [connection] = await ctx.database.unpooled<{ pid: number }>(whoAmI, []);
+  await sql`select pg_terminate_backend(${connection!.pid}, 30000)`.execute(other.db);
+  await addTrip(other, points, START);
+  expect(await found()).toHaveLength(1);
+});
+
+test('only a write that a search could see has to wait for read leases', async () => {
+  const trip = await addTrip(other, newRoad(19).points, START);
+  const waits = (write: (tx: Tx) => Promise<unknown>) =>
+    transact(other, (tx) => write(tx).then(() => hasChangedSearches(tx.db)));
+  expect(await waits((tx) => update(tx, 'trips', trip.id, { bookedGrams: 1 }))).toBe(true);
+  expect(await waits((tx) => update(tx, 'users', trip.ownerId, { name: 'Owner' }))).toBe(false);
+  expect(await waits((tx) => reserve(tx, trip, START, trip.arriveAt))).toBe(true);
 });
 
 test('results equal the brute force after changes that race with searches and loads', async () => {

@@ -1,58 +1,67 @@
 import { EARTH_RADIUS_KM, type LatLng } from './distance';
 import { HALF_METRE_KM } from './passes';
-import {
-  northwardBow,
-  POINT_SIZE,
-  RADIANS_PER_UNIT,
-  UNITS_PER_DEGREE,
-  type PackedRoute,
-} from './route';
+import { piecesOf, type Piece } from './pieces';
+import { RADIANS_PER_UNIT, UNITS_PER_DEGREE, type PackedRoute } from './route';
 
-/** The latitude of an arc halfway between the longitudes of its ends. */
-function middleLat(fromLat: number, toLat: number, lngSpan: number): number {
-  const tangents = Math.tan(fromLat * RADIANS_PER_UNIT) + Math.tan(toLat * RADIANS_PER_UNIT);
-  return Math.atan(tangents / (2 * Math.cos((lngSpan * RADIANS_PER_UNIT) / 2))) / RADIANS_PER_UNIT;
-}
+/** A cell is this many patches each way, so that a set of its patches takes 16 bits. */
+const SIDE = 4;
+
+type Visit = (cell: number, patches: number, piece: Piece) => void;
 
 interface Grid {
   cellOf(place: LatLng): number;
-  /** Holds the cell of every place within the grid's distance of the route, and a few more. */
-  cellsNear(route: PackedRoute): Set<number>;
+  /** The bit of the place's patch within its cell. */
+  patchOf(place: LatLng): number;
+  /**
+   * For each piece of the route in turn, visits the cells near it. Their patches hold every place
+   * within the grid's distance of the piece, and a few more.
+   */
+  cover(route: PackedRoute, visit: Visit): void;
 }
 
 /** Square cells of so many degrees, for finding the routes that come within `km` of a place. */
 export function createGrid(degrees: number, km: number): Grid {
-  const size = degrees * UNITS_PER_DEGREE;
+  const patchSize = (degrees * UNITS_PER_DEGREE) / SIDE;
   const columns = Math.ceil(180 / degrees);
   const margin = (km + 2 * HALF_METRE_KM) / EARTH_RADIUS_KM / RADIANS_PER_UNIT;
+  /** Rows and columns of patches are counted from the equator and from Greenwich. */
+  const patchAt = (units: number): number => Math.floor(units / patchSize) | 0;
+  const cellAt = (patch: number): number => (patch / SIDE) | 0;
 
-  function cover(cells: Set<number>, lat0: number, lng0: number, lat1: number, lng1: number): void {
-    const lngSpan = Math.abs(lng1 - lng0);
-    if (Math.min(lngSpan, Math.abs(lat1 - lat0)) > size / 2 || lngSpan > 4 * size) {
-      const lat = middleLat(lat0, lat1, lngSpan);
-      cover(cells, lat0, lng0, lat, (lng0 + lng1) / 2);
-      cover(cells, lat, (lng0 + lng1) / 2, lat1, lng1);
-      return;
+  function patchesNear(piece: Piece, cellRow: number, cellColumn: number, widen: number): number {
+    const left = cellColumn * SIDE;
+    let patches = 0;
+    for (let row = 0; row < SIDE; row++) {
+      const south = (cellRow * SIDE + row) * patchSize;
+      const gap = Math.max(0, south - piece.north, piece.south - south - patchSize);
+      if (gap > margin) continue;
+      const reach = Math.sqrt(margin * margin - gap * gap) * widen;
+      const first = Math.max(0, patchAt(piece.west - reach) - left);
+      const last = Math.min(SIDE - 1, patchAt(piece.east + reach) - left);
+      if (first <= last) patches |= ((2 << last) - (1 << first)) << (row * SIDE);
     }
-    const top = Math.max(lat0, lat1) + northwardBow(lngSpan) + margin;
-    const lngMargin = margin / Math.cos(top * RADIANS_PER_UNIT);
-    const south = Math.floor((Math.min(lat0, lat1) - margin) / size);
-    const north = Math.floor(top / size);
-    const west = Math.floor((Math.min(lng0, lng1) - lngMargin) / size);
-    const east = Math.floor((Math.max(lng0, lng1) + lngMargin) / size);
-    for (let row = south; row <= north; row++) {
-      for (let column = west; column <= east; column++) cells.add(row * columns + column);
+    return patches;
+  }
+
+  function coverPiece(piece: Piece, visit: Visit): void {
+    // Away from the equator it takes more degrees to go east than to go north.
+    const widen = 1 / Math.cos((piece.north + margin) * RADIANS_PER_UNIT);
+    const north = cellAt(patchAt(piece.north + margin));
+    const west = cellAt(patchAt(piece.west - margin * widen));
+    const east = cellAt(patchAt(piece.east + margin * widen));
+    for (let row = cellAt(patchAt(piece.south - margin)); row <= north; row++) {
+      for (let column = west; column <= east; column++) {
+        const patches = patchesNear(piece, row, column, widen);
+        if (patches !== 0) visit(row * columns + column, patches, piece);
+      }
     }
   }
 
+  const patchLine = (angle: number): number => patchAt(angle * UNITS_PER_DEGREE);
   return {
-    cellOf: ({ lat, lng }) => Math.floor(lat / degrees) * columns + Math.floor(lng / degrees),
-    cellsNear(route) {
-      const cells = new Set<number>();
-      for (let from = 0, to = POINT_SIZE; to < route.length; from = to, to += POINT_SIZE) {
-        cover(cells, route[from]!, route[from + 1]!, route[to]!, route[to + 1]!);
-      }
-      return cells;
-    },
+    cellOf: ({ lat, lng }) => cellAt(patchLine(lat)) * columns + cellAt(patchLine(lng)),
+    patchOf: ({ lat, lng }) => 1 << ((patchLine(lat) % SIDE) * SIDE + (patchLine(lng) % SIDE)),
+    cover: (route, visit) =>
+      piecesOf(route, 2 * patchSize).forEach((piece) => coverPiece(piece, visit)),
   };
 }

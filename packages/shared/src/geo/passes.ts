@@ -1,17 +1,26 @@
 import { boundsAround, EARTH_RADIUS_KM, RADIANS_PER_DEGREE, type LatLng } from './distance';
 import {
-  CM_PER_KM,
+  legKm,
   northwardBow,
   POINT_SIZE,
   RADIANS_PER_UNIT,
   UNITS_PER_DEGREE,
   type PackedRoute,
+  type Position,
 } from './route';
+import { cosine, sine } from './series';
 
 /** Where a route comes nearest to a place on one of its visits. */
-export interface Pass {
-  alongKm: number;
+export interface Pass extends Position {
   offKm: number;
+}
+
+/** A point on a leg, in the projection. */
+interface Nearest {
+  x: number;
+  y: number;
+  off: number;
+  leg: number;
 }
 
 /** Limits hold to the metre, so that 10.000 km is within 10 km however it was worked out. */
@@ -120,24 +129,27 @@ export class Surroundings {
   }
 
   private project(route: PackedRoute, point: number): { x: number; y: number } {
-    const tanLat = Math.tan(route[point]! * RADIANS_PER_UNIT);
-    const sinLng = Math.sin(route[point + 1]! * RADIANS_PER_UNIT - this.lng);
-    const cosLng = Math.sqrt(1 - sinLng * sinLng);
-    const depth = this.sinLat * tanLat + this.cosLat * cosLng;
-    return { x: sinLng / depth, y: (this.cosLat * tanLat - this.sinLat * cosLng) / depth };
+    const lat = route[point]! * RADIANS_PER_UNIT;
+    const lng = route[point + 1]! * RADIANS_PER_UNIT - this.lng;
+    const sinLat = sine(lat);
+    const cosLat = cosine(lat);
+    const ahead = cosLat * cosine(lng);
+    const scale = 1 / (this.sinLat * sinLat + this.cosLat * ahead);
+    return {
+      x: cosLat * sine(lng) * scale,
+      y: (this.cosLat * sinLat - this.sinLat * ahead) * scale,
+    };
   }
 
-  private toPass(route: PackedRoute, at: { x: number; y: number; off: number; leg: number }): Pass {
+  private toPass(route: PackedRoute, at: Nearest): Pass {
     const from = this.project(route, at.leg);
-    const sine = Math.sqrt(
+    const across = Math.sqrt(
       (at.x - from.x) ** 2 + (at.y - from.y) ** 2 + (from.x * at.y - from.y * at.x) ** 2,
     );
-    const intoLegKm = EARTH_RADIUS_KM * Math.atan(sine / (1 + from.x * at.x + from.y * at.y));
+    const intoLegKm = EARTH_RADIUS_KM * Math.atan(across / (1 + from.x * at.x + from.y * at.y));
     return {
-      alongKm: Math.min(
-        route[at.leg + 2]! / CM_PER_KM + intoLegKm,
-        route[at.leg + POINT_SIZE + 2]! / CM_PER_KM,
-      ),
+      leg: at.leg,
+      intoLegKm: Math.min(intoLegKm, legKm(route, at.leg)),
       offKm: EARTH_RADIUS_KM * Math.atan(at.off),
     };
   }

@@ -1,7 +1,7 @@
 import { SHARED_HIRE, travelMs } from '../limits';
 import { roundKm, type LatLng } from './distance';
 import { HALF_METRE_KM, Surroundings, type Pass } from './passes';
-import type { PackedRoute } from './route';
+import { kmBetween, kmsAlong, type PackedRoute } from './route';
 
 export interface Journey {
   pickup: Surroundings;
@@ -24,10 +24,16 @@ export interface Ride {
 
 type NoRide = 'off_route' | 'wrong_direction' | 'vehicle_passed';
 
-function nearestOffKmAfter(pickup: Pass, drops: Pass[]): number {
-  const earliestKm = pickup.alongKm - SHARED_HIRE.backtrackKm - HALF_METRE_KM;
+export const BACKTRACK_KM = SHARED_HIRE.backtrackKm + HALF_METRE_KM;
+
+function nearestOffKmAfter(route: PackedRoute, pickup: Pass, drops: Pass[]): number {
   let offKm = Infinity;
-  for (const drop of drops) if (drop.alongKm >= earliestKm) offKm = Math.min(offKm, drop.offKm);
+  for (let index = drops.length - 1; index >= 0; index--) {
+    const drop = drops[index]!;
+    if (drop.leg <= pickup.leg && kmBetween(route, drop, pickup, BACKTRACK_KM) > BACKTRACK_KM)
+      break;
+    offKm = Math.min(offKm, drop.offKm);
+  }
   return offKm;
 }
 
@@ -48,11 +54,13 @@ export function findRide(
 
   let ride: Ride | undefined;
   let obstacle: NoRide = 'wrong_direction';
-  for (const pass of pickups) {
-    const dropOffKm = nearestOffKmAfter(pass, drops);
+  const kms = kmsAlong(route, pickups);
+  for (let index = 0; index < pickups.length; index++) {
+    const pass = pickups[index]!;
+    const dropOffKm = nearestOffKmAfter(route, pass, drops);
     if (dropOffKm === Infinity) break;
     obstacle = 'vehicle_passed';
-    const pickupAt = departAt + travelMs(pass.alongKm);
+    const pickupAt = departAt + travelMs(kms[index]!);
     const pickupOffKm = roundKm(pass.offKm);
     if (now > pickupAt + SHARED_HIRE.lateGraceMs) continue;
     if (ride && ride.pickupOffKm <= pickupOffKm) continue;

@@ -1,9 +1,9 @@
 import { HALF_METRE_KM, type Surroundings } from './passes';
-import { CM_PER_KM, POINT_SIZE, type PackedRoute } from './route';
+import { kmsAlong, legKm, POINT_SIZE, type PackedRoute } from './route';
 
 function hasPointBetween(route: PackedRoute, startKm: number, endKm: number): boolean {
-  for (let point = 0; point < route.length; point += POINT_SIZE) {
-    const km = route[point + 2]! / CM_PER_KM;
+  for (let leg = 0, km = 0; leg + POINT_SIZE < route.length; leg += POINT_SIZE) {
+    km += legKm(route, leg);
     if (km > startKm + HALF_METRE_KM) return km < endKm - HALF_METRE_KM;
   }
   return false;
@@ -18,13 +18,13 @@ export function shortestStretchKm(
   from: Surroundings,
   to: Surroundings,
 ): number {
-  const starts = from.passesOf(route);
-  const ends = starts.length > 0 ? to.passesOf(route) : [];
+  const starts = kmsAlong(route, from.passesOf(route));
+  const ends = starts.length > 0 ? kmsAlong(route, to.passesOf(route)) : [];
   let shortest = Infinity;
   for (const start of starts) {
     for (const end of ends) {
-      const first = Math.min(start.alongKm, end.alongKm);
-      const last = Math.max(start.alongKm, end.alongKm);
+      const first = Math.min(start, end);
+      const last = Math.max(start, end);
       if (last - first < shortest && hasPointBetween(route, first, last)) shortest = last - first;
     }
   }

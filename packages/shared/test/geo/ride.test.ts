@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { createGrid, findRide, journeyBetween, packRoute, Surroundings } from '../../src/geo';
+import { kmsAlong } from '../../src/geo/route';
 import { beside, brutePasses, bruteRide, kmBetween, SAME_TIME_MS, type Point } from './brute-force';
 import { placeAt, pointsIn, routes, spots } from './routes';
 
@@ -20,7 +21,9 @@ describe('against the brute force', () => {
     fc.assert(
       fc.property(everyRoute, spots, fc.constantFrom(2, 10), (route, spot, km) => {
         const place = placeAt(route, spot);
-        expect(new Surroundings(place, km).passesOf(packRoute(route))).toEqual(
+        const passes = new Surroundings(place, km).passesOf(packRoute(route));
+        const kms = kmsAlong(packRoute(route), passes);
+        expect(passes.map(({ offKm }, index) => ({ alongKm: kms[index], offKm }))).toEqual(
           brutePasses(route, place, km).map(({ alongKm, offKm }) => ({
             alongKm: expect.closeTo(alongKm, 3),
             offKm: expect.closeTo(offKm, 6),
@@ -69,7 +72,7 @@ describe('against the brute force', () => {
     ]);
   });
 
-  test("a route's cells hold every place within reach of it", () => {
+  test("a route's patches hold every place within reach of it, in the piece that passes", () => {
     const grids = [0.05, 0.1, 0.2].flatMap((degrees) =>
       [2, 10].map((km) => ({ km, grid: createGrid(degrees, km) })),
     );
@@ -79,12 +82,25 @@ describe('against the brute force', () => {
         fc.array(spots, { minLength: 10 }),
         fc.constantFrom(...grids),
         (route, many, { km, grid }) => {
-          const cells = grid.cellsNear(packRoute(route));
-          const places = many.map((spot) =>
-            placeAt(route, { ...spot, leftKm: (spot.leftKm * km) / 10 }),
-          );
-          const reached = places.filter((place) => brutePasses(route, place, km).length > 0);
-          expect(reached.filter((place) => !cells.has(grid.cellOf(place)))).toEqual([]);
+          let missed = many
+            .map((spot) => placeAt(route, { ...spot, leftKm: (spot.leftKm * km) / 10 }))
+            .flatMap((place) =>
+              brutePasses(route, place, km).map(({ alongKm }) => ({
+                alongKm,
+                cell: grid.cellOf(place),
+                patch: grid.patchOf(place),
+              })),
+            );
+          grid.cover(packRoute(route), (cell, patches, { fromKm, toKm }) => {
+            missed = missed.filter(
+              (pass) =>
+                pass.cell !== cell ||
+                (pass.patch & patches) === 0 ||
+                pass.alongKm < fromKm - 0.001 ||
+                pass.alongKm > toKm + 0.001,
+            );
+          });
+          expect(missed).toEqual([]);
         },
       ),
       { ...SEEDED, numRuns: 1500 },

@@ -1,5 +1,8 @@
 const BARRED = `deletion_requested_at is not null or suspended_at is not null`;
 
+/** Tells the writer that it has to wait for read leases. It lasts until the transaction ends. */
+const MARK_TRANSACTION = `perform set_config('search.changed', 'yes', true)`;
+
 /** Notes a row's id whenever an update changes one of these values. */
 function noteUpdates(table: string, values: string[]): string {
   const row = (age: string): string => values.map((value) => `${age}.${value}`).join(', ');
@@ -51,18 +54,24 @@ export const matching = [
 
   `create function note_row() returns trigger language plpgsql as $$ begin
     insert into search_changes (subject) values (coalesce(new.id, old.id));
+    ${MARK_TRANSACTION};
     return null;
   end $$`,
   `create function note_reservation() returns trigger language plpgsql as $$ begin
     insert into search_changes (subject)
       select id from unnest(array[old.vehicle_id, old.driver_id, new.vehicle_id, new.driver_id]) id
       where id is not null;
+    ${MARK_TRANSACTION};
     return null;
   end $$`,
   `create trigger note_for_search after insert or update or delete on trips
     for each row execute function note_row()`,
   `create trigger note_for_search after insert or update or delete on reservations
     for each row execute function note_reservation()`,
+  // Servers look at the epoch only when there is a change. This fires with other triggers off too.
+  `create trigger note_for_search after insert or delete on search_epoch
+    for each row execute function note_row()`,
+  `alter table search_epoch enable always trigger note_for_search`,
   noteUpdates('vehicles', ['active', 'driver_id', 'type']),
   noteUpdates('drivers', ['free_bookings_used < 100', 'subscription_until']),
   noteUpdates('users', ['deletion_requested_at', 'suspended_at']),
