@@ -60,6 +60,7 @@ export const ItemRowCard = memo(function ItemRowCard(props: Props): ReactElement
             field="quantity"
             value={row.quantity}
             error={props.quantityError}
+            suffix={t(`common.unit.${row.unit}`)}
           />
           <RowBox
             {...inRow}
@@ -67,6 +68,7 @@ export const ItemRowCard = memo(function ItemRowCard(props: Props): ReactElement
             field="weightKg"
             value={row.weightKg}
             error={props.weightKgError}
+            suffix={t('common.unit.kg')}
           />
         </Row>
         <RowUnit {...inRow} unit={row.unit} />

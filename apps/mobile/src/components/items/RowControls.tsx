@@ -17,6 +17,7 @@ interface BoxProps extends InRow {
   field: TypedField;
   value: string;
   error: string | undefined;
+  suffix?: string;
   /** The box holds the button that removes its row. */
   removes?: boolean;
   ref: Ref<InputHandle>;
@@ -41,7 +42,6 @@ export const RowBox = memo(function RowBox(props: BoxProps): ReactElement {
       ...(field === 'name'
         ? { placeholder: t('customer.items.namePrompt') }
         : { grow: true, inputMode: 'decimal' as const }),
-      suffix: field === 'weightKg' ? t('common.unit.kg') : undefined,
       right: removes && (
         <IconButton
           plain
