@@ -41,7 +41,7 @@ async function submit(phone: Phone) {
 test('a returning farmer books in at most 7 taps', async () => {
   const { phone, openTrip, bookings } = await atItemEntry();
   await addOnions(phone, '14');
-  expect(await itemBox(phone, 'weight').inputValue()).toBe('700');
+  await expect.poll(() => itemBox(phone, 'weight').inputValue()).toBe('700');
   await submit(phone);
 
   await phone.open();
@@ -123,7 +123,7 @@ test('an empty search carries over to a fixed request, which survives a restart'
   await phone.see('No vehicle has room for 1,200 kg on this date.');
   await phone.tap('Try Fixed hire');
   await addOnions(phone, '20');
-  await phone.page.waitForFunction(() => JSON.stringify(localStorage).includes('Onion'));
+  await phone.page.waitForFunction(() => /quantity\W+20\W/.test(JSON.stringify(localStorage)));
 
   await phone.open('fixed-hire');
   await expect.poll(() => itemBox(phone, 'quantity').inputValue()).toBe('20');

@@ -71,7 +71,7 @@ test('an empty search asks before it replaces the journey of a half-written fixe
   await phone.tap(phone.t('customer.search.tryFixed'));
   await answer(phone, 'replace');
   await expect.poll(() => nameInForm(phone)).toBe('Drumsticks');
-  expect(await phone.byId('pickup').innerText()).toContain('Lasalgaon');
+  await expect.poll(() => phone.byId('pickup').innerText()).toContain('Lasalgaon');
 });
 
 test('Enter in a row of the load neither reloads the page nor loses the text', async () => {

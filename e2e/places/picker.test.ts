@@ -18,21 +18,23 @@ async function pick(phone: Phone, field: string, typed: string, name: string) {
   await row(phone, name).click();
 }
 
-test('a name typed at speed costs one request, and is a recent place after a reload', async () => {
+test('a name typed at speed is asked for only when whole, and is a recent place after a reload', async () => {
   const phone = await openSearch();
-  const asked: string[] = [];
+  // A set, because a socket that connects late has what is on screen fetched again.
+  const asked = new Set<string>();
   phone.page.on('request', (request) => {
     const { pathname, searchParams } = new URL(request.url());
-    if (pathname === '/places') asked.push(searchParams.get('q') ?? '');
+    if (pathname === '/places') asked.add(searchParams.get('q') ?? '');
   });
   await phone.page.clock.install();
   await phone.byId('pickup').click();
   await phone.field('Village, market or PIN').waitFor();
-  await phone.page.clock.pauseAt(Date.now() + 60_000);
+  await phone.page.clock.pauseAt(Date.now() + 30_000);
   await phone.field('Village, market or PIN').pressSequentially('kothure');
+  await phone.button('Use “kothure” as the address').waitFor();
   await phone.page.clock.resume();
   await row(phone, 'Kothure').click();
-  expect(asked).toEqual(['kothure']);
+  expect([...asked]).toEqual(['kothure']);
 
   await phone.open('shared-hire');
   await phone.byId('pickup').click();

@@ -27,7 +27,9 @@ test("a customer's screens show their records", async () => {
     date: indiaDate(Date.parse(search.departAt)),
   });
   await fireEvent.press(await screen.findByTestId('match'));
-  await see('Submit booking');
+  await fireEvent.changeText(await screen.findByLabelText('Quantity, item 1'), '3');
+  await screen.findByDisplayValue('150');
+  await see('₹300');
   await visit('FixedRequest');
   await see('Send request');
   await visit('Offers', { bookingId: requestId });

@@ -23,6 +23,8 @@ jest.spyOn(console, 'error').mockImplementation((message: unknown, ...rest: unkn
 
 afterEach(async () => {
   await cleanup();
+  // The drawer stops its animations in the next frame, which must come before Jest tidies up.
+  await new Promise((resolve) => setTimeout(resolve));
   useSession.setState({ session: null });
   await userDataFor(null);
   await AsyncStorage.clear();
