@@ -16,11 +16,6 @@ export interface Entry extends LatLng {
   isTown: boolean;
 }
 
-export const hasDevanagari = (text: string): boolean => /[\u0900-\u097f]/.test(text);
-
-export const withoutAccents = (name: string): string =>
-  name.normalize('NFD').replace(/[\u0300-\u036f]/g, '');
-
 /** Keeps a name only if search would not find the place by it already. */
 export function addAlias(entry: Entry, alias: string): void {
   if (!answersTo(entry, alias)) entry.aliases.push(alias);

@@ -1,8 +1,8 @@
 import { nameKey } from '@rural-cargo/shared/places';
-import { marketLabel, namesAYard } from '../../src/places/market-names';
-import type { CompiledMarket, Spellings } from './compiled';
+import { hasDevanagari, marketLabel, namesAYard } from '../../src/places/market-names';
 import { groupBy } from '../../src/platform/sql';
-import { hasDevanagari, rename, type Entry } from './entry';
+import type { CompiledMarket, Spellings } from './compiled';
+import { rename, type Entry } from './entry';
 
 interface LocatedMarket extends CompiledMarket {
   town: Entry;

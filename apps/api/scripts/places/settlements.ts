@@ -1,15 +1,8 @@
 import { distanceKm } from '@rural-cargo/shared/geo';
-import { looseKey, nameKey } from '@rural-cargo/shared/places';
+import { looseKey, nameKey, withoutAccents } from '@rural-cargo/shared/places';
+import { hasDevanagari } from '../../src/places/market-names';
 import { groupBy } from '../../src/platform/sql';
-import {
-  addAlias,
-  answersTo,
-  hasDevanagari,
-  neighbourFinder,
-  withoutAccents,
-  within,
-} from './entry';
-import type { Entry } from './entry';
+import { addAlias, answersTo, neighbourFinder, within, type Entry } from './entry';
 import type { PostOffice, Sources, SourceTown, TownDetails } from './sources';
 
 const TOWN_POPULATION = 10_000;

@@ -9,15 +9,13 @@ const SHORT_WORDS = new Map([
   ['kd', 'khurd'],
 ]);
 
+export function withoutAccents(text: string): string {
+  return text.normalize('NFKD').replace(/[\u0300-\u036f]/g, '');
+}
+
 /** The words of a name in small Latin letters and digits. Signs and markup only part words. */
 export function wordsOf(name: string): string[] {
-  const latin = IS_ASCII.test(name)
-    ? name
-    : romanise(
-        toLatinDigits(name)
-          .normalize('NFKD')
-          .replace(/[\u0300-\u036f]/g, ''),
-      );
+  const latin = IS_ASCII.test(name) ? name : romanise(withoutAccents(toLatinDigits(name)));
   const words = latin.toLowerCase().match(/[a-z0-9]+/g) ?? [];
   return words.map((word, index) => (index > 0 && SHORT_WORDS.get(word)) || word);
 }
