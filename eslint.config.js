@@ -17,6 +17,11 @@ export default defineConfig([
     },
   },
   {
+    // Expo's settings follow an import to its .web sibling, which hides a cycle that only phones have.
+    ignores: ['**/*.web.{ts,tsx}'],
+    settings: { 'import/resolver': { node: { extensions: ['.ts', '.tsx', '.js'] } } },
+  },
+  {
     // Only Metro needs settings to be read in a form that it can replace.
     ignores: ['apps/mobile/src/**'],
     rules: { 'expo/no-env-var-destructuring': 'off', 'expo/no-dynamic-env-var': 'off' },

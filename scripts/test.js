@@ -7,6 +7,7 @@ const CHECKS = [
   'npx tsc -p apps/api',
   'npx tsc -p apps/mobile',
   'npx tsc -p e2e',
+  'npx tsc -p bench',
   'npx vitest run',
   'npm run test:native --workspace apps/mobile',
   'npm run export:native --workspace apps/mobile',
