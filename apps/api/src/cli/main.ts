@@ -1,5 +1,5 @@
 import { Command, CommanderError } from 'commander';
-import { OperatorError, postgresError, Refusal } from '../platform/errors';
+import { OperatorError, Refusal } from '../platform/errors';
 import { accountCommand } from './account.command';
 import { auditCommand } from './audit.command';
 import { bookingCommand } from './booking.command';
@@ -28,9 +28,11 @@ const WRONG_USE = 2;
 /** No server at the address, or PostgreSQL's classes for a connection, a password and a name. */
 const CANNOT_CONNECT = /^(ECONNREFUSED|ENOTFOUND|EAI_AGAIN|E(HOST|NET)UNREACH|(08|28|3D)...)$/;
 
+const codeOf = (error: unknown): string => (error as NodeJS.ErrnoException | null)?.code ?? '';
+
 function explain(error: unknown): unknown {
   if (error instanceof OperatorError || error instanceof Refusal) return error.message;
-  const { code = '' } = postgresError(error);
+  const code = codeOf(error);
   if (!CANNOT_CONNECT.test(code)) return error;
   return `The database at DATABASE_URL cannot be opened: ${(error as Error).message || code}`;
 }
@@ -48,7 +50,7 @@ await program.parseAsync().catch((error: unknown) => {
   if (error instanceof CommanderError) {
     process.exitCode = error.exitCode === 0 ? 0 : WRONG_USE;
     // A reader such as `head` that has seen enough is no failure.
-  } else if (postgresError(error).code !== 'EPIPE') {
+  } else if (codeOf(error) !== 'EPIPE') {
     console.error(explain(error));
     process.exitCode = FAILED;
   }

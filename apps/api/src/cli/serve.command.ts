@@ -5,7 +5,7 @@ import { STAND_IN_CODE } from '../auth/sign-in.service';
 import { DEMO_ACCOUNTS } from '../demo/demo.routes';
 import { assetPath } from '../platform/assets';
 import { loadConfig, type Config, type Mode } from '../platform/config';
-import { OperatorError, postgresError } from '../platform/errors';
+import { OperatorError } from '../platform/errors';
 import type { SmsGateway } from '../platform/sms/gateway';
 import { smsGatewayFor } from '../platform/sms/gateway-for';
 import { buildServer, type Server } from '../server';
@@ -65,7 +65,7 @@ async function serve(mode: Mode, lan = false): Promise<void> {
   const host = config.standIns ? standInHost : config.HOST;
   await server.api.listen({ host, port: config.PORT }).catch(async (error: unknown) => {
     await server.close();
-    if (postgresError(error).code !== 'EADDRINUSE') throw error;
+    if ((error as NodeJS.ErrnoException).code !== 'EADDRINUSE') throw error;
     throw new OperatorError(`Port ${config.PORT} is in use. Set PORT to another.`);
   });
   stopOnSignal(server);
