@@ -36,7 +36,7 @@ test('imported villages are found at once, beside the bundled ones and never twi
 test('a file as a spreadsheet saves it gives the same places', async () => {
   await importVillages(
     'Villages, 2026;;;;\n\nLatitude;PIN Code;NAME;Longitude;District;Taluka\n;;;;;\n' +
-      '20,21;422 399; Zendewadi  Khurd ;74,31;Nashik;Niphad\n\n',
+      '20,21;422 399; Zendewadi \0 Khurd ;74,31;Nashik;Niphad\n\n',
   );
   expect(await search('422399')).toMatchObject([ZENDEWADI]);
 });

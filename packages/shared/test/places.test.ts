@@ -94,3 +94,17 @@ test('a short list of results is the start of a long one', () => {
     expect(best(2), typed).toHaveLength(2);
   }
 });
+
+test('a far name that only sounds alike is shown only when nothing better is near', () => {
+  const far = { ...NIPHAD, label: 'Nuapada', devanagari: undefined, lat: 20.82, lng: 82.53 };
+  const near = { ...far, lat: 20.1, lng: 74.15 };
+  const search = (places: ListedPlace[]) =>
+    searchPlaces([indexPlaces(places)], parsePlaceQuery('निफाड'), { near: NIPHAD, limit: 20 });
+  expect(search([NIPHAD, near, far])).toEqual([NIPHAD, near]);
+  expect(search([far])).toEqual([far]);
+});
+
+test('a name of three words is found with its district after it', () => {
+  const village = { ...NIPHAD, label: 'Rui Khurd Tanda' };
+  expect(find([[village]], 'rui khurd tanda nashik')).toEqual([village]);
+});

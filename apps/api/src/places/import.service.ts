@@ -52,8 +52,8 @@ function toRow(cells: PlaceCells, kind: ImportedKind): ImportedRow {
     .filter(Boolean)
     .join(', ');
   const devanagari = cells('devanagari');
-  if ([name, area, devanagari].some((text) => text.length > MOST_CHARS || text.includes('\0'))) {
-    throw new OperatorError(`a name is over ${MOST_CHARS} characters long, or holds a NUL`);
+  if ([name, area, devanagari].some((text) => text.length > MOST_CHARS)) {
+    throw new OperatorError(`a name is over ${MOST_CHARS} characters long`);
   }
   const key = keyOf(words);
   return {

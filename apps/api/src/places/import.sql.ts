@@ -4,6 +4,7 @@ import type { ImportedKind } from './places.sql';
 
 /** Makes other imports wait their turn. Searches go on. */
 export async function beginImport(db: Db, replaced: ImportedKind | null): Promise<void> {
+  await sql`set local lock_timeout = 0`.execute(db);
   await sql`lock table imported_places in exclusive mode`.execute(db);
   if (replaced) await db.deleteFrom('importedPlaces').where('kind', '=', replaced).execute();
 }

@@ -68,7 +68,9 @@ export async function forEachRow(text: string, take: (cells: PlaceCells) => void
     const filled = data.findLastIndex((cell) => cell.trim() !== '') + 1;
     if (filled > headings.length) throw new OperatorError('it has more cells than the header');
     if (filled > 0) {
-      take((column) => (data[positions.get(column) ?? -1] ?? '').replace(/\s+/g, ' ').trim());
+      take((column) =>
+        (data[positions.get(column) ?? -1] ?? '').replace(/[\s\p{Cc}]+/gu, ' ').trim(),
+      );
     }
     rowStart = meta.cursor;
   };

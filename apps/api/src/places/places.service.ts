@@ -48,7 +48,7 @@ function withNearTown(place: ListedPlace): ListedPlace {
   const town = bundledPlaces()
     .towns.within(place, NEAR_KM)
     .find((candidate) => !areTwins(candidate, place));
-  return { ...place, nearTown: town && { label: town.label, devanagari: town.devanagari } };
+  return { nearTown: town && { label: town.label, devanagari: town.devanagari }, ...place };
 }
 
 export async function findPlaces(

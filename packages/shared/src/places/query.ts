@@ -44,7 +44,7 @@ export function parsePlaceQuery(typed: string): PlaceQuery {
   const start = all.findIndex((word) => !ADDRESS_WORDS.test(word));
   const words = start > 1 ? all.slice(start) : all;
   if (words.length === 0) return { pin, readings: [] };
-  const nameLengths = [words.length, 1, 2].filter((n, index) => index === 0 || n < words.length);
+  const nameLengths = [words.length, 1, 2, 3].filter((n, index) => index === 0 || n < words.length);
   return {
     pin,
     readings: nameLengths.map((length) => readingOf(words.slice(0, length), words.slice(length))),

@@ -25,6 +25,8 @@ const COST = {
   pinAndName: -8,
   pinAlone: 7,
 };
+/** A name that only sounds alike is left out if it is some 8 times as far as a true match. */
+const LOOSE_MARGIN = COST.loose + 3;
 
 /** The more is typed, the surer it is that a name that goes on is not the one meant. */
 function nameCost(name: IndexedName, reading: Reading): number | null {
@@ -38,7 +40,7 @@ function nameCost(name: IndexedName, reading: Reading): number | null {
     const goesOn = Math.min(reading.key.length, COST.mostForPrefix);
     return tail + goesOn + (spelt ? 0 : 2 * COST.otherSpelling);
   }
-  return !name.isTail && name.loose === reading.loose ? COST.loose : null;
+  return null;
 }
 
 /** Areas come from the place lists, so there are only some thousands. */
@@ -71,18 +73,20 @@ function placeCost(place: ListedPlace, { near, marketsFirst }: SearchOptions): n
 function forEachMatch(
   index: PlaceIndex,
   { pin, readings }: PlaceQuery,
-  take: (place: ListedPlace, cost: number) => void,
+  take: (place: ListedPlace, cost: number, isLoose: boolean) => void,
 ): void {
   readings.forEach((reading, order) => {
     for (const name of index.shelves.get(shelfOf(looseKey(reading.key))) ?? []) {
       const ofName = nameCost(name, reading);
-      const ofContext = ofName === null ? null : contextCost(name.place, reading, order === 0);
-      if (ofName === null || ofContext === null) continue;
-      take(name.place, ofName + ofContext + (name.place.pin === pin ? COST.pinAndName : 0));
+      if (ofName === null && (name.isTail || name.loose !== reading.loose)) continue;
+      const ofContext = contextCost(name.place, reading, order === 0);
+      if (ofContext === null) continue;
+      const ofPin = name.place.pin === pin ? COST.pinAndName : 0;
+      take(name.place, (ofName ?? COST.loose) + ofContext + ofPin, ofName === null);
     }
   });
   if (pin === null) return;
-  for (const place of index.places) if (place.pin === pin) take(place, COST.pinAlone);
+  for (const place of index.places) if (place.pin === pin) take(place, COST.pinAlone, false);
 }
 
 /** The best matches of all the lists. A place that several lists hold comes from the earliest. */
@@ -93,12 +97,14 @@ export function searchPlaces(
 ): ListedPlace[] {
   const shortlist = new Shortlist(options.limit * indexes.length);
   indexes.forEach((index, list) =>
-    forEachMatch(index, query, (place, cost) =>
-      shortlist.offer(place, list, cost + placeCost(place, options)),
+    forEachMatch(index, query, (place, cost, isLoose) =>
+      shortlist.offer({ place, list, isLoose, cost: cost + placeCost(place, options) }),
     ),
   );
   const hits = shortlist.ranked();
+  const highestLooseCost = (hits[0]?.cost ?? 0) + LOOSE_MARGIN;
   return hits
+    .filter(({ isLoose, cost }) => !isLoose || cost <= highestLooseCost)
     .filter((hit) => !hits.some(({ list, place }) => list < hit.list && areTwins(place, hit.place)))
     .slice(0, options.limit)
     .map(({ place }) => place);

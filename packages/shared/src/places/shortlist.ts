@@ -5,6 +5,8 @@ interface Hit {
   /** Which of the searched lists holds it. */
   list: number;
   cost: number;
+  /** It only sounds like what was typed. */
+  isLoose: boolean;
 }
 
 /** Keeps the cheapest places of those offered. One letter matches thousands. */
@@ -14,12 +16,13 @@ export class Shortlist {
 
   constructor(private readonly most: number) {}
 
-  offer(place: ListedPlace, list: number, cost: number): void {
+  offer(hit: Hit): void {
+    const { place, cost } = hit;
     if (cost > this.highestCost || cost >= (this.hits.get(place)?.cost ?? Infinity)) return;
-    this.hits.set(place, { place, list, cost });
+    this.hits.set(place, hit);
     if (this.hits.size < 2 * this.most) return;
     const kept = this.ranked();
-    this.hits = new Map(kept.map((hit) => [hit.place, hit]));
+    this.hits = new Map(kept.map((one) => [one.place, one]));
     this.highestCost = kept[this.most - 1]?.cost ?? Infinity;
   }
 

@@ -1,4 +1,4 @@
-import { distanceKm } from '../geo/distance';
+import { distanceKm, EARTH_RADIUS_KM, RADIANS_PER_DEGREE } from '../geo/distance';
 import type { ListedPlace } from '../wire/places';
 import { looseKey, nameKey } from './fold';
 
@@ -15,9 +15,13 @@ function looseKeyOf(place: ListedPlace): string {
 
 /** One place as two lists give it: much the same name at much the same point. */
 export function areTwins(one: ListedPlace, other: ListedPlace): boolean {
+  const isMarket = one.kind === 'market';
+  const km = isMarket ? TWIN_KM.market : TWIN_KM.other;
   return (
-    (one.kind === 'market') === (other.kind === 'market') &&
-    distanceKm(one, other) <= (one.kind === 'market' ? TWIN_KM.market : TWIN_KM.other) &&
+    isMarket === (other.kind === 'market') &&
+    // Most pairs end here, which spares them the trigonometry.
+    Math.abs(one.lat - other.lat) * RADIANS_PER_DEGREE * EARTH_RADIUS_KM <= km &&
+    distanceKm(one, other) <= km &&
     looseKeyOf(one) === looseKeyOf(other)
   );
 }
