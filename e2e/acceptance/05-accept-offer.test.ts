@@ -17,7 +17,7 @@ test('acceptance check 5: accepting one of three offers confirms it and rejects 
   await startJourney(phone, 'fixed');
   await addOnions(phone, '8');
   await phone.see('No vehicle of this type is nearby now.');
-  await phone.tap('Tempo would reach 3');
+  await phone.tap('Choose Tempo: 3 nearby');
   await phone.see('3 nearby vehicles will receive this request.');
   await phone.tap('Send request');
   await phone.see('Waiting for drivers.');

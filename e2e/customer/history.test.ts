@@ -7,7 +7,8 @@ test('history pages past twenty bookings, and filters by time and hire type', as
   const [farmer, driver] = [await server.signIn(), await carrier(server)];
   const trip = await publishTrip(server, driver);
   for (let load = 0; load < 21; load++) await bookShared(farmer, trip, 10);
-  await advance(driver, await bookShared(farmer, trip, 33), 'delivered');
+  const delivered = await bookShared(farmer, trip, 33);
+  await advance(driver, delivered, 'delivered');
   const pickupAt = new Date(Date.parse(trip.departAt) + 3_600_000).toISOString();
   await requestFixed(server, farmer, { pickupAt });
 
@@ -30,4 +31,5 @@ test('history pages past twenty bookings, and filters by time and hire type', as
   await expect.poll(() => cards.allTextContents()).toEqual([expect.stringContaining('33 kg')]);
   // It was picked up a day early, so the card gives the real time and not the estimate.
   expect(await cards.textContent()).not.toContain('about');
+  expect(await cards.textContent()).toContain(delivered.ref);
 });

@@ -43,12 +43,15 @@ it('takes five farmers through every stage with no network, and releases a no-sh
   await button(loadOf(page, 'Farmer 6'), 'Release').click();
   await phone.choose('The load was not there');
   await phone.tap('Release booking');
-  await phone.tap('Stop taking loads');
-  await button(page.getByRole('dialog'), 'Stop taking loads').click();
   await phone.tap('Mark all 5 in transit');
   await phone.tap('Mark all 5 arrived');
   for (const [index, load] of aboard.entries())
     await deliver(page, load, index ? undefined : '250');
+  await phone.see('₹1,050');
+  await phone.see('Every load is delivered');
+  await phone.tap('Stop taking loads');
+  await button(page.getByRole('dialog'), 'Stop taking loads').click();
+  await phone.gone('Every load is delivered');
   expect(await phone.text('Not sent yet: Delivered').count()).toBe(5);
   expect(await phone.text(/^Delivered$/).count()).toBe(0);
 

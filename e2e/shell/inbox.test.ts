@@ -14,6 +14,7 @@ test('a new message shows a toast and a count, and opening the inbox reads it', 
   await phone.byId('booking-hero').waitFor();
   await phone.tap('Notifications, 2 new');
   await expect.poll(async () => (await farmer.get('/notifications')).unread).toBe(0);
+  await phone.button(/picked up.*Onion · \d+ kg\sLasalgaon to Nashik/s).waitFor();
   await phone.tap('Back');
   await phone.button('Notifications').waitFor();
 });

@@ -1,5 +1,6 @@
 import { ERRORS, LANGUAGES } from '@rural-cargo/shared';
 import { afterEach, describe, expect, test } from 'vitest';
+import { initialsOf } from '../../src/components/ui/initials';
 import { i18n } from '../../src/i18n';
 import { errorMessage } from '../../src/i18n/error-message';
 import { createFormats } from '../../src/i18n/format';
@@ -41,6 +42,11 @@ test('a refusal gives its figure, and an unknown code a general message', () => 
     '1,200 kg',
   );
   expect(errorMessage({ code: 'from_a_newer_server' })).toBe('Something went wrong. Try again.');
+});
+
+test('initials are two Latin letters, or one Devanagari syllable', () => {
+  const names = [' test farmer two', 'मोहन राव', 'ज्ञानेश्वर', 'इंदू', ''];
+  expect(names.map(initialsOf)).toEqual(['TF', 'मो', 'ज्ञा', 'इं', '']);
 });
 
 describe('formats', () => {

@@ -1,13 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { usePlaceLabel } from '../../hooks/usePlaceLabel';
 import { useFormat } from '../../i18n/useFormat';
 import type { BookingView } from '../../offline/views';
-import { useItemSummary } from '../items/useItemSummary';
+import { useRouteName } from '../trips/useRouteName';
 import { Card, Divider, Fact, Icon, Row, Stack, Text, Touchable } from '../ui';
 import { BookingPill, statusWords } from './BookingPill';
 import { headlineAmount } from './headline-amount';
 import { Journey } from './Journey';
+import { useLoadText } from './useLoadText';
 import { usePickupTime } from './usePickupTime';
 
 interface Props {
@@ -27,13 +27,13 @@ interface Props {
 export function BookingCard({ booking, onPress, party, pill, ...props }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const label = usePlaceLabel();
-  const summary = useItemSummary();
+  const routeName = useRouteName();
+  const loadText = useLoadText();
   const when = usePickupTime(booking);
 
   const amount = props.amount === undefined ? headlineAmount(booking)?.rupees : props.amount;
   const price = amount ? format.rupees(amount) : null;
-  const route = t('booking.fromTo', { from: label(booking.pickup), to: label(booking.drop) });
+  const route = routeName(booking.pickup, booking.drop);
   const person = booking[party];
   const who = [
     t(`common.hireType.${booking.hireType}`),
@@ -61,13 +61,21 @@ export function BookingCard({ booking, onPress, party, pill, ...props }: Props):
       <Journey from={booking.pickup} to={booking.drop} />
       <Row wrap>
         <Fact icon="clock" text={when} />
-        <Fact icon="bag" text={`${summary(booking.items)} · ${format.kg(booking.weightKg)}`} />
+        <Fact icon="bag" text={loadText(booking)} />
       </Row>
       <Divider />
-      <Row justify="between">
-        {props.footer ?? (
-          <Fact icon={booking.hireType === 'shared' ? 'people' : 'truck'} text={who.join(' · ')} />
-        )}
+      <Row>
+        <Row grow wrap justify="between">
+          {props.footer ?? (
+            <Fact
+              icon={booking.hireType === 'shared' ? 'people' : 'truck'}
+              text={who.join(' · ')}
+            />
+          )}
+          <Text variant="caption" color="secondary">
+            {booking.ref}
+          </Text>
+        </Row>
         <Icon name="chevron-right" color="secondary" />
       </Row>
     </Stack>

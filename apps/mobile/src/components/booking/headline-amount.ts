@@ -1,4 +1,4 @@
-import { isOpenRequest } from '@rural-cargo/shared';
+import { isOpenRequest, toPaise, toRupees } from '@rural-cargo/shared';
 import type { BookingView } from '../../offline/views';
 import { serverNow } from '../../store/clock.store';
 import { offerStatusAt } from '../offers/offer-status';
@@ -21,4 +21,14 @@ export function headlineAmount(booking: BookingView): HeadlineAmount | null {
   if (lowest) return { kind: 'lowest', rupees: lowest.amount };
   if (request?.direct) return { kind: 'asked', rupees: request.direct.amount };
   return fareEstimate > 0 ? { kind: 'estimate', rupees: fareEstimate } : null;
+}
+
+/** What the driver collects for a load. The amount of a delivery that waits to be sent counts. */
+export function fareOf(load: BookingView): number | undefined {
+  return load.pendingAmount ?? headlineAmount(load)?.rupees;
+}
+
+export function totalFare(loads: BookingView[]): number {
+  const carried = loads.filter(({ expectedStatus }) => expectedStatus !== 'cancelled');
+  return toRupees(carried.reduce((paise, load) => paise + toPaise(fareOf(load) ?? 0), 0));
 }

@@ -7,7 +7,7 @@ import type { BookingView } from '../../offline/views';
 import { BookingPill } from '../booking/BookingPill';
 import { CallButton } from '../booking/CallButton';
 import { EndNotice } from '../booking/EndNotice';
-import { headlineAmount } from '../booking/headline-amount';
+import { fareOf } from '../booking/headline-amount';
 import { Journey } from '../booking/Journey';
 import { usePickupTime } from '../booking/usePickupTime';
 import { produceName } from '../items/produce';
@@ -32,7 +32,7 @@ export function LoadCard({ booking, number, drives, isNext }: Props): ReactEleme
   const when = usePickupTime(booking);
   const { customer, expectedStatus, pendingStages } = booking;
   const name = customer.name || t('booking.noName');
-  const amount = booking.pendingAmount ?? headlineAmount(booking)?.rupees;
+  const amount = fareOf(booking);
   const ended = hasEnded(expectedStatus);
   const unsentStage = pendingStages.at(-1)?.stage;
 

@@ -3,10 +3,9 @@ import { nextStage } from '@rural-cargo/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/useAction';
-import { useFormat } from '../../i18n/useFormat';
 import type { BookingView } from '../../offline/views';
 import { askToSharePosition, freshPoint, usePosition } from '../../store/position.store';
-import { useItemSummary } from '../items/useItemSummary';
+import { useLoadText } from '../booking/useLoadText';
 import { Button, confirm } from '../ui';
 import type { ButtonProps } from '../ui/Button';
 
@@ -23,8 +22,7 @@ interface Props extends Pick<ButtonProps, 'variant'> {
 
 export function StageButton({ booking, variant }: Props): ReactElement | null {
   const { t } = useTranslation();
-  const format = useFormat();
-  const summary = useItemSummary();
+  const loadText = useLoadText();
   const navigation = useNavigation();
   const advance = useAction('advanceStage');
   const stage = nextStage(booking.expectedStatus);
@@ -36,7 +34,7 @@ export function StageButton({ booking, variant }: Props): ReactElement | null {
       icon: STAGE_ICONS.picked_up,
       title: t('driver.job.pickupSure', { name: booking.customer.name }),
       message: t('driver.job.pickupDetail', {
-        load: `${summary(booking.items)} · ${format.kg(booking.weightKg)}`,
+        load: loadText(booking),
       }),
       confirmLabel: t('driver.job.pickupYes'),
     });

@@ -22,3 +22,7 @@ export function stepForAll(
   const bookingIds = before(stage);
   return bookingIds.length > 1 ? { stage, bookingIds } : null;
 }
+
+export function allDelivered(loads: Load[]): boolean {
+  return !nextLoad(loads) && loads.some(({ expectedStatus }) => expectedStatus === 'delivered');
+}

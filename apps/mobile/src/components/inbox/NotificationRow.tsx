@@ -1,13 +1,24 @@
 import type { Notification } from '@rural-cargo/shared/wire';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useBookingViews } from '../../hooks/useViewer';
 import { useFormat } from '../../i18n/useFormat';
 import { useOpenNotification } from '../../navigation/useOpenNotification';
+import { useLoadText } from '../booking/useLoadText';
+import { useRouteName } from '../trips/useRouteName';
 import { Card, Icon, IconTile, Pill, Row, Stack, Text } from '../ui';
 
 interface Props {
   notification: Notification;
   fresh: boolean;
+}
+
+/** A message names its booking by number only. What the phone has saved of it says which load that is. */
+function useBookingSubject(bookingId: string | null): string | undefined {
+  const [booking] = useBookingViews(bookingId ? [bookingId] : []);
+  const routeName = useRouteName();
+  const loadText = useLoadText();
+  return booking && `${loadText(booking)}\n${routeName(booking.pickup, booking.drop)}`;
 }
 
 export function NotificationRow({ notification, fresh }: Props): ReactElement {
@@ -16,7 +27,9 @@ export function NotificationRow({ notification, fresh }: Props): ReactElement {
   const open = useOpenNotification();
   const { text, channel, sentAt, status, bookingId } = notification;
   const when = format.dayTime(sentAt);
-  const press = bookingId ? { label: `${text} ${when}`, onPress: () => open(notification) } : {};
+  const subject = useBookingSubject(bookingId);
+  const label = [text, subject, when].filter(Boolean).join(' ');
+  const press = bookingId ? { label, onPress: () => open(notification) } : {};
   return (
     <Card {...press} tone={fresh ? 'accent' : undefined}>
       <Row gap="md">
@@ -27,6 +40,11 @@ export function NotificationRow({ notification, fresh }: Props): ReactElement {
         />
         <Stack gap="xs" grow>
           <Text weight={fresh ? 'semibold' : 'regular'}>{text}</Text>
+          {subject && (
+            <Text variant="caption" color="neutral">
+              {subject}
+            </Text>
+          )}
           <Text variant="caption" color="secondary">
             {when}
           </Text>

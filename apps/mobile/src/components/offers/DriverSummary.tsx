@@ -45,7 +45,7 @@ export function DriverSummary({ driver, vehicle, title, amount, closed }: Props)
                 {formatRegNo(vehicle.regNo)}
               </Text>
             ) : null}
-            <RatingFact rating={driver.rating} />
+            {driver.name !== '' && <RatingFact rating={driver.rating} />}
           </Row>
         </Stack>
       </Row>

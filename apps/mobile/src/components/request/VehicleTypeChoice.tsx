@@ -29,7 +29,8 @@ export function VehicleTypeChoice({ value, onChange, preview }: Props): ReactEle
           weight: format.kg(USUAL_LOAD_KG[type]),
           bags: t('common.quantity.bag', { count: USUAL_LOAD_KG[type] / usualKg('bag') }),
         });
-        const count = preview?.types.find((each) => each.type === type)?.recipients;
+        const { recipients: count, bigEnough } =
+          preview?.types.find((each) => each.type === type) ?? {};
         const nearby = count === undefined ? null : t('customer.request.nearby', { count });
         return (
           <Touchable
@@ -46,7 +47,11 @@ export function VehicleTypeChoice({ value, onChange, preview }: Props): ReactEle
               <Row wrap align="baseline" style={styles.heading}>
                 <Text variant="label">{name}</Text>
                 {nearby && (
-                  <Text variant="caption" weight="semibold" color={count ? 'success' : 'neutral'}>
+                  <Text
+                    variant="caption"
+                    weight="semibold"
+                    color={bigEnough ? 'success' : 'neutral'}
+                  >
                     {nearby}
                   </Text>
                 )}

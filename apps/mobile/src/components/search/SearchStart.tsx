@@ -1,20 +1,20 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { usePlaceLabel } from '../../hooks/usePlaceLabel';
 import { useServerInfo } from '../../hooks/useServerInfo';
+import { useRouteName } from '../trips/useRouteName';
 import { Button, EmptyState } from '../ui';
 import type { SearchForm } from './useSearchForm';
 
 /** A search that finds the sample trips. Only a demo server has one. */
 export function SampleSearch({ form }: { form: SearchForm }): ReactElement | null {
   const { t } = useTranslation();
-  const label = usePlaceLabel();
+  const routeName = useRouteName();
   const demo = useServerInfo().data?.demo;
   if (!demo || (form.pickup?.label === demo.pickup.label && form.drop?.label === demo.drop.label)) {
     return null;
   }
   const { pickup, drop } = demo;
-  const route = t('booking.fromTo', { from: label(pickup), to: label(drop) });
+  const route = routeName(pickup, drop);
   return (
     <Button
       variant="tinted"

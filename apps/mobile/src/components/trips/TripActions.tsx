@@ -5,13 +5,14 @@ import { useAction } from '../../hooks/useAction';
 import type { TripView } from '../../offline/views';
 import { CloseTripButton } from '../driver/CloseTripButton';
 import { Button, Card, confirm, ListRow } from '../ui';
+import { takesLoads } from './trip-state';
 
 export function TripActions({ trip }: { trip: TripView }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const cancel = useAction('cancelTrip');
   const { id: tripId, expectedStatus: status, liveBookings: count, scheduleId } = trip;
-  const takesLoads = status === 'open' || status === 'full';
+  const open = takesLoads(trip);
 
   const askToCancel = async (): Promise<void> => {
     const sure = await confirm({
@@ -27,7 +28,7 @@ export function TripActions({ trip }: { trip: TripView }): ReactElement {
   return (
     <>
       <Card gap="sm">
-        {takesLoads && (
+        {open && (
           <ListRow
             icon="edit"
             title={t('owner.trip.edit')}
@@ -56,8 +57,8 @@ export function TripActions({ trip }: { trip: TripView }): ReactElement {
           />
         ) : null}
       </Card>
-      {takesLoads && <CloseTripButton tripId={tripId} />}
-      {(takesLoads || status === 'departed') && (
+      {open && <CloseTripButton tripId={tripId} />}
+      {(open || status === 'departed') && (
         <Button
           variant="danger"
           icon="cancel"

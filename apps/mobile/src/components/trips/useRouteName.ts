@@ -6,5 +6,5 @@ import { usePlaceLabel } from '../../hooks/usePlaceLabel';
 export function useRouteName(): (from: Place, to: Place) => string {
   const { t } = useTranslation();
   const nameOf = usePlaceLabel();
-  return (from, to) => t('owner.route.name', { from: nameOf(from), to: nameOf(to) });
+  return (from, to) => t('booking.fromTo', { from: nameOf(from), to: nameOf(to) });
 }

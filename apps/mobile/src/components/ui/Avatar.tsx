@@ -2,15 +2,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, tint } from '../../theme';
 import { Icon } from './Icon';
+import { initialsOf } from './initials';
 import { Text } from './Text';
 
 export function Avatar({ name, size = 44 }: { name: string; size?: number }): ReactElement {
-  const initials = name
-    .trim()
-    .split(/\s+/, 2)
-    .map((word) => [...word][0] ?? '')
-    .join('')
-    .toUpperCase();
+  const initials = initialsOf(name);
   return (
     <View aria-hidden style={[styles.avatar, tint('accent'), { minWidth: size, height: size }]}>
       {initials ? (

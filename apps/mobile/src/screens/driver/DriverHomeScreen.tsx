@@ -28,7 +28,8 @@ export function DriverHomeScreen({ navigation }: ScreenProps<'DriverHome'>): Rea
     else if (!update.busy) void update.run({ available });
   };
   const seePlans = (): void => navigation.navigate('Subscription');
-  const refresh = (): void => [driver, requests, work].forEach((read) => read.refresh());
+  const refresh = (): Promise<unknown> =>
+    Promise.all([driver, requests, work].map((read) => read.refresh()));
 
   if (!driver.data) {
     return (
@@ -63,6 +64,7 @@ export function DriverHomeScreen({ navigation }: ScreenProps<'DriverHome'>): Rea
       <PendingNotice kind="driver" />
       <VehicleNotices profile={profile} />
       <AllowanceWarning allowance={profile} onSeePlans={seePlans} />
+      <TodaysWork upcoming={work.data ?? []} />
       <HomeTiles profile={profile} onCoverage={() => setSheet('edit')} onAllowance={seePlans} />
       {sheet && (
         <AreaSheet
@@ -72,7 +74,6 @@ export function DriverHomeScreen({ navigation }: ScreenProps<'DriverHome'>): Rea
         />
       )}
 
-      <TodaysWork upcoming={work.data ?? []} />
       <Section
         title={t('driver.home.requests')}
         right={

@@ -1,16 +1,27 @@
 import { isLive } from '@rural-cargo/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { totalFare } from '../../components/booking/headline-amount';
 import { CloseTripButton } from '../../components/driver/CloseTripButton';
 import { LoadCard } from '../../components/driver/LoadCard';
 import { PositionStatus } from '../../components/driver/PositionStatus';
-import { nextLoad, stepForAll } from '../../components/driver/run-order';
+import { allDelivered, nextLoad, stepForAll } from '../../components/driver/run-order';
 import { STAGE_ICONS } from '../../components/driver/StageButton';
 import { PendingNotice } from '../../components/offline/PendingNotice';
 import { OfferingSummary } from '../../components/trips/OfferingSummary';
+import { takesLoads } from '../../components/trips/trip-state';
 import { TripLoad } from '../../components/trips/TripLoad';
 import { TripPill } from '../../components/trips/TripPill';
-import { Banner, Button, EmptyState, Hero, QueryState, Screen, Section } from '../../components/ui';
+import {
+  Banner,
+  Button,
+  DetailRow,
+  EmptyState,
+  Hero,
+  QueryState,
+  Screen,
+  Section,
+} from '../../components/ui';
 import { useAction } from '../../hooks/useAction';
 import { useRunSheet } from '../../hooks/useRunSheet';
 import { useUser } from '../../hooks/useUser';
@@ -32,21 +43,32 @@ export function RunSheetScreen({ route }: ScreenProps<'RunSheet'>): ReactElement
   const next = nextLoad(loads);
   const step = drives ? stepForAll(loads) : null;
   const stepLeads = !!step && next?.expectedStatus !== 'confirmed';
-  const takesLoads = ['open', 'full'].includes(query.data?.trip.expectedStatus ?? '');
+  const open = !!query.data && takesLoads(query.data.trip);
+  const leftOpen = open && allDelivered(loads);
 
   return (
     <Screen
       title={t('driver.runSheet.title')}
       onRefresh={query.refresh}
       footer={
-        step && (
-          <Button
-            variant={stepLeads ? 'primary' : 'tinted'}
-            icon={STAGE_ICONS[step.stage]}
-            label={t(`driver.runSheet.all.${step.stage}`, { count: step.bookingIds.length })}
-            loading={advance.busy}
-            onPress={() => void advance.run({ tripId, ...step, ...freshPoint() })}
-          />
+        leftOpen ? (
+          <Banner
+            tone="success"
+            title={t('driver.runSheet.allDelivered')}
+            message={t('driver.runSheet.stillOpen')}
+          >
+            <CloseTripButton tripId={tripId} />
+          </Banner>
+        ) : (
+          step && (
+            <Button
+              variant={stepLeads ? 'primary' : 'tinted'}
+              icon={STAGE_ICONS[step.stage]}
+              label={t(`driver.runSheet.all.${step.stage}`, { count: step.bookingIds.length })}
+              loading={advance.busy}
+              onPress={() => void advance.run({ tripId, ...step, ...freshPoint() })}
+            />
+          )
         )
       }
     >
@@ -61,6 +83,14 @@ export function RunSheetScreen({ route }: ScreenProps<'RunSheet'>): ReactElement
                 pill={<TripPill trip={trip} />}
               />
               <TripLoad trip={trip} />
+              {loads.length > 0 && (
+                <DetailRow
+                  strong
+                  color="price"
+                  label={t('driver.runSheet.fares')}
+                  value={format.rupees(totalFare(loads))}
+                />
+              )}
             </Hero>
             {drives && <PositionStatus bookings={loads} />}
             {!drives && loads.some(({ status }) => isLive(status)) && (
@@ -81,11 +111,11 @@ export function RunSheetScreen({ route }: ScreenProps<'RunSheet'>): ReactElement
             ) : (
               <EmptyState
                 icon="bag"
-                title={t(takesLoads ? 'driver.runSheet.none' : 'driver.runSheet.noneClosed')}
-                message={takesLoads ? t('driver.runSheet.noneNext') : undefined}
+                title={t(open ? 'driver.runSheet.none' : 'driver.runSheet.noneClosed')}
+                message={open ? t('driver.runSheet.noneNext') : undefined}
               />
             )}
-            {takesLoads && <CloseTripButton tripId={tripId} />}
+            {open && !leftOpen && <CloseTripButton tripId={tripId} />}
             {cancelled.length > 0 && (
               <Section title={t('driver.runSheet.ended')}>
                 {cancelled.map((load) => (

@@ -36,7 +36,7 @@ export const hi: Translation<typeof en> = {
     total: 'कुल',
     payment: 'भाड़ा सीधे ड्राइवर को दिया जाता है। ऐप पैसे नहीं लेता।',
     final: 'पक्का बिल PDF',
-    proforma: 'कच्चा बिल PDF',
+    proforma: 'अस्थायी बिल PDF',
   },
   timeLeft: '{{time}} बाकी',
   seconds: '{{value}} सेकंड',

@@ -36,7 +36,7 @@ export const mr: Translation<typeof en> = {
     total: 'एकूण',
     payment: 'भाडे थेट ड्रायव्हरला दिले जाते. ॲप पैसे घेत नाही.',
     final: 'पक्के बिल PDF',
-    proforma: 'कच्चे बिल PDF',
+    proforma: 'तात्पुरते बिल PDF',
   },
   timeLeft: '{{time}} बाकी',
   seconds: '{{value}} सेकंद',

@@ -71,7 +71,7 @@ export const en = {
     nobody: 'No vehicle of this type is nearby now.',
     tooSmall: 'No nearby vehicle of this type can carry {{weight}}.',
     sendAnyway: 'You can still send the request. A driver who comes free later will see it.',
-    otherType: '{{type}} would reach {{count}}',
+    otherType: 'Choose {{type}}: {{count}} nearby',
     unknownReach: 'Nearby vehicles cannot be counted now. You can still send the request.',
     roadKm: 'Road distance',
     presetRange: 'Preset prices nearby',

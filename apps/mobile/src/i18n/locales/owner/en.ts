@@ -9,7 +9,6 @@ export const en = {
     allTrips: 'All trips',
   },
   route: {
-    name: '{{from}} to {{to}}',
     title: 'Route',
     recent: 'Your recent routes',
     from: 'From',

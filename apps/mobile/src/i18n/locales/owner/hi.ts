@@ -12,7 +12,6 @@ export const hi: Translation<typeof en> = {
     allTrips: 'सभी फेरे',
   },
   route: {
-    name: '{{from}} से {{to}}',
     title: 'रास्ता',
     recent: 'आपके पिछले रास्ते',
     from: 'कहाँ से',

@@ -12,7 +12,6 @@ export const mr: Translation<typeof en> = {
     allTrips: 'सर्व फेऱ्या',
   },
   route: {
-    name: '{{from}} ते {{to}}',
     title: 'मार्ग',
     recent: 'तुमचे अलीकडचे मार्ग',
     from: 'कुठून',
