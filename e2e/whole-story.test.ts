@@ -9,10 +9,10 @@ const { server, openPhone } = await appForFile();
 test("an owner publishes, a farmer books in Marathi, and the driver's taps move her timeline", async () => {
   const owner = await server.signIn({ name: 'Test owner', roles: ['owner', 'driver'] });
   const cab = await openPhone({ as: owner, role: 'owner', location: OZAR });
-  await addOwnVehicle(cab.page, 'mh-15 ab 1234');
+  await addOwnVehicle(cab, 'mh-15 ab 1234');
   await cab.see('Vehicle saved.');
   await cab.open();
-  await publishTripOnScreen(cab.page, { from: 'Lasalgaon', to: 'Nashik', ratePerKg: '2' });
+  await publishTripOnScreen(cab, { from: 'Lasalgaon', to: 'Nashik', ratePerKg: '2' });
 
   const farmer = await openPhone({ as: await server.signIn({ name: 'शेतकरी', language: 'mr' }) });
   await startJourney(farmer, 'shared', ['लासलगाव', 'नाशिक']);

@@ -14,6 +14,7 @@ it('acceptance check 6: a pickup sends a push and an SMS, and shows on the timel
   const step = atFarm.byId('stage-picked_up');
   expect(await step.getAttribute('aria-label')).toBe('Picked up, Not yet');
 
+  await atFarm.listening;
   await pickUp(atWheel.page);
   const message = `Booking ${booking.ref}: your goods have been picked up.`;
   await atFarm.see(message);

@@ -16,7 +16,7 @@ test('acceptance check 9: a schedule for Monday and Thursday makes 4 trips in th
 
   await phone.menu('Weekly schedules');
   const offering = { from: 'Lasalgaon', to: 'Nashik', ratePerKg: '2' };
-  await createScheduleOnScreen(phone.page, offering, ['Thu', 'Mon']);
+  await createScheduleOnScreen(phone, offering, ['Thu', 'Mon']);
   // Tall enough for the list to draw every card.
   await phone.page.setViewportSize({ width: 360, height: 1600 });
   await expect.poll(days).toEqual(fourTrips);

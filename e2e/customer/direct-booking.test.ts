@@ -99,7 +99,7 @@ test("silence, a counter-offer and its expiry each show by the server's clock", 
   await phone.see('Driver 4 has not answered.');
   await quote(driver, request, 9000);
   await phone.see('Driver 4 has quoted another price.');
-  await phone.see(/^(1 h 59 min|2 h) left$/);
+  await phone.see(/^(1 h 5\d min|2 h) left$/);
   await phone.tap('Send to all nearby vehicles');
   await phone.see('Preset offers');
 

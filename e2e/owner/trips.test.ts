@@ -17,9 +17,9 @@ test('a new owner goes from nothing to a published trip', async () => {
   const owner = await server.signIn({ roles: ['owner'] });
   const phone = await openPhone({ as: owner });
   await phone.see('Three steps to your first load');
-  await addOwnVehicle(phone.page, 'mh-15 ab १२३४');
+  await addOwnVehicle(phone, 'mh-15 ab १२३४');
   const route = { from: 'Lasalgaon', to: 'Pune', via: ['Sangamner', 'Niphad'] };
-  await publishTripOnScreen(phone.page, { ...route, ratePerKg: '1.5 ' });
+  await publishTripOnScreen(phone, { ...route, ratePerKg: '1.5 ' });
   await phone.see('0 of 1,000 kg booked');
 
   expect((await owner.get('/trips')).items).toMatchObject([

@@ -9,6 +9,7 @@ test('a new message shows a toast and a count, and opening the inbox reads it', 
   const phone = await openPhone({ as: farmer });
   await phone.button('Notifications, 1 new').waitFor();
 
+  await phone.listening;
   await advance(driver, booking, 'picked_up');
   await phone.byId('toast').click();
   await phone.byId('booking-hero').waitFor();

@@ -20,6 +20,8 @@ export interface PhoneOptions {
 }
 
 const SCREEN = { width: 360, height: 740 };
+/** How Socket.IO's first reply to a signed-in client starts. */
+const SOCKET_ACCEPTED = '40';
 const NETWORK_NOISE = /Failed to load resource|WebSocket connection to/;
 
 async function storageFor({ as, role, language }: PhoneOptions) {
@@ -79,6 +81,13 @@ export async function openPhone(browser: Browser, url: string, options: PhoneOpt
     if (message.type() === 'error' && !NETWORK_NOISE.test(message.text()))
       errors.push(message.text());
   });
+  const listening = new Promise<void>((resolve) =>
+    page.on('websocket', (socket) =>
+      socket.on('framereceived', ({ payload }) => {
+        if (String(payload).startsWith(SOCKET_ACCEPTED)) resolve();
+      }),
+    ),
+  );
   if (textScale !== 1) {
     const devTools = await context.newCDPSession(page);
     await devTools.send('Page.setFontSizes', {
@@ -113,6 +122,8 @@ export async function openPhone(browser: Browser, url: string, options: PhoneOpt
       await page.getByRole('navigation').getByRole('button', { name: row, exact: true }).click();
       await page.getByRole('navigation').waitFor({ state: 'hidden' });
     },
+    /** Resolves once a pushed message would reach the app. */
+    listening,
     setOffline: (offline: boolean) => context.setOffline(offline),
     /** Resolves once a reload would work with no network. */
     keptForOffline: () => expectWorker(page),

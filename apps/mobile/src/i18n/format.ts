@@ -35,7 +35,7 @@ export interface Formats {
   clock: (time: string) => string;
   dayTime: (at: Moment) => string;
   /** 1 is Monday. */
-  weekday: (day: number, width?: 'short' | 'long') => string;
+  weekday: (day: number) => string;
   /** 5 min ago. */
   age: (at: Moment) => string;
   /** 1 h 20 min. */
@@ -97,7 +97,7 @@ export function createFormats(language: Language, now: () => number): Formats {
       });
     },
     dayTime: (at) => `${formats.day(at)}, ${formats.time(at)}`,
-    weekday: (day, width = 'short') => nameAt(t(`calendar.weekdays.${width}`), day),
+    weekday: (day) => nameAt(t('calendar.weekdays'), day),
     age(at) {
       const ms = now() - toMs(at);
       if (ms < MINUTE_MS) return t('calendar.justNow');

@@ -6,7 +6,6 @@ export const colors = {
   hairline: '#252D3A',
   outline: '#3A4556',
   scrim: 'rgba(3, 5, 8, 0.78)',
-  ripple: 'rgba(244, 246, 249, 0.08)',
 
   accent: '#FF6B00',
   accentBright: '#FF8A33',

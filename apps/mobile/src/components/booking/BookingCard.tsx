@@ -5,6 +5,7 @@ import type { BookingView } from '../../offline/views';
 import { useRouteName } from '../trips/useRouteName';
 import { Card, Divider, Fact, Icon, Row, Stack, Text, Touchable } from '../ui';
 import { BookingPill, statusWords } from './BookingPill';
+import { contactName } from './contact-name';
 import { headlineAmount } from './headline-amount';
 import { Journey } from './Journey';
 import { useLoadText } from './useLoadText';
@@ -35,10 +36,9 @@ export function BookingCard({ booking, onPress, party, pill, ...props }: Props):
   const price = amount ? format.rupees(amount) : null;
   const route = routeName(booking.pickup, booking.drop);
   const person = booking[party];
-  const who = [
-    t(`common.hireType.${booking.hireType}`),
-    person && (person.name || t('booking.noName')),
-  ].filter(Boolean);
+  const who = [t(`common.hireType.${booking.hireType}`), person && contactName(person, t)].filter(
+    Boolean,
+  );
   const press = {
     label: [route, statusWords(booking, t), when, price].filter(Boolean).join(', '),
     onPress,

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import type { Read } from '../../hooks/useRead';
 import type { BookingView } from '../../offline/views';
-import { useQueue } from '../../store/queue.store';
+import { useWasRefused } from '../fleet/useWasRefused';
 import { PendingNotice } from '../offline/PendingNotice';
 import { QueryState } from '../ui';
 
@@ -13,7 +13,7 @@ interface Props {
 
 /** A booking that was refused never came to be, so its refusal stands alone, with no "not found". */
 export function BookingState({ id, query, children }: Props): ReactElement {
-  const neverMade = useQueue(({ refusals }) => refusals.some(({ action }) => action.id === id));
+  const neverMade = useWasRefused(id);
   return (
     <>
       <PendingNotice kind="booking" id={id} />

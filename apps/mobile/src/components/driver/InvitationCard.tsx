@@ -1,18 +1,16 @@
-import { formatPhone, formatRegNo } from '@rural-cargo/shared';
+import { formatPhone } from '@rural-cargo/shared';
 import type { DriverProfile } from '@rural-cargo/shared/wire';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/useAction';
-import { useFormat } from '../../i18n/useFormat';
-import { VehicleArt } from '../booking/VehicleArt';
-import { Button, Card, confirm, Fact, Row, Stack, Text } from '../ui';
+import { VehicleHeading } from '../fleet/VehicleHeading';
+import { Button, Card, confirm, Fact, Row, Text } from '../ui';
 
 export function InvitationCard({
   vehicle,
   owner,
 }: DriverProfile['invitations'][number]): ReactElement {
   const { t } = useTranslation();
-  const format = useFormat();
   const answer = useAction('answerInvitation');
   const decline = async (): Promise<void> => {
     const sure = await confirm({
@@ -26,15 +24,7 @@ export function InvitationCard({
   return (
     <Card tone="accent" testID="invitation">
       <Text variant="subheading">{t('driver.invitation.title', { name: owner.name })}</Text>
-      <Row gap="md">
-        <VehicleArt type={vehicle.type} />
-        <Stack grow gap="none">
-          <Text variant="label">{formatRegNo(vehicle.regNo)}</Text>
-          <Text variant="caption" color="secondary">
-            {t(`common.vehicleType.${vehicle.type}`)} · {format.kg(vehicle.capacityKg)}
-          </Text>
-        </Stack>
-      </Row>
+      <VehicleHeading vehicle={vehicle} />
       {owner.phone ? <Fact icon="phone" text={formatPhone(owner.phone)} /> : null}
       <Row>
         <Button

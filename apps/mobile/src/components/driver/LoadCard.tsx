@@ -6,6 +6,7 @@ import { useFormat } from '../../i18n/useFormat';
 import type { BookingView } from '../../offline/views';
 import { BookingPill } from '../booking/BookingPill';
 import { CallButton } from '../booking/CallButton';
+import { contactName } from '../booking/contact-name';
 import { EndNotice } from '../booking/EndNotice';
 import { fareOf } from '../booking/headline-amount';
 import { Journey } from '../booking/Journey';
@@ -31,7 +32,7 @@ export function LoadCard({ booking, number, drives, isNext }: Props): ReactEleme
   const navigation = useNavigation();
   const when = usePickupTime(booking);
   const { customer, expectedStatus, pendingStages } = booking;
-  const name = customer.name || t('booking.noName');
+  const name = contactName(customer, t);
   const amount = fareOf(booking);
   const ended = hasEnded(expectedStatus);
   const unsentStage = pendingStages.at(-1)?.stage;

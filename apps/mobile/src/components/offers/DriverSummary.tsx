@@ -3,6 +3,7 @@ import type { DriverContact, VehicleBrief } from '@rural-cargo/shared/wire';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/useFormat';
+import { contactName } from '../booking/contact-name';
 import { VehicleArt } from '../booking/VehicleArt';
 import { Row, Stack, Text } from '../ui';
 import { RatingFact } from './RatingFact';
@@ -25,7 +26,7 @@ export function DriverSummary({ driver, vehicle, title, amount, closed }: Props)
     <Stack gap="xs">
       <Row gap="md" align="baseline">
         <Text grow variant="subheading">
-          {title ?? (driver.name || t('booking.noName'))}
+          {title ?? contactName(driver, t)}
         </Text>
         {amount !== undefined && (
           <Text variant="heading" color={closed ? 'secondary' : 'price'}>

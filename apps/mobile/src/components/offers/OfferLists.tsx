@@ -5,8 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/useAction';
 import { useFormat } from '../../i18n/useFormat';
 import type { BookingView } from '../../offline/views';
+import { contactName } from '../booking/contact-name';
 import { Button, confirm, Section, Stack, Text } from '../ui';
-import { offersToShow, offerStatusAt } from './offer-status';
+import { offerStatusAt, offersToShow } from './offer-status';
 import { OfferBox } from './OfferBox';
 
 interface Props {
@@ -24,7 +25,7 @@ export function OfferLists({ booking, now }: Props): ReactElement | null {
   const live = booking.offers.filter((offer) => offerStatusAt(offer, now) === 'pending');
   const cheapest = Math.min(...live.map(({ amount }) => amount));
   const wordsFor = ({ driver, amount }: Offer): { name: string; amount: string } => ({
-    name: driver.name || t('booking.noName'),
+    name: contactName(driver, t),
     amount: format.rupees(amount),
   });
 

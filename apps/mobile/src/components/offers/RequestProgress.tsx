@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/useAction';
 import type { BookingView } from '../../offline/views';
 import { CallButton } from '../booking/CallButton';
+import { contactName } from '../booking/contact-name';
 import { Banner, Button, Card, EmptyState, Fact, toast } from '../ui';
 import { Countdown } from './Countdown';
 import { DriverSummary } from './DriverSummary';
@@ -29,7 +30,7 @@ function DirectAnswer({ direct, state, children }: DirectProps): ReactElement {
     <Card testID="direct-request">
       <Banner
         {...DIRECT_LOOKS[state]}
-        message={t(`customer.direct.${state}`, { name: driver.name || t('booking.noName') })}
+        message={t(`customer.direct.${state}`, { name: contactName(driver, t) })}
       />
       {children}
       <DriverSummary

@@ -3,12 +3,10 @@ import type { Vehicle, WeeklySchedule } from '@rural-cargo/shared/wire';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/useAction';
-import type { FormDraft } from '../../hooks/useDraft';
 import { useFormat } from '../../i18n/useFormat';
 import { saveForm } from '../fleet/save-form';
 import { ChipField, DraftForm, SubmitButton } from '../form';
-import { Banner, Screen, Section } from '../ui';
-import { DepartureField } from './DepartureField';
+import { Banner, Screen } from '../ui';
 import {
   blankOffering,
   briefOf,
@@ -16,9 +14,8 @@ import {
   scheduleFormSchema,
   type ScheduleEntry,
 } from './offering-form';
-import { RouteFields } from './RouteFields';
+import { OfferingFields } from './OfferingFields';
 import { SpaceAndRateFields } from './SpaceAndRateFields';
-import { VehicleField } from './VehicleField';
 
 interface Props {
   title: string;
@@ -38,19 +35,15 @@ export function ScheduleForm({ title, vehicles, editing, onDone }: Props): React
   }));
   const schema = scheduleFormSchema(vehicles);
 
-  const save = async (entry: ScheduleEntry, draft: FormDraft): Promise<void> => {
-    const fields = fieldsOf(entry);
-    const id = await saveForm({
-      fields,
-      before: editing && { id: editing.id, fields: fieldsOf(schema.cast(initialValues)) },
-      draft,
-      create: () =>
-        create.run({ ...fields, vehicle: briefOf(vehicles, entry.vehicleId) }, { draft }),
-      update: (scheduleId, change) => update.run({ scheduleId, change }, { draft }),
-      success: t('owner.schedule.saved'),
-    });
-    onDone(id);
-  };
+  const save = saveForm({
+    before: editing && { id: editing.id, entry: schema.cast(initialValues) },
+    fieldsOf,
+    create: (entry, draft) =>
+      create.run({ ...fieldsOf(entry), vehicle: briefOf(vehicles, entry.vehicleId) }, { draft }),
+    update: (scheduleId, change, draft) => update.run({ scheduleId, change }, { draft }),
+    success: t('owner.schedule.saved'),
+    onDone,
+  });
 
   return (
     <DraftForm
@@ -61,16 +54,13 @@ export function ScheduleForm({ title, vehicles, editing, onDone }: Props): React
     >
       <Screen title={title} footer={<SubmitButton icon="check" label={t('owner.schedule.save')} />}>
         {editing && <Banner message={t('owner.schedule.editEffect')} />}
-        <VehicleField vehicles={vehicles} fixed={!!editing} />
-        <RouteFields />
-        <Section title={t('owner.form.when')}>
+        <OfferingFields vehicles={vehicles} editing={!!editing}>
           <ChipField
             name="weekdays"
             label={t('owner.form.days')}
             options={WEEKDAYS.map((day) => ({ value: day, label: format.weekday(day) }))}
           />
-          <DepartureField />
-        </Section>
+        </OfferingFields>
         <SpaceAndRateFields vehicles={vehicles} />
       </Screen>
     </DraftForm>

@@ -3,13 +3,11 @@ import type { Trip, Vehicle } from '@rural-cargo/shared/wire';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/useAction';
-import type { FormDraft } from '../../hooks/useDraft';
 import { useServerNow } from '../../hooks/useServerNow';
 import { useFormat } from '../../i18n/useFormat';
 import { saveForm } from '../fleet/save-form';
 import { DateField, DraftForm, SubmitButton } from '../form';
-import { Banner, Card, Screen, Section } from '../ui';
-import { DepartureField } from './DepartureField';
+import { Banner, Card, Screen } from '../ui';
 import {
   briefOf,
   tripFormSchema,
@@ -17,11 +15,10 @@ import {
   type TripEntry,
   type TripSource,
 } from './offering-form';
+import { OfferingFields } from './OfferingFields';
 import { OfferingSummary } from './OfferingSummary';
-import { RouteFields } from './RouteFields';
 import { SpaceAndRateFields } from './SpaceAndRateFields';
 import { TripLoad } from './TripLoad';
-import { VehicleField } from './VehicleField';
 
 interface Props {
   title: string;
@@ -40,19 +37,15 @@ export function TripForm({ title, vehicles, source, onDone }: Props): ReactEleme
   const frozen = !!editing && editing.liveBookings > 0;
   const schema = tripFormSchema(vehicles, now, editing);
 
-  const save = async (entry: TripEntry, draft: FormDraft): Promise<void> => {
-    const fields = fieldsOf(entry);
-    const id = await saveForm({
-      fields,
-      before: editing && { id: editing.id, fields: fieldsOf(schema.cast(initialValues)) },
-      draft,
-      create: () =>
-        create.run({ ...fields, vehicle: briefOf(vehicles, entry.vehicleId) }, { draft }),
-      update: (tripId, change) => update.run({ tripId, change }, { draft }),
-      success: t(editing ? 'owner.trip.saved' : 'owner.trip.published'),
-    });
-    onDone(id);
-  };
+  const save = saveForm({
+    before: editing && { id: editing.id, entry: schema.cast(initialValues) },
+    fieldsOf,
+    create: (entry, draft) =>
+      create.run({ ...fieldsOf(entry), vehicle: briefOf(vehicles, entry.vehicleId) }, { draft }),
+    update: (tripId, change, draft) => update.run({ tripId, change }, { draft }),
+    success: t(editing ? 'owner.trip.saved' : 'owner.trip.published'),
+    onDone,
+  });
 
   // A first booking starts the form afresh: what was typed in the fields that it freezes is void.
   const name = ['trip', source.reuse, source.trip?.id, source.vehicleId, frozen && 'space'];
@@ -68,14 +61,9 @@ export function TripForm({ title, vehicles, source, onDone }: Props): ReactEleme
         {frozen ? (
           <FrozenPart trip={editing} />
         ) : (
-          <>
-            <VehicleField vehicles={vehicles} fixed={!!editing} />
-            <RouteFields />
-            <Section title={t('owner.form.when')}>
-              <DateField name="date" label={t('owner.form.date')} />
-              <DepartureField />
-            </Section>
-          </>
+          <OfferingFields vehicles={vehicles} editing={!!editing}>
+            <DateField name="date" label={t('owner.form.date')} />
+          </OfferingFields>
         )}
         <SpaceAndRateFields vehicles={vehicles} bookedKg={editing?.bookedKg} />
       </Screen>

@@ -5,10 +5,10 @@ import { Icon } from './Icon';
 import { initialsOf } from './initials';
 import { Text } from './Text';
 
-export function Avatar({ name, size = 44 }: { name: string; size?: number }): ReactElement {
+export function Avatar({ name }: { name: string }): ReactElement {
   const initials = initialsOf(name);
   return (
-    <View aria-hidden style={[styles.avatar, tint('accent'), { minWidth: size, height: size }]}>
+    <View aria-hidden style={[styles.avatar, tint('accent')]}>
       {initials ? (
         <Text variant="label" color="accent" maxFontSizeMultiplier={1.3}>
           {initials}
@@ -22,6 +22,8 @@ export function Avatar({ name, size = 44 }: { name: string; size?: number }): Re
 
 const styles = StyleSheet.create({
   avatar: {
+    minWidth: 44,
+    height: 44,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.pill,

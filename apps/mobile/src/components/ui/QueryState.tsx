@@ -13,15 +13,14 @@ export interface Loadable<Data> {
 
 interface Props<Data> {
   query: Loadable<Data>;
-  skeleton?: ReactElement;
   children: (data: Data) => ReactNode;
 }
 
 /** Data that is at hand always wins over an error, so that saved records stay readable offline. */
-export function QueryState<Data>({ query, skeleton, children }: Props<Data>): ReactElement {
+export function QueryState<Data>({ query, children }: Props<Data>): ReactElement {
   const { t } = useTranslation();
   if (query.data !== undefined) return <>{children(query.data)}</>;
-  if (!query.error) return skeleton ?? <Skeleton />;
+  if (!query.error) return <Skeleton />;
 
   const retry = {
     label: t('common.retry'),

@@ -8,13 +8,7 @@ import { NATIVE_DRIVER } from './FadeIn';
 
 const BAR_WIDTHS = ['62%', '90%', '40%'] as const;
 
-export function Skeleton({
-  cards = 3,
-  lines = 3,
-}: {
-  cards?: number;
-  lines?: 1 | 2 | 3;
-}): ReactElement {
+export function Skeleton({ cards = 3 }: { cards?: number }): ReactElement {
   const { t } = useTranslation();
   const still = useReducedMotion();
   const [opacity] = useState(() => new Animated.Value(1));
@@ -38,7 +32,7 @@ export function Skeleton({
     >
       {Array.from({ length: cards }, (_, card) => (
         <Card key={card}>
-          {BAR_WIDTHS.slice(0, lines).map((width) => (
+          {BAR_WIDTHS.map((width) => (
             <View key={width} style={[styles.bar, { width }]} />
           ))}
         </Card>

@@ -13,7 +13,7 @@ interface Props {
   value?: string;
   subtitle?: string;
   tone?: Tone;
-  onPress?: () => void;
+  onPress: () => void;
   children?: ReactNode;
 }
 
@@ -27,14 +27,12 @@ export function Tile({
   onPress,
   children,
 }: Props): ReactElement {
-  const press = onPress
-    ? { onPress, label: [title, value, subtitle].filter(Boolean).join(', ') }
-    : {};
+  const label = [title, value, subtitle].filter(Boolean).join(', ');
   return (
-    <Card {...press} style={{ flex: 1, alignSelf: 'stretch' }}>
+    <Card label={label} onPress={onPress} style={{ flex: 1, alignSelf: 'stretch' }}>
       <Row justify="between">
         <IconTile name={icon} tone={tone} />
-        {onPress && <Icon name="chevron-right" color="secondary" />}
+        <Icon name="chevron-right" color="secondary" />
       </Row>
       <Stack gap="none">
         {value ? <Text variant="heading">{value}</Text> : null}

@@ -11,6 +11,7 @@ export { Icon, IconTile } from './Icon';
 export type { IconName } from './icon-set';
 export { Row, Stack } from './Layout';
 export { ListScreen } from './ListScreen';
+export { LoadingScreen } from './LoadingScreen';
 export { Meter } from './Meter';
 export { Pill } from './Pill';
 export { QueryState } from './QueryState';

@@ -3,11 +3,10 @@ import type { When } from '@rural-cargo/shared/wire';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CustomerBookingCard } from '../../components/booking/CustomerBookingCard';
-import { ChipGroup, EmptyState, ListScreen, Tabs } from '../../components/ui';
+import { WhenTabs } from '../../components/booking/WhenTabs';
+import { ChipGroup, EmptyState, ListScreen } from '../../components/ui';
 import { useBookings } from '../../hooks/useBookings';
 import type { ScreenProps } from '../../navigation/routes';
-
-const WHENS: When[] = ['upcoming', 'past'];
 
 export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactElement {
   const { t } = useTranslation();
@@ -36,12 +35,7 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactElem
         />
       }
     >
-      <Tabs
-        label={t('customer.history.when')}
-        options={WHENS.map((value) => ({ value, label: t(`common.${value}`) }))}
-        value={when}
-        onChange={setWhen}
-      />
+      <WhenTabs value={when} onChange={setWhen} />
       <ChipGroup
         fill
         label={t('customer.history.hireType')}

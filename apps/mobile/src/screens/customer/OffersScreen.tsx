@@ -5,11 +5,12 @@ import { BookAgainButton } from '../../components/booking/BookAgainButton';
 import { BookingHero } from '../../components/booking/BookingHero';
 import { BookingState } from '../../components/booking/BookingState';
 import { CancelButton } from '../../components/booking/CancelButton';
+import { contactName } from '../../components/booking/contact-name';
 import { EndNotice } from '../../components/booking/EndNotice';
 import { ItemList } from '../../components/items/ItemList';
 import { OfferLists } from '../../components/offers/OfferLists';
 import { RequestProgress } from '../../components/offers/RequestProgress';
-import { Button, Row, Icon, Screen, Text } from '../../components/ui';
+import { Button, Icon, Row, Screen, Text } from '../../components/ui';
 import { useBooking } from '../../hooks/useBooking';
 import { useServerNow } from '../../hooks/useServerNow';
 import type { ScreenProps } from '../../navigation/routes';
@@ -46,7 +47,7 @@ export function OffersScreen({ route, navigation }: ScreenProps<'Offers'>): Reac
       <Row role="status">
         <Icon name="success" color="success" size={24} />
         <Text grow variant="label" color="success">
-          {t('customer.offers.confirmed', { name: driver.name || t('booking.noName') })}
+          {t('customer.offers.confirmed', { name: contactName(driver, t) })}
         </Text>
       </Row>
       <Button

@@ -3,9 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 import { BookingHero } from '../../components/booking/BookingHero';
+import { contactName } from '../../components/booking/contact-name';
 import { EndNotice } from '../../components/booking/EndNotice';
 import { DraftForm, NumberField, rupeesRule, SubmitButton } from '../../components/form';
-import { confirm, QueryState, Screen, toast } from '../../components/ui';
+import { confirm, LoadingScreen, Screen, toast } from '../../components/ui';
 import { useAction } from '../../hooks/useAction';
 import { useBooking } from '../../hooks/useBooking';
 import type { FormDraft } from '../../hooks/useDraft';
@@ -27,11 +28,7 @@ export function CompleteDeliveryScreen({
   const title = t('driver.job.advance.delivered');
   const booking = query.data;
   if (!booking) {
-    return (
-      <Screen title={title}>
-        <QueryState query={query}>{() => null}</QueryState>
-      </Screen>
-    );
+    return <LoadingScreen title={title} query={query} />;
   }
 
   const isMeant = async (amount: number): Promise<boolean> => {
@@ -69,7 +66,7 @@ export function CompleteDeliveryScreen({
     >
       <Screen
         title={title}
-        subtitle={booking.customer.name || t('booking.noName')}
+        subtitle={contactName(booking.customer, t)}
         footer={<SubmitButton icon="package-check" label={title} />}
       >
         <EndNotice booking={booking} />

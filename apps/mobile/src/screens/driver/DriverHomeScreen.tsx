@@ -8,7 +8,7 @@ import { RequestCard } from '../../components/driver/RequestCard';
 import { TodaysWork } from '../../components/driver/TodaysWork';
 import { VehicleNotices } from '../../components/driver/VehicleNotices';
 import { PendingNotice } from '../../components/offline/PendingNotice';
-import { EmptyState, ListScreen, Pill, QueryState, Screen, Section } from '../../components/ui';
+import { EmptyState, ListScreen, LoadingScreen, Pill, Section } from '../../components/ui';
 import { useAction } from '../../hooks/useAction';
 import { useDriverProfile } from '../../hooks/useDriverProfile';
 import { useDriverWork } from '../../hooks/useDriverWork';
@@ -32,11 +32,7 @@ export function DriverHomeScreen({ navigation }: ScreenProps<'DriverHome'>): Rea
     Promise.all([driver, requests, work].map((read) => read.refresh()));
 
   if (!driver.data) {
-    return (
-      <Screen title={t('driver.home.title')}>
-        <QueryState query={{ ...driver, refresh }}>{() => null}</QueryState>
-      </Screen>
-    );
+    return <LoadingScreen title={t('driver.home.title')} query={{ ...driver, refresh }} />;
   }
   const profile = driver.data;
   return (

@@ -1,12 +1,12 @@
 import type { When } from '@rural-cargo/shared/wire';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { WhenTabs } from '../../components/booking/WhenTabs';
 import { WorkCard } from '../../components/driver/WorkCard';
-import { EmptyState, ListScreen, Tabs } from '../../components/ui';
+import { EmptyState, ListScreen } from '../../components/ui';
 import { useDriverWork } from '../../hooks/useDriverWork';
 import type { ScreenProps } from '../../navigation/routes';
 
-const TABS = ['upcoming', 'past'] as const;
 const EMPTY = { upcoming: 'noUpcoming', past: 'noPast' } as const;
 
 export function DriverJobsScreen({ navigation }: ScreenProps<'DriverJobs'>): ReactElement {
@@ -29,12 +29,7 @@ export function DriverJobsScreen({ navigation }: ScreenProps<'DriverJobs'>): Rea
         />
       }
     >
-      <Tabs
-        label={t('driver.jobs.title')}
-        options={TABS.map((value) => ({ value, label: t(`common.${value}`) }))}
-        value={when}
-        onChange={setWhen}
-      />
+      <WhenTabs value={when} onChange={setWhen} />
     </ListScreen>
   );
 }

@@ -3,6 +3,7 @@ import type { When } from '@rural-cargo/shared/wire';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BookingCard } from '../../components/booking/BookingCard';
+import { contactName } from '../../components/booking/contact-name';
 import { SentOfferCard } from '../../components/driver/SentOfferCard';
 import { EmptyState, Fact, ListScreen, Tabs } from '../../components/ui';
 import { useBookings } from '../../hooks/useBookings';
@@ -71,10 +72,7 @@ function Jobs({ when, ...frame }: Frame & { when: When }): ReactElement {
             job.vehicle && (
               <Fact
                 icon="truck"
-                text={[
-                  formatRegNo(job.vehicle.regNo),
-                  job.driver && (job.driver.name || t('booking.noName')),
-                ]
+                text={[formatRegNo(job.vehicle.regNo), job.driver && contactName(job.driver, t)]
                   .filter(Boolean)
                   .join(' · ')}
               />

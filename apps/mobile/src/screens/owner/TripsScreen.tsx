@@ -1,12 +1,11 @@
 import type { When } from '@rural-cargo/shared/wire';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { WhenTabs } from '../../components/booking/WhenTabs';
 import { TripCard } from '../../components/trips/TripCard';
-import { Button, EmptyState, ListScreen, Tabs } from '../../components/ui';
+import { Button, EmptyState, ListScreen } from '../../components/ui';
 import { useTrips } from '../../hooks/useTrips';
 import type { ScreenProps } from '../../navigation/routes';
-
-const TABS = ['upcoming', 'past'] as const;
 
 export function TripsScreen({ navigation }: ScreenProps<'Trips'>): ReactElement {
   const { t } = useTranslation();
@@ -36,12 +35,7 @@ export function TripsScreen({ navigation }: ScreenProps<'Trips'>): ReactElement 
         />
       }
     >
-      <Tabs
-        label={t('owner.trips.title')}
-        options={TABS.map((value) => ({ value, label: t(`common.${value}`) }))}
-        value={when}
-        onChange={setWhen}
-      />
+      <WhenTabs value={when} onChange={setWhen} />
     </ListScreen>
   );
 }

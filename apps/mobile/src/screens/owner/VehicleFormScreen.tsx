@@ -1,15 +1,13 @@
 import type { Vehicle } from '@rural-cargo/shared/wire';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { InferType } from 'yup';
 import { findIn } from '../../components/fleet/find-in';
 import { saveForm } from '../../components/fleet/save-form';
 import { vehicleFormSchema, vehicleValues } from '../../components/fleet/vehicle-form';
 import { VehicleFields } from '../../components/fleet/VehicleFields';
 import { DraftForm, SubmitButton } from '../../components/form';
-import { QueryState, Screen } from '../../components/ui';
+import { LoadingScreen, Screen } from '../../components/ui';
 import { useAction } from '../../hooks/useAction';
-import type { FormDraft } from '../../hooks/useDraft';
 import { useUser } from '../../hooks/useUser';
 import { useVehicles } from '../../hooks/useVehicles';
 import type { ScreenProps } from '../../navigation/routes';
@@ -25,11 +23,7 @@ export function VehicleFormScreen({ navigation, route }: Props): ReactElement {
 
   const query = findIn(vehicles, vehicleId);
   if (query.data) return <VehicleForm navigation={navigation} editing={query.data} />;
-  return (
-    <Screen title={t('owner.vehicle.edit')}>
-      <QueryState query={query}>{() => null}</QueryState>
-    </Screen>
-  );
+  return <LoadingScreen title={t('owner.vehicle.edit')} query={query} />;
 }
 
 function VehicleForm(props: Pick<Props, 'navigation'> & { editing?: Vehicle }): ReactElement {
@@ -41,22 +35,16 @@ function VehicleForm(props: Pick<Props, 'navigation'> & { editing?: Vehicle }): 
   const update = useAction('updateVehicle');
   const [initialValues] = useState(() => vehicleValues(editing, asDriver));
 
-  const save = async (
-    entry: InferType<typeof vehicleFormSchema>,
-    draft: FormDraft,
-  ): Promise<void> => {
-    const { iDrive, ...fields } = entry;
-    const id = await saveForm({
-      fields,
-      before: editing && { id: editing.id, fields: vehicleFormSchema.cast(initialValues) },
-      draft,
-      create: () => create.run({ ...fields, driverId: iDrive ? user.id : null }, { draft }),
-      update: (vehicleId, change) => update.run({ vehicleId, change }, { draft }),
-      success: t('owner.vehicle.saved'),
-    });
-    if (editing || iDrive) navigation.goBack();
-    else navigation.replace('VehicleDetail', { vehicleId: id });
-  };
+  const save = saveForm({
+    before: editing && { id: editing.id, entry: vehicleFormSchema.cast(initialValues) },
+    fieldsOf: ({ iDrive, ...fields }) => fields,
+    create: ({ iDrive, ...fields }, draft) =>
+      create.run({ ...fields, driverId: iDrive ? user.id : null }, { draft }),
+    update: (vehicleId, change, draft) => update.run({ vehicleId, change }, { draft }),
+    success: t('owner.vehicle.saved'),
+    onDone: (vehicleId, { iDrive }) =>
+      editing || iDrive ? navigation.goBack() : navigation.replace('VehicleDetail', { vehicleId }),
+  });
 
   return (
     <DraftForm

@@ -1,9 +1,6 @@
 export const en = {
   months: 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec',
-  weekdays: {
-    short: 'Mon Tue Wed Thu Fri Sat Sun',
-    long: 'Monday Tuesday Wednesday Thursday Friday Saturday Sunday',
-  },
+  weekdays: 'Mon Tue Wed Thu Fri Sat Sun',
   today: 'Today',
   tomorrow: 'Tomorrow',
   yesterday: 'Yesterday',

@@ -3,10 +3,7 @@ import type { en } from './en';
 
 export const hi: Translation<typeof en> = {
   months: 'जनवरी फ़रवरी मार्च अप्रैल मई जून जुलाई अगस्त सितंबर अक्टूबर नवंबर दिसंबर',
-  weekdays: {
-    short: 'सोम मंगल बुध गुरु शुक्र शनि रवि',
-    long: 'सोमवार मंगलवार बुधवार गुरुवार शुक्रवार शनिवार रविवार',
-  },
+  weekdays: 'सोम मंगल बुध गुरु शुक्र शनि रवि',
   today: 'आज',
   tomorrow: 'कल',
   yesterday: '{{date}}',

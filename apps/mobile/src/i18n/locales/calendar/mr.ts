@@ -3,10 +3,7 @@ import type { en } from './en';
 
 export const mr: Translation<typeof en> = {
   months: 'जाने. फेब्रु. मार्च एप्रिल मे जून जुलै ऑगस्ट सप्टें. ऑक्टो. नोव्हें. डिसें.',
-  weekdays: {
-    short: 'सोम मंगळ बुध गुरु शुक्र शनि रवि',
-    long: 'सोमवार मंगळवार बुधवार गुरुवार शुक्रवार शनिवार रविवार',
-  },
+  weekdays: 'सोम मंगळ बुध गुरु शुक्र शनि रवि',
   today: 'आज',
   tomorrow: 'उद्या',
   yesterday: 'काल',

@@ -154,7 +154,6 @@ export const en = {
   },
   history: {
     title: 'History',
-    when: 'Upcoming or past',
     hireType: 'Hire type',
     upcoming: 'No upcoming trips.',
     past: 'No past trips.',

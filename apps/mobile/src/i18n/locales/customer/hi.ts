@@ -155,7 +155,6 @@ export const hi: Translation<typeof en> = {
   },
   history: {
     title: 'मेरे फेरे',
-    when: 'आने वाले या पिछले',
     hireType: 'भाड़े का प्रकार',
     upcoming: 'कोई आने वाला फेरा नहीं।',
     past: 'कोई पिछला फेरा नहीं।',

@@ -155,7 +155,6 @@ export const mr: Translation<typeof en> = {
   },
   history: {
     title: 'माझ्या फेऱ्या',
-    when: 'आगामी की मागील',
     hireType: 'भाड्याचा प्रकार',
     upcoming: 'आगामी फेरी नाही.',
     past: 'मागील फेरी नाही.',
