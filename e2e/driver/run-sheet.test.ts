@@ -57,8 +57,8 @@ it('takes five farmers through every stage with no network, and releases a no-sh
 
   await phone.setOffline(false);
   await expect.poll(() => phone.text(/^Delivered$/).count()).toBe(5);
+  await expect.poll(async () => (await driver.get(`/trips/${trip.id}`)).status).toBe('completed');
   const sheet = await driver.get(`/trips/${trip.id}/run-sheet`);
-  expect(sheet.trip.status).toBe('completed');
   expect(sheet.bookings).toMatchObject([
     ...[250, 200, 200, 200, 200].map((finalAmount) => ({ status: 'delivered', finalAmount })),
     { status: 'cancelled', cancellation: { reason: 'no_show' } },

@@ -37,7 +37,7 @@ describe.each(READERS)('in $language at $textScale', (reader) => {
       await phone.byId('skeleton').waitFor();
       fail();
       await phone.see(phone.t('common.notLoaded'));
-      await auditScreen(phone, `failed-${shown}-${reader.language}`);
+      await auditScreen(phone, `not-loaded-${shown}-${reader.language}`);
 
       await phone.page.unrouteAll({ behavior: 'wait' });
       await phone.tap(phone.t('common.retry'));

@@ -51,7 +51,12 @@ export function BookingCard({ booking, onPress, party, pill, ...props }: Props):
   const content = (
     <Stack>
       <Row wrap justify="between">
-        {pill ?? <BookingPill booking={booking} />}
+        <Row wrap>
+          {pill ?? <BookingPill booking={booking} />}
+          <Text variant="caption" color="secondary">
+            {booking.ref}
+          </Text>
+        </Row>
         {price && (
           <Text variant="heading" color="price">
             {price}
@@ -64,18 +69,11 @@ export function BookingCard({ booking, onPress, party, pill, ...props }: Props):
         <Fact icon="bag" text={loadText(booking)} />
       </Row>
       <Divider />
-      <Row>
-        <Row grow wrap justify="between">
-          {props.footer ?? (
-            <Fact
-              icon={booking.hireType === 'shared' ? 'people' : 'truck'}
-              text={who.join(' · ')}
-            />
-          )}
-          <Text variant="caption" color="secondary">
-            {booking.ref}
-          </Text>
-        </Row>
+      <Row justify="between">
+        {props.footer ?? (
+          <Fact icon={booking.hireType === 'shared' ? 'people' : 'truck'} text={who.join(' · ')} />
+        )}
+
         <Icon name="chevron-right" color="secondary" />
       </Row>
     </Stack>
