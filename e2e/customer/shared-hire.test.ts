@@ -127,7 +127,7 @@ test('an empty search carries over to a fixed request, which survives a restart'
 
   await phone.open('fixed-hire');
   await expect.poll(() => itemBox(phone, 'quantity').inputValue()).toBe('20');
-  expect(await itemBox(phone, 'weight').inputValue()).toBe('1200');
+  await expect.poll(() => itemBox(phone, 'weight').inputValue()).toBe('1200');
   expect(await phone.byId('pickup').innerText()).toContain('Baramati');
   expect(await phone.page.getByRole('radio', { name: 'Tomorrow' }).isChecked()).toBe(true);
 });

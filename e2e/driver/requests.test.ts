@@ -1,3 +1,4 @@
+import type { Locator } from 'playwright-core';
 import { expect, it } from 'vitest';
 import { sendQuote } from '../steps/driver';
 import {
@@ -46,6 +47,8 @@ it('asks for a base, shows requests live, and tells the outcome of each answer',
       .map((card) => card.textContent),
   );
   expect(tops[0]).toContain('Only for you');
+  const topOf = async (box: Locator) => (await box.boundingBox())?.y ?? NaN;
+  expect(await topOf(cards.first())).toBeLessThan(await topOf(phone.button(/Coverage/)));
   await cards.filter({ hasText: 'Only for you' }).click();
   await phone.tap('Reject');
   await phone.page.getByRole('dialog').getByRole('button', { name: 'Reject' }).click();

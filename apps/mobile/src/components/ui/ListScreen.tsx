@@ -22,13 +22,15 @@ interface Props<Item> extends HeaderProps {
   empty: ReactElement;
   /** Between the header and the list: tabs, filters, a hero. */
   children?: ReactNode;
+  /** Scrolls with the list, after its last item. */
+  after?: ReactNode;
   footer?: ReactNode;
 }
 
 const NO_ANCHORING = { disabled: true };
 
 export function ListScreen<Item extends { id: string }>(props: Props<Item>): ReactElement {
-  const { query, renderItem, empty, children, footer, ...header } = props;
+  const { query, renderItem, empty, children, after, footer, ...header } = props;
   const { t } = useTranslation();
   const refreshControl = useRefreshControl(() => query.refresh());
   const loadMore = (): void => {
@@ -52,7 +54,7 @@ export function ListScreen<Item extends { id: string }>(props: Props<Item>): Rea
           </View>
         }
         ListFooterComponent={
-          <View style={styles.item}>
+          <Stack style={styles.item}>
             {query.hasMore && (
               <Button
                 variant="secondary"
@@ -61,7 +63,8 @@ export function ListScreen<Item extends { id: string }>(props: Props<Item>): Rea
                 onPress={loadMore}
               />
             )}
-          </View>
+            {after}
+          </Stack>
         }
         onEndReached={loadMore}
         // New records arrive at the top and must push the others down, into view.

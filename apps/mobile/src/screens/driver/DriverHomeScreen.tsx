@@ -35,11 +35,16 @@ export function DriverHomeScreen({ navigation }: ScreenProps<'DriverHome'>): Rea
     return <LoadingScreen title={t('driver.home.title')} query={{ ...driver, refresh }} />;
   }
   const profile = driver.data;
+  const hasRequests = !!requests.data?.length;
+  const tiles = (
+    <HomeTiles profile={profile} onCoverage={() => setSheet('edit')} onAllowance={seePlans} />
+  );
   return (
     <ListScreen
       title={t('driver.home.title')}
       query={{ ...requests, refresh }}
       renderItem={(booking) => <RequestCard booking={booking} />}
+      after={hasRequests && tiles}
       empty={
         !profile.available ? (
           <EmptyState
@@ -61,7 +66,7 @@ export function DriverHomeScreen({ navigation }: ScreenProps<'DriverHome'>): Rea
       <VehicleNotices profile={profile} />
       <AllowanceWarning allowance={profile} onSeePlans={seePlans} />
       <TodaysWork upcoming={work.data ?? []} />
-      <HomeTiles profile={profile} onCoverage={() => setSheet('edit')} onAllowance={seePlans} />
+      {!hasRequests && tiles}
       {sheet && (
         <AreaSheet
           profile={profile}
