@@ -29,7 +29,7 @@ import {
 } from './common';
 import { expectedAmount, offerSchema } from './offers';
 
-export const newItemSchema = z.object({
+const newItemSchema = z.object({
   name: text(LIMITS.itemNameChars).min(1),
   quantity: z.number().positive().max(LIMITS.itemQuantity),
   unit: z.enum(UNITS),
@@ -46,7 +46,7 @@ const itemSchema = z.object({
   weightKg: z.number(),
 });
 
-export const stageEventSchema = z.object({
+const stageEventSchema = z.object({
   id: z.string(),
   bookingId: z.string(),
   stage: z.enum([...STAGES, 'cancelled']),
@@ -56,7 +56,7 @@ export const stageEventSchema = z.object({
 });
 export type StageEvent = z.infer<typeof stageEventSchema>;
 
-export const positionSchema = z.object({
+const positionSchema = z.object({
   lat: z.number(),
   lng: z.number(),
   at: instant,
@@ -64,7 +64,7 @@ export const positionSchema = z.object({
 });
 export type Position = z.infer<typeof positionSchema>;
 
-export const directRequestSchema = z.object({
+const directRequestSchema = z.object({
   driver: driverContactSchema,
   vehicle: vehicleBriefSchema,
   amount: z.number().describe('The preset price that the customer saw'),
@@ -73,7 +73,7 @@ export const directRequestSchema = z.object({
 });
 export type DirectRequest = z.infer<typeof directRequestSchema>;
 
-export const vehicleOptionSchema = vehicleBriefSchema.extend({
+const vehicleOptionSchema = vehicleBriefSchema.extend({
   presetRatePerKm: z.number(),
   presetRatePerKg: z.number(),
   presetAmount: z.number().nullable().describe('Null if too small, or with no preset rates'),
@@ -81,7 +81,7 @@ export const vehicleOptionSchema = vehicleBriefSchema.extend({
 });
 export type VehicleOption = z.infer<typeof vehicleOptionSchema>;
 
-export const fixedRequestSchema = z.object({
+const fixedRequestSchema = z.object({
   vehicleType: z.enum(VEHICLE_TYPES),
   roadKm: z.number(),
   expiresAt: instant,
@@ -154,13 +154,13 @@ const bookingFields = z.object({
   expectedAmount,
 });
 
-export const newSharedBookingSchema = bookingFields.extend({
+const newSharedBookingSchema = bookingFields.extend({
   hireType: z.literal('shared'),
   tripId: id,
 });
 export type NewSharedBooking = z.infer<typeof newSharedBookingSchema>;
 
-export const newFixedBookingSchema = bookingFields.extend({
+const newFixedBookingSchema = bookingFields.extend({
   hireType: z.literal('fixed'),
   pickupAt: instantInput,
   vehicleType: z.enum(VEHICLE_TYPES),

@@ -53,7 +53,7 @@ export type DriverChoice = z.infer<typeof driverChoiceSchema>;
 export const invitationAnswerSchema = z.object({ accept: z.boolean() });
 export type InvitationAnswer = z.infer<typeof invitationAnswerSchema>;
 
-export const planSchema = z.object({ id: z.string(), days: z.number(), price: z.number() });
+const planSchema = z.object({ id: z.string(), days: z.number(), price: z.number() });
 export type Plan = z.infer<typeof planSchema>;
 
 export const allowanceSchema = z.object({

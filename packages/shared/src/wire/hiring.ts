@@ -30,7 +30,7 @@ export const nearbyVehiclesQuery = journeyQuery.extend({
 });
 export type NearbyVehiclesQuery = z.infer<typeof nearbyVehiclesQuery>;
 
-export const nearbyVehicleSchema = vehicleBriefSchema.omit({ regNo: true }).extend({
+const nearbyVehicleSchema = vehicleBriefSchema.omit({ regNo: true }).extend({
   driver: driverContactSchema,
   distanceKm: z.number().describe("Whole km from the driver's base"),
   presetAmount: z.number(),

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { CHANNELS } from '../vocabulary';
 import { instant, instantInput, pageOf, pageQuery } from './common';
 
-export const notificationSchema = z.object({
+const notificationSchema = z.object({
   id: z.string(),
   userId: z.string(),
   bookingId: z.string().nullable(),

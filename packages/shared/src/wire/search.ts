@@ -5,7 +5,7 @@ import { calendarDate, dateInput, instant, journeyQuery, pageOf, pageQuery } fro
 export const tripSearchQuery = journeyQuery.extend({ ...pageQuery.shape, date: dateInput });
 export type TripSearchQuery = z.infer<typeof tripSearchQuery>;
 
-export const tripMatchSchema = z.object({
+const tripMatchSchema = z.object({
   id: z.string(),
   vehicleType: z.enum(VEHICLE_TYPES),
   departAt: instant,
