@@ -22,10 +22,7 @@ export function useDraft<Values extends object>(name: string, form: Form<Values>
   /** Values that are no work of the person's to keep: they were copied in, or have been sent. */
   const notTyped = useRef<Values | null>(null);
   const wasDirty = useRef(false);
-  const save = useDebouncedCallback(saveDraft, SAVE_DELAY_MS, {
-    flushOnExit: true,
-    debounceOnServer: true,
-  });
+  const save = useDebouncedCallback(saveDraft, SAVE_DELAY_MS, { flushOnExit: true });
 
   const restore = useEffectEvent(() => {
     const draft = findDraft(name);

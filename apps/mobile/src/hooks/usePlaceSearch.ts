@@ -9,8 +9,8 @@ import {
 } from '@rural-cargo/shared/places';
 import type { ListedPlace } from '@rural-cargo/shared/wire';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
-import { useDebounce } from 'use-debounce';
+import { useEffect, useMemo, useState } from 'react';
+import { useDebouncedCallback } from 'use-debounce';
 import { request } from '../services/client';
 import { placesService } from '../services/places.service';
 import { useKeptPlaces } from '../store/places.store';
@@ -41,7 +41,10 @@ export function usePlaceSearch(
   marketsFirst: boolean,
 ): PlaceSearch {
   const text = typed.trim().toLowerCase();
-  const [asked] = useDebounce(text, TYPING_PAUSE_MS);
+  // It starts empty: on a slow phone the first text that is drawn can be half a name.
+  const [asked, setAsked] = useState('');
+  const askSoon = useDebouncedCallback(setAsked, TYPING_PAUSE_MS);
+  useEffect(() => void askSoon(text), [askSoon, text]);
   const server = useQuery({
     queryKey: ['places', 'search', asked, near?.lat, near?.lng],
     queryFn: () => request(placesService.search(asked, near)),
