@@ -73,6 +73,7 @@ export class Calendar {
     }
   }
 
+  /** Counts as a use of the day. */
   private get(day: number): LoadedDay | undefined {
     if (!this.isKept(day)) this.otherDays.set(day, true);
     return this.loaded.get(day);

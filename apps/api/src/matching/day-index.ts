@@ -6,7 +6,7 @@ import {
   type Ride,
 } from '@rural-cargo/shared/geo';
 import { CellLists } from './cell-lists';
-import { dayOf } from './days';
+import { dayOf, startOfDay } from './days';
 import { toSteps } from './route-steps';
 import type { TripRow, UnlistedTrip } from './searchable-trips.sql';
 import { TripRecords, type Departure, type Listing } from './trip-records';
@@ -30,12 +30,17 @@ export interface Candidate {
 export class DayIndex {
   /** Rises with every change. */
   edition = 0;
-  routeBytes = 0;
-  private readonly records = new TripRecords();
+  private readonly records: TripRecords;
   private readonly cells = new CellLists();
   private wasteBytes = 0;
 
-  constructor(readonly day: number) {}
+  constructor(readonly day: number) {
+    this.records = new TripRecords(startOfDay(day));
+  }
+
+  get routeBytes(): number {
+    return this.records.routeBytes;
+  }
 
   /** Records are never removed, so a day with many replaced ones is better loaded again. */
   get isWorn(): boolean {
@@ -65,12 +70,12 @@ export class DayIndex {
   first(wanted: Wanted, most: number): Candidate[] {
     const passing: number[] = [];
     this.cells.visitPassing(wanted.journey, (record) => void passing.push(record));
-    const open = passing.filter((record) => this.isOpen(record, wanted));
     const candidates: Candidate[] = [];
     let sure = 0;
-    for (const batch of this.records.inOrder(open)) {
-      if (batch.some((record) => this.consider(record, wanted, candidates) && ++sure === most))
-        break;
+    for (const batch of this.records.inOrder(passing, (record) => this.isOpen(record, wanted))) {
+      for (const record of batch) {
+        if (this.consider(record, wanted, candidates) && ++sure === most) return candidates;
+      }
     }
     return candidates;
   }
@@ -110,8 +115,7 @@ export class DayIndex {
   private add(row: TripRow, room: number): void {
     const route = packPolyline(row.polyline);
     const steps = toSteps(route);
-    const bytes = steps.length * Int32Array.BYTES_PER_ELEMENT;
-    if (bytes <= room) this.routeBytes += bytes;
-    this.cells.add(this.records.add(row, bytes <= room ? steps : []), route);
+    const fits = steps.length * Int32Array.BYTES_PER_ELEMENT <= room;
+    this.cells.add(this.records.add(row, fits ? steps : []), route);
   }
 }

@@ -22,7 +22,7 @@ const settingsSchema = z.object({
   HOST: z.string().default('127.0.0.1'),
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'Use postgres://…' }).optional(),
   DATABASE_POOL: z.coerce.number().int().min(2).default(10),
-  SEARCH_ROUTES_MB: z.coerce.number().min(0).default(400),
+  SEARCH_ROUTES_MB: z.coerce.number().min(0).default(320),
   DATA_DIR: z.string().optional(),
   TRUSTED_PROXIES: z
     .string()
