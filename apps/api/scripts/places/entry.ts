@@ -1,6 +1,6 @@
 import { distanceKm, type LatLng } from '@rural-cargo/shared/geo';
 import { nameKey } from '@rural-cargo/shared/places';
-import { groupBy } from '../../src/platform/sql';
+import { groupBy } from '../../src/platform/rows';
 
 /** A town or village while the list is being put together. */
 export interface Entry extends LatLng {

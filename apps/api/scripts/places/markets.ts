@@ -1,6 +1,6 @@
 import { nameKey } from '@rural-cargo/shared/places';
 import { hasDevanagari, marketLabel, namesAYard } from '../../src/places/market-names';
-import { groupBy } from '../../src/platform/sql';
+import { groupBy } from '../../src/platform/rows';
 import type { CompiledMarket, Spellings } from './compiled';
 import { rename, type Entry } from './entry';
 

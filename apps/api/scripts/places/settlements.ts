@@ -1,7 +1,7 @@
 import { distanceKm } from '@rural-cargo/shared/geo';
 import { looseKey, nameKey, withoutAccents } from '@rural-cargo/shared/places';
 import { hasDevanagari } from '../../src/places/market-names';
-import { groupBy } from '../../src/platform/sql';
+import { groupBy } from '../../src/platform/rows';
 import { addAlias, answersTo, neighbourFinder, within, type Entry } from './entry';
 import type { PostOffice, Sources, SourceTown, TownDetails } from './sources';
 

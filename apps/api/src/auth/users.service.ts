@@ -2,7 +2,7 @@ import { MESSAGE_PREFERENCES, type Role } from '@rural-cargo/shared';
 import type { Contact, User, UserChange } from '@rural-cargo/shared/wire';
 import type { Context, Tx } from '../platform/context';
 import { Refusal } from '../platform/errors';
-import { byId, follow } from '../platform/sql';
+import { byId, follow } from '../platform/rows';
 import {
   lockUserRow,
   selectUserByPhone,

@@ -2,7 +2,7 @@ import { includedTaxPaise } from '@rural-cargo/shared';
 import type { Contact, Invoice } from '@rural-cargo/shared/wire';
 import { randomUUID } from 'node:crypto';
 import type { Context, Tx } from '../platform/context';
-import { groupBy } from '../platform/sql';
+import { groupBy } from '../platform/rows';
 import { financialYear, invoiceNumber } from './invoice-number';
 import { toInvoice } from './invoice-view';
 import * as invoices from './invoices.sql';

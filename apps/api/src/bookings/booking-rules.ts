@@ -1,7 +1,8 @@
 import { FIXED_HIRE, travelMs, type BookingStatus } from '@rural-cargo/shared';
 import { shifted } from '../platform/clock';
 import type { Context } from '../platform/context';
-import { present, type Hours } from '../platform/sql';
+import { present } from '../platform/rows';
+import type { Hours } from '../platform/sql';
 import type { BookingRow } from './bookings.sql';
 
 export function requestExpiry(booking: BookingRow): Date {

@@ -6,7 +6,7 @@ import { positionsOf, type PositionRow } from '../fleet/drivers.service';
 import { liveOffers, offersOn, toOffer } from '../offers/offers.service';
 import type { Context } from '../platform/context';
 import { found } from '../platform/errors';
-import { groupBy, present } from '../platform/sql';
+import { groupBy, present } from '../platform/rows';
 import { bookingStatus, directDriverOf, isParty } from './booking-rules';
 import type { BookingRow } from './bookings.sql';
 import { loadRequestView } from './request-view';

@@ -2,7 +2,7 @@ import { toContact, usersById } from '../auth/users.service';
 import { issueInvoice } from '../billing/billing.service';
 import { getVehicle } from '../fleet/vehicles.service';
 import type { Tx } from '../platform/context';
-import { follow } from '../platform/sql';
+import { follow } from '../platform/rows';
 import { partiesOf } from './booking-rules';
 import type { BookingRow } from './bookings.sql';
 import { selectStageEvents } from './stage-events.sql';

@@ -9,7 +9,7 @@ import {
 } from '../offers/offers.service';
 import type { Tx } from '../platform/context';
 import { emitToUsers } from '../platform/realtime';
-import { byId, follow } from '../platform/sql';
+import { byId, follow } from '../platform/rows';
 import { announceBooking, saveBooking } from './bookings.service';
 import { lockRequestRows, updateBookings, type BookingRow } from './bookings.sql';
 import { recipientsOf } from './recipients.service';

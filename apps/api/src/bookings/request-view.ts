@@ -13,7 +13,7 @@ import {
 import { placesLeft, type OfferRow } from '../offers/offers.service';
 import { shifted } from '../platform/clock';
 import type { Context } from '../platform/context';
-import { byId } from '../platform/sql';
+import { byId } from '../platform/rows';
 import { isOfTypeAsked } from './access.service';
 import { directDriverOf, isOpen, requestExpiry } from './booking-rules';
 import type { BookingRow } from './bookings.sql';

@@ -3,7 +3,7 @@ import { Command, InvalidArgumentError } from 'commander';
 import { usersById } from '../auth/users.service';
 import { failedSms } from '../notifications/notifications.service';
 import { shifted } from '../platform/clock';
-import { follow } from '../platform/sql';
+import { follow } from '../platform/rows';
 import { indiaDateTime, printLines } from './output';
 import { describePerson } from './people';
 import { withContext } from './with-context';

@@ -1,7 +1,7 @@
 import type { Contact, DriverContact, VehicleBrief } from '@rural-cargo/shared/wire';
 import { toContact, usersById } from '../auth/users.service';
 import type { Context } from '../platform/context';
-import { follow, present } from '../platform/sql';
+import { follow, present } from '../platform/rows';
 import { driversById, toDriverContact } from './drivers.service';
 import { toVehicleBrief, vehiclesById } from './vehicles.service';
 

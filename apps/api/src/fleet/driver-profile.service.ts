@@ -1,7 +1,7 @@
 import type { DriverProfile } from '@rural-cargo/shared/wire';
 import { getUser, toContact, usersById } from '../auth/users.service';
 import type { Context } from '../platform/context';
-import { follow } from '../platform/sql';
+import { follow } from '../platform/rows';
 import { toAllowance } from './allowance.service';
 import { getDriver, ratingOf } from './drivers.service';
 import {

@@ -3,7 +3,8 @@ import type { DriverChange, DriverContact, Rating } from '@rural-cargo/shared/wi
 import { toContact, type UserRow } from '../auth/users.service';
 import type { Context, Tx } from '../platform/context';
 import { Refusal } from '../platform/errors';
-import { boxAround, byId } from '../platform/sql';
+import { byId } from '../platform/rows';
+import { boxAround } from '../platform/sql';
 import * as drivers from './drivers.sql';
 import type { DriverRow, PositionRow } from './drivers.sql';
 

@@ -12,7 +12,7 @@ import {
 import type { Context, Tx } from '../platform/context';
 import { found, Refusal } from '../platform/errors';
 import { emitToUsers } from '../platform/realtime';
-import { byId, follow, present } from '../platform/sql';
+import { byId, follow, present } from '../platform/rows';
 import { lockDriver } from './drivers.service';
 import * as vehicles from './vehicles.sql';
 import type { VehicleRow, VehicleUpdate } from './vehicles.sql';

@@ -2,7 +2,7 @@ import { getBooking, type BookingRow } from '../bookings/bookings.service';
 import { lockRequests } from '../bookings/offer-changes.service';
 import { lockCrew, type Crew } from '../fleet/crew.service';
 import type { Tx } from '../platform/context';
-import { present } from '../platform/sql';
+import { present } from '../platform/rows';
 
 /** All that hiring this vehicle changes: its crew, the request, and the others that it has offers on. */
 export async function lockHire(

@@ -15,7 +15,8 @@ import { driversCovering, kmFromBase, toDriverContact } from '../fleet/drivers.s
 import { presetPaise, toVehicleBrief, vehiclesDrivenBy } from '../fleet/vehicles.service';
 import type { Context } from '../platform/context';
 import { pageOfList } from '../platform/paging';
-import { byId, follow, present, type Hours } from '../platform/sql';
+import { byId, follow, present } from '../platform/rows';
+import type { Hours } from '../platform/sql';
 import { roadDistanceKm } from '../roads/roads.service';
 import { busyTest } from '../trips/trips.service';
 

@@ -33,7 +33,7 @@ import type { Context, Tx } from '../platform/context';
 import { found, Refusal } from '../platform/errors';
 import { mapPage } from '../platform/paging';
 import { emitToUsers } from '../platform/realtime';
-import { follow } from '../platform/sql';
+import { follow } from '../platform/rows';
 import { busyTest } from '../trips/trips.service';
 import { requireFree, requireRoom } from './crew-checks';
 import { lockHire } from './hire-lock.service';

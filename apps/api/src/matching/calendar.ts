@@ -2,7 +2,7 @@ import { DAY_MS, HOUR_MS, SHARED_HIRE } from '@rural-cargo/shared';
 import { LRUCache } from 'lru-cache';
 import type { Context } from '../platform/context';
 import { READ_LEASE_MS } from '../platform/read-lease';
-import { groupBy } from '../platform/sql';
+import { groupBy } from '../platform/rows';
 import { selectChanges, takeBookmark, type Bookmark } from './changes.sql';
 import { DayIndex } from './day-index';
 import { dayOf, startOfDay } from './days';

@@ -3,7 +3,7 @@ import type { Inbox, NotificationListQuery } from '@rural-cargo/shared/wire';
 import { usersById, type UserRow } from '../auth/users.service';
 import type { Context, Tx } from '../platform/context';
 import { signed } from '../platform/sms/templates';
-import { follow } from '../platform/sql';
+import { follow } from '../platform/rows';
 import { goesBySms, messageText, type MessageKind } from './message-kinds';
 import * as notifications from './notifications.sql';
 import { postToOutbox } from './outbox';

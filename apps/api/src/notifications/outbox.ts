@@ -1,7 +1,7 @@
 import { CHANNELS, type Channel } from '@rural-cargo/shared';
 import { fromKysely, type Job, type JobResult, type QueueOptions } from 'pg-boss';
 import { perServer, type Context, type Tx } from '../platform/context';
-import { groupBy } from '../platform/sql';
+import { groupBy } from '../platform/rows';
 import { selectNotifications, type NotificationRow } from './notifications.sql';
 import { RowNotifier } from './notifier';
 

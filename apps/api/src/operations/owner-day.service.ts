@@ -8,7 +8,7 @@ import { ownedVehicles, presentVehicles } from '../fleet/vehicles.service';
 import { shifted } from '../platform/clock';
 import type { Context } from '../platform/context';
 import { mapPage } from '../platform/paging';
-import { follow, present } from '../platform/sql';
+import { follow, present } from '../platform/rows';
 import { presentTrips } from '../trips/trip-view';
 import { tripsDuring } from '../trips/trips.service';
 

@@ -47,6 +47,9 @@ function openPostgres(config: Config, log: Logger): Database {
     // A server that freezes in a write must not hold its locks, nor the others' connections, for long.
     lock_timeout: 10_000,
     idle_in_transaction_session_timeout: 60_000,
+    // A firewall ends a connection that lies idle for long, without a word.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 30_000,
     types,
   };
   // A new connection must plan every statement again, which triples the time of a write.

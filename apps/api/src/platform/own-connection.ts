@@ -33,9 +33,7 @@ export class OwnConnection {
 
   private async open(): Promise<pg.Client> {
     if (this.closed) throw new Error('The database has been closed');
-    // It may lie idle for hours, which a firewall would otherwise end without a word.
-    const keepAlive = { keepAlive: true, keepAliveInitialDelayMillis: 30_000 };
-    const client = new pg.Client({ ...this.options, ...keepAlive });
+    const client = new pg.Client(this.options);
     client.on('error', (err) => {
       this.log.warn({ err }, 'database connection lost');
       if (this.client === client) void this.drop();

@@ -5,7 +5,7 @@ import { vehiclesById, type VehicleRow } from '../fleet/vehicles.service';
 import type { Context, Tx } from '../platform/context';
 import { found } from '../platform/errors';
 import { mapPage } from '../platform/paging';
-import { follow } from '../platform/sql';
+import { follow } from '../platform/rows';
 import {
   changeOffering,
   makeOffering,

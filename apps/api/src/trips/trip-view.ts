@@ -7,7 +7,7 @@ import { vehiclesById } from '../fleet/vehicles.service';
 import type { Context } from '../platform/context';
 import { found } from '../platform/errors';
 import { mapPage } from '../platform/paging';
-import { follow } from '../platform/sql';
+import { follow } from '../platform/rows';
 import { polylineOf } from '../roads/roads.service';
 import { presentOffering } from './offering';
 import { freeGrams, tripStatus } from './trips.service';
