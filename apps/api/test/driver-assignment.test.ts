@@ -1,3 +1,4 @@
+import { formatRegNo } from '@rural-cargo/shared';
 import { expect, test } from 'vitest';
 import { connect, newPhone, outcomeOf, type Person } from './support/client';
 import { serverForFile } from './support/file-server';
@@ -77,6 +78,19 @@ test('an invitation that is declined or withdrawn leaves the present driver in p
   // His phone hears of the invitation and of its end.
   await expect.poll(() => events('fleet:update').length).toBe(2);
   socket.close();
+});
+
+test.each([
+  [true, 'has agreed to drive'],
+  [false, 'said no to driving'],
+])('the owner is told which vehicle an answer of %s is about', async (accept, words) => {
+  const owner = await carrier(server);
+  const driver = await server.signIn();
+  await invite(owner, driver.phone);
+  await answer(driver, owner, accept);
+  await expect
+    .poll(async () => (await owner.get('/notifications')).items[0]?.text)
+    .toContain(`${words} your vehicle ${formatRegNo(owner.vehicle.regNo)}.`);
 });
 
 test('a swap moves future trips and waiting loads, tells their customers, and leaves loads aboard', async () => {

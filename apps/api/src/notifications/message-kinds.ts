@@ -18,14 +18,14 @@ const PUSH_ONLY_TEXTS = {
     mr: 'एका मालकाने तुम्हाला गाडी चालवायला बोलावले आहे. ड्रायव्हरच्या होमवर उत्तर द्या.',
   },
   invitation_accepted: {
-    en: 'The driver has agreed to drive your vehicle.',
-    hi: 'ड्राइवर ने आपकी गाड़ी चलाने के लिए हाँ कहा।',
-    mr: 'ड्रायव्हरने तुमची गाडी चालवायला होकार दिला.',
+    en: 'The driver has agreed to drive your vehicle {}.',
+    hi: 'ड्राइवर ने आपकी गाड़ी {} चलाने के लिए हाँ कहा।',
+    mr: 'ड्रायव्हरने तुमची गाडी {} चालवायला होकार दिला.',
   },
   invitation_declined: {
-    en: 'The driver said no to driving your vehicle. Choose another driver.',
-    hi: 'ड्राइवर ने आपकी गाड़ी चलाने से मना किया। दूसरा ड्राइवर चुनें।',
-    mr: 'ड्रायव्हरने तुमची गाडी चालवायला नकार दिला. दुसरा ड्रायव्हर निवडा.',
+    en: 'The driver said no to driving your vehicle {}. Choose another driver.',
+    hi: 'ड्राइवर ने आपकी गाड़ी {} चलाने से मना किया। दूसरा ड्राइवर चुनें।',
+    mr: 'ड्रायव्हरने तुमची गाडी {} चालवायला नकार दिला. दुसरा ड्रायव्हर निवडा.',
   },
   allowance_80: {
     en: 'You have used 80 of your 100 free bookings.',
@@ -84,12 +84,8 @@ const SMS_RULES: { [Kind in MessageKind]: SmsRule<Kind> } = {
 
 const TEXTS = { ...SMS_TEXTS, ...PUSH_ONLY_TEXTS };
 
-export function messageText(
-  kind: MessageKind,
-  language: Language,
-  ref: number | undefined,
-): string {
-  return fillIn(TEXTS[kind][language], String(ref ?? ''));
+export function messageText(kind: MessageKind, language: Language, subject: string): string {
+  return fillIn(TEXTS[kind][language], subject);
 }
 
 export function goesBySms(kind: MessageKind, muted: MessagePreference[]): boolean {

@@ -14,6 +14,8 @@ export interface Messages {
   kind: MessageKind;
   to: string[];
   booking?: { id: string; ref: number };
+  /** What the text names, where that is not the booking. */
+  subject?: string;
   /** Narrows who gets the SMS. */
   smsTo?: string[];
 }
@@ -21,12 +23,12 @@ export interface Messages {
 const waiting = new WeakMap<Tx, Messages[]>();
 
 function draftsOf(messages: Messages, readers: Map<string, UserRow>): notifications.Draft[] {
-  const { kind, to, booking, smsTo = to } = messages;
+  const { kind, to, booking, subject = String(booking?.ref ?? ''), smsTo = to } = messages;
   const mayText = new Set(smsTo);
   return [...new Set(to)].flatMap((userId): notifications.Draft[] => {
     const { language, muted, erasedAt } = follow(readers, userId);
     if (erasedAt) return [];
-    const text = messageText(kind, language, booking?.ref);
+    const text = messageText(kind, language, subject);
     const push = {
       userId,
       bookingId: booking?.id ?? null,

@@ -1,4 +1,4 @@
-import { canCancel } from '@rural-cargo/shared';
+import { canCancel, formatRegNo } from '@rural-cargo/shared';
 import type { Vehicle } from '@rural-cargo/shared/wire';
 import {
   addRole,
@@ -101,6 +101,7 @@ export async function answerInvitation(
   queueMessages(tx, {
     kind: accept ? 'invitation_accepted' : 'invitation_declined',
     to: [vehicle.ownerId],
+    subject: formatRegNo(vehicle.regNo),
   });
 }
 
