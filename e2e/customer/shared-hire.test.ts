@@ -61,6 +61,17 @@ test('a returning farmer books in at most 7 taps', async () => {
   expect(await bookings()).toMatchObject([{ weightKg: 700 }, { weightKg: 700 }]);
 });
 
+test('the weight searched for is the weight booked, whatever the number of bags', async () => {
+  const { phone, openTrip, bookings } = await atItemEntry();
+  await phone.tap('Back');
+  await phone.field('Your load (optional)').fill('630');
+  await phone.byId('match').filter({ hasText: '630 kg' }).first().waitFor();
+  await openTrip();
+  await addOnions(phone, '14');
+  await submit(phone);
+  expect(await bookings()).toMatchObject([{ items: [{ quantity: 14, weightKg: 630 }] }]);
+});
+
 test('forty rows keep their own text through a removal, a mistake and the booking', async () => {
   const { phone, bookings } = await atItemEntry();
   await fillRows(phone, 40);

@@ -17,7 +17,7 @@ declare module './routes' {
   interface Routes {
     CustomerHome: undefined;
     SharedSearch: Partial<TripSearch> | undefined;
-    ItemEntry: TripChoice;
+    ItemEntry: TripChoice & Pick<TripSearch, 'weightKg'>;
     /** `driver` is one whom the customer wants again. */
     FixedRequest: { driver?: Pick<Contact, 'id' | 'name'> } | undefined;
     NearbyVehicles: {

@@ -6,7 +6,7 @@ import { useLastBooking } from '../../store/last-booking.store';
 import { useFormat } from '../../i18n/useFormat';
 import { space } from '../../theme';
 import { Button, Card, ListRow, Stack, Text } from '../ui';
-import { blankRow, isBlank, rowsOf, type ItemRow } from './item-rows';
+import { blankRow, isBegun, rowsOf, type ItemRow } from './item-rows';
 import { ItemRowCard } from './ItemRowCard';
 import { ROWS_LAYOUT } from './rows-layout';
 import { useItemRows } from './useItemRows';
@@ -35,7 +35,7 @@ export function ItemRows(): ReactElement {
   const { rows, setRows, actions, stateOf } = useItemRows();
   return (
     <Stack>
-      {rows.every(isBlank) && <SameAsLastTime onPick={setRows} />}
+      {!rows.some(isBegun) && <SameAsLastTime onPick={setRows} />}
       <View style={[ROWS_LAYOUT, styles.rows]}>
         {rows.map((row, index) => (
           <ItemRowCard

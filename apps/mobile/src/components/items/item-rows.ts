@@ -38,9 +38,8 @@ export function blankRow(others: readonly ItemRow[] = []): ItemRow {
   return { key, name: '', quantity: '', unit: DEFAULT_UNIT, weightKg: '', kgEach };
 }
 
-export function isBlank({ name, quantity, weightKg }: ItemRow): boolean {
-  return name === '' && quantity === '' && weightKg === '';
-}
+/** A weight alone may have come from the search. */
+export const isBegun = ({ name, quantity }: ItemRow): boolean => name !== '' || quantity !== '';
 
 export const withName = (row: ItemRow, name: string): ItemRow => ({ ...row, name });
 

@@ -2,7 +2,7 @@ import { LIMITS, type Unit } from '@rural-cargo/shared';
 import type { NewItem } from '@rural-cargo/shared/wire';
 import { array, object } from 'yup';
 import { choiceRule, numberRule, optionalTextRule, textRule } from '../form';
-import { blankRow, type ItemRow } from './item-rows';
+import { blankRow, withWeight, type ItemRow } from './item-rows';
 
 /** The part that the forms of both kinds of hire share. */
 export interface LoadForm {
@@ -13,6 +13,11 @@ export interface LoadForm {
 export const SHARED_LOAD_DRAFT = 'shared-load';
 
 export const EMPTY_LOAD: LoadForm = { items: [blankRow()], note: '' };
+
+/** Starts from the weight that was searched for, if there was one. */
+export function loadWeighing(kg: number | undefined): LoadForm {
+  return kg ? { ...EMPTY_LOAD, items: [withWeight(blankRow(), String(kg))] } : EMPTY_LOAD;
+}
 
 const LEAST_QUANTITY = 0.001;
 

@@ -6,8 +6,7 @@ import { useFormat } from '../../i18n/useFormat';
 import type { TripSearch } from '../../offline/cache/queries';
 import { findDraft, typedValues } from '../../store/draft.store';
 import { replaceDraft } from '../form';
-import { blankRow, withWeight } from '../items/item-rows';
-import { SHARED_LOAD_DRAFT } from '../items/load-form';
+import { loadWeighing, SHARED_LOAD_DRAFT } from '../items/load-form';
 import { FIXED_REQUEST_DRAFT } from '../request/fixed-form';
 import { Button, Card, Chip, IconTile, Row, Stack, Text } from '../ui';
 import { SampleSearch } from './SearchStart';
@@ -24,8 +23,7 @@ interface Props {
 function carryToFixedRequest({ pickup, drop, date, weightKg }: TripSearch): Promise<boolean> {
   const begun = typedValues(FIXED_REQUEST_DRAFT);
   const load = findDraft(SHARED_LOAD_DRAFT)?.values;
-  const weighed = weightKg && { items: [withWeight(blankRow(), String(weightKg))] };
-  const values = { ...weighed, ...begun, ...load, pickup, drop, date };
+  const values = { ...loadWeighing(weightKg), ...begun, ...load, pickup, drop, date };
   return replaceDraft({ name: FIXED_REQUEST_DRAFT, values, copied: !begun });
 }
 

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { DraftForm } from '../../components/form';
 import { FareFooter } from '../../components/items/FareFooter';
 import {
-  EMPTY_LOAD,
   loadSchema,
+  loadWeighing,
   SHARED_LOAD_DRAFT,
   wireItems,
 } from '../../components/items/load-form';
@@ -20,12 +20,12 @@ export function ItemEntryScreen({ route, navigation }: ScreenProps<'ItemEntry'>)
   const { t } = useTranslation();
   const book = useAction('bookShared');
   const placed = useBookingPlaced();
-  const choice = route.params;
+  const { weightKg, ...choice } = route.params;
 
   return (
     <DraftForm
       name={SHARED_LOAD_DRAFT}
-      initialValues={EMPTY_LOAD}
+      initialValues={loadWeighing(weightKg)}
       schema={loadSchema}
       onSubmit={async ({ items, note }, draft) => {
         const booking = { ...choice, items: wireItems(items), note };

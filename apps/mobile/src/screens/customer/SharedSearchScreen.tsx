@@ -33,8 +33,9 @@ export function SharedSearchScreen({
   const offline = results.error?.code === 'offline';
   const usualLoadKg = last ? toKg(totalGrams(last.items)) : usualKg('quintal');
   const open = (match: TripMatch): void => {
-    if (search)
-      navigation.navigate('ItemEntry', { match, pickup: search.pickup, drop: search.drop });
+    if (!search) return;
+    const { pickup, drop, weightKg } = search;
+    navigation.navigate('ItemEntry', { match, pickup, drop, weightKg });
   };
 
   return (
