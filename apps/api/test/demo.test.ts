@@ -1,4 +1,4 @@
-import { DAY_MS, indiaDate, MINUTE_MS } from '@rural-cargo/shared';
+import { DAY_MS, indiaDate, indiaInstant, MINUTE_MS } from '@rural-cargo/shared';
 import { expect, test, vi } from 'vitest';
 import { seedDemo } from '../src/demo/seed.service';
 import { serverForFile } from './support/file-server';
@@ -74,9 +74,13 @@ test('the script delivers a load on a sample vehicle, and touches no other', asy
   expect((await farmer.get(`/bookings/${own.id}`)).status).toBe('confirmed');
 });
 
-test('the suggested search finds a trip late at night, weeks after the first start', async () => {
-  server.clock.set(`${indiaDate(Date.now() + 40 * DAY_MS)}T18:00:00+05:30`);
+test.each([
+  { days: 40, time: '18:00' },
+  { days: 60, time: '23:58' },
+])('the suggested search finds a trip at 23:59, after a start at $time', async ({ days, time }) => {
+  const date = indiaDate(Date.now() + days * DAY_MS);
+  server.clock.set(indiaInstant(date, time));
   await seedDemo(server.ctx);
-  server.clock.advance(359 * MINUTE_MS);
+  server.clock.set(indiaInstant(date, '23:59'));
   expect(await searchToday()).not.toEqual([]);
 });
