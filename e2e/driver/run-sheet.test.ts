@@ -87,7 +87,7 @@ it('shows an owner who does not drive the loads, without the stage buttons', asy
 
 it("shows the customer the driver's position, or the stage only when he denies it", async () => {
   const driver = await carrier(server);
-  const departAt = new Date(Date.now() + HOUR_MS).toISOString();
+  const departAt = new Date(server.clock.now().getTime() + HOUR_MS).toISOString();
   const farmer = await server.signIn();
   const booking = await bookShared(farmer, await publishTrip(server, driver, { departAt }));
   const atFarm = await openPhone({ as: farmer, path: `bookings/${booking.id}` });

@@ -29,7 +29,7 @@ it.for(READERS)("the driver's screens in $language", async (reader) => {
     requestFixed(server, farmer, { pickup, drop, pickupAt: daysFromNow(server, days), ...fields });
 
   const trip = await publishTrip(server, driver, {
-    departAt: new Date(Date.now() + HOUR_MS).toISOString(),
+    departAt: new Date(server.clock.now().getTime() + HOUR_MS).toISOString(),
   });
   await bookShared(farmer, trip);
   await advance(driver, await bookShared(farmer, trip), 'picked_up');

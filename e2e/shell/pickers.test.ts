@@ -9,7 +9,7 @@ describe.each(READERS)('in $language at $textScale', (reader) => {
   test('a date weeks ahead and a time are chosen without typing', async () => {
     const phone = await openPhone({ as: await server.signIn(), path: 'fixed-hire', ...reader });
     const format = createFormats(reader.language, Date.now);
-    const date = addIndiaDays(indiaDate(Date.now()), 40);
+    const date = addIndiaDays(indiaDate(server.clock.now()), 40);
 
     await phone.choose(phone.t('form.otherDate'));
     await auditScreen(phone, `dates-${reader.language}`);

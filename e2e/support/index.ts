@@ -1,4 +1,3 @@
-import { HOUR_MS, indiaDate } from '@rural-cargo/shared';
 import { join } from 'node:path';
 import { afterAll, afterEach } from 'vitest';
 import { serverForFile } from '../../apps/api/test/support/file-server';
@@ -24,10 +23,6 @@ export async function appForFile(options: ServerOptions = {}) {
     launchChromium(),
   ]);
   const phones: Phone[] = [];
-
-  // "Tomorrow" must not become today half way through a test.
-  const now = server.clock.now().getTime();
-  if (indiaDate(now) !== indiaDate(now + HOUR_MS)) server.clock.advance(HOUR_MS);
 
   afterEach(async ({ task }) => {
     const folder = task.result?.state === 'fail' ? process.env.SCREENSHOTS : undefined;

@@ -1,3 +1,4 @@
+import { HOUR_MS, indiaDate } from '@rural-cargo/shared';
 import { readFileSync } from 'node:fs';
 import { FEATURES } from '../../src/features';
 import { loadConfig, type Environment, type Mode } from '../../src/platform/config';
@@ -10,7 +11,8 @@ import { createDatabase } from './postgres';
 
 /** Runs with the real clock until it is `set`, and then stands still between moves. */
 function createClock() {
-  let offset = 0;
+  // "Tomorrow" must not become today half way through a test, so a day's last hour is skipped.
+  let offset = indiaDate(Date.now()) === indiaDate(Date.now() + HOUR_MS) ? 0 : HOUR_MS;
   let frozen: number | undefined;
   return {
     now: () => new Date((frozen ?? Date.now()) + offset),
