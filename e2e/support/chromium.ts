@@ -18,9 +18,12 @@ export function findChromium() {
 export function launchChromium() {
   return chromium.launch({
     executablePath: findChromium(),
-    // No name but the loopback's resolves, so neither the app nor the browser can call out.
     args: [
+      // A build machine has no GPU, and imitating one costs more than drawing without it.
+      '--disable-gpu',
+      '--disable-quic',
       '--disable-background-networking',
+      // No name but the loopback's resolves, so neither the app nor the browser can call out.
       '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
     ],
   });
