@@ -50,12 +50,12 @@ test.each(READERS)('the screens of shared hire read well in $language', async (r
   await phone.tap(t('calendar.tomorrow'));
   await audit('search');
   await phone.byId('match').click();
-  await phone.tap(t('customer.items.submit'));
+  await phone.tap(t('load.items.submit'));
   await audit('items-wrong');
   await addOnions(phone, '140');
   await audit('items-too-heavy');
   await itemBox(phone, 'quantity').fill('14');
-  await phone.tap(t('customer.items.submit'));
+  await phone.tap(t('load.items.submit'));
   await seeStatus(phone, t('common.bookingStatus.confirmed'));
   await audit('booking-confirmed');
 

@@ -68,7 +68,7 @@ test('an empty search asks before it replaces the journey of a half-written fixe
   await beginFixedRequest(phone);
 
   await startJourney(phone, 'shared');
-  await phone.tap(phone.t('customer.search.tryFixed'));
+  await phone.tap(phone.t('load.search.tryFixed'));
   await answer(phone, 'replace');
   await expect.poll(() => nameInForm(phone)).toBe('Drumsticks');
   await expect.poll(() => phone.byId('pickup').innerText()).toContain('Lasalgaon');

@@ -35,9 +35,7 @@ export async function startJourney(
 }
 
 export const itemBox = (phone: Phone, field: 'name' | 'quantity' | 'weight', number = 1) =>
-  phone.field(
-    phone.t('customer.items.inRow', { field: phone.t(`customer.items.${field}`), number }),
-  );
+  phone.field(phone.t('load.items.inRow', { field: phone.t(`load.items.${field}`), number }));
 
 /** The chip puts the cursor in the quantity. */
 export async function addOnions(phone: Phone, bags: string) {
@@ -48,7 +46,7 @@ export async function addOnions(phone: Phone, bags: string) {
 /** Row n is "Lot n", of n kg. */
 export async function fillRows(phone: Phone, count: number) {
   for (let number = 1; number <= count; number++) {
-    if (number > 1) await phone.tap(phone.t('customer.items.add'));
+    if (number > 1) await phone.tap(phone.t('load.items.add'));
     await itemBox(phone, 'name', number).fill(`Lot ${number}`);
     await itemBox(phone, 'quantity', number).fill('1');
     await itemBox(phone, 'weight', number).fill(String(number));

@@ -31,6 +31,7 @@ export const ERRORS = {
   driver_unavailable: [409, 'This driver is not taking new loads.'],
   base_required: [409, 'Set a base place before going available.'],
   allowance_exhausted: [409, 'The free bookings are used up. A plan is needed.'],
+  too_many_invitations: [409, 'You have invited too many drivers today.'],
   unknown_plan: [400, 'There is no such plan.'],
 
   invalid_route: [400, 'The route is not valid.'],
@@ -43,6 +44,7 @@ export const ERRORS = {
   trip_frozen: [409, 'Route, time and rate cannot change once a trip has a booking.'],
   trip_closed: [409, 'This trip is not taking loads.'],
   trip_has_pickups: [409, 'A trip cannot be cancelled after a pickup.'],
+  drops_differ: [409, 'These loads go to different places. Name the ones that have arrived.'],
 
   capacity_exceeded: [409, 'The trip does not have that much free capacity.'],
   off_route: [409, 'The pickup or the drop is more than 10 km from the route.'],
@@ -53,6 +55,7 @@ export const ERRORS = {
   too_many_open_requests: [409, 'You have too many open requests.'],
   too_many_direct_requests: [409, 'You have sent too many direct requests today.'],
   ask_too_soon: [409, 'Drivers were asked a moment ago.'],
+  nobody_to_ask: [409, 'No other vehicle of those types can take this load.'],
   request_closed: [409, 'This request is no longer open.'],
   offers_full_custom: [409, 'Offer limit reached.'],
   offers_full_preset: [409, 'Offer limit reached.'],

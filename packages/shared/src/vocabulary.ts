@@ -22,6 +22,21 @@ export type OfferKind = (typeof OFFER_KINDS)[number];
 export const OFFER_STATUSES = ['pending', 'accepted', 'rejected', 'withdrawn', 'expired'] as const;
 export type OfferStatus = (typeof OFFER_STATUSES)[number];
 
+/** Why an offer no longer stands, where its status does not say. */
+export const OFFER_END_REASONS = [
+  'other_chosen',
+  'request_cancelled',
+  'taken_back',
+  'hours_taken',
+  'allowance_exhausted',
+  'vehicle_changed',
+  'driver_changed',
+  'account_closed',
+  'booking_cancelled',
+  'booking_released',
+] as const;
+export type OfferEndReason = (typeof OFFER_END_REASONS)[number];
+
 export const RELEASE_REASONS = ['no_show', 'breakdown', 'load_differs', 'other'] as const;
 export type ReleaseReason = (typeof RELEASE_REASONS)[number];
 
@@ -30,6 +45,17 @@ export type EndReason = (typeof END_REASONS)[number];
 
 export const CHANNELS = ['push', 'sms'] as const;
 export type Channel = (typeof CHANNELS)[number];
+
+/** What a message is about, which tells the app what to open and to fetch again. */
+export const MESSAGE_TOPICS = [
+  'booking',
+  'trip',
+  'schedule',
+  'vehicle',
+  'invitation',
+  'plan',
+] as const;
+export type MessageTopic = (typeof MESSAGE_TOPICS)[number];
 
 /** Messages that a person can turn off. Stage messages always go. */
 export const MESSAGE_PREFERENCES = ['requestSms', 'bookingSms', 'offerSms'] as const;

@@ -18,3 +18,8 @@ const KG_PER_UNIT: Record<Unit, number> = { kg: 1, quintal: 100, bag: 50, crate:
 export function suggestedWeightKg(quantity: number, unit: Unit): number {
   return toKg(toGrams(quantity * KG_PER_UNIT[unit]));
 }
+
+/** A kg or a quintal always weighs the same. A bag or a crate weighs what its owner says. */
+export function hasExactWeight(unit: Unit): boolean {
+  return unit === 'kg' || unit === 'quintal';
+}

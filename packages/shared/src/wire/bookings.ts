@@ -83,6 +83,10 @@ export type VehicleOption = z.infer<typeof vehicleOptionSchema>;
 
 const fixedRequestSchema = z.object({
   vehicleType: z.enum(VEHICLE_TYPES),
+  vehicleTypes: z
+    .array(z.enum(VEHICLE_TYPES))
+    .optional()
+    .describe('Every type that the customer would take'),
   roadKm: z.number(),
   expiresAt: instant,
   asked: z.number(),
@@ -111,6 +115,7 @@ export const bookingSchema = z.object({
   customer: contactSchema,
   driverId: z.string().nullable(),
   driver: driverContactSchema.nullable(),
+  ownerId: z.string().optional().describe("The vehicle's owner"),
   vehicleId: z.string().nullable(),
   vehicle: vehicleBriefSchema.nullable(),
   tripId: z.string().nullable(),
@@ -165,6 +170,7 @@ const newFixedBookingSchema = bookingFields.extend({
   pickupAt: instantInput,
   vehicleType: z.enum(VEHICLE_TYPES),
   vehicleId: id.nullish().describe('Makes it a direct booking'),
+  replaces: id.optional().describe('An open request of the customer, which this one cancels'),
 });
 export type NewFixedBooking = z.infer<typeof newFixedBookingSchema>;
 
@@ -173,6 +179,16 @@ export const newBookingSchema = z.discriminatedUnion('hireType', [
   newFixedBookingSchema,
 ]);
 export type NewBooking = z.infer<typeof newBookingSchema>;
+
+export const broadcastSchema = z.object({
+  vehicleTypes: z
+    .array(z.enum(VEHICLE_TYPES))
+    .min(1)
+    .max(VEHICLE_TYPES.length)
+    .optional()
+    .describe("Types to ask besides the request's own"),
+});
+export type Broadcast = z.infer<typeof broadcastSchema>;
 
 export const bookingListQuery = pageQuery.extend({
   as: z.enum(ROLES).optional(),

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { VEHICLE_TYPES } from '../vocabulary';
 import {
   driverContactSchema,
+  id,
   instantInput,
   journeyQuery,
   pageOf,
@@ -16,6 +17,7 @@ export const requestPreviewSchema = z.object({
       type: z.enum(VEHICLE_TYPES),
       recipients: z.number().describe('How many will receive a request for this type'),
       bigEnough: z.number().describe('How many of them can carry the load'),
+      able: z.number().describe('How many of those are free then, and may take work'),
       presetRange: z.object({ low: z.number(), high: z.number() }).nullable(),
     }),
   ),
@@ -23,10 +25,15 @@ export const requestPreviewSchema = z.object({
 export type RequestPreview = z.infer<typeof requestPreviewSchema>;
 export type JourneyQuery = z.infer<typeof journeyQuery>;
 
-export const nearbyVehiclesQuery = journeyQuery.extend({
+export const hireQuery = journeyQuery.extend({
+  pickupAt: instantInput.optional().describe('Leaves out vehicles that are booked then'),
+  bookingId: id.optional().describe("One's own request: leaves out drivers who have answered it"),
+});
+export type HireQuery = z.infer<typeof hireQuery>;
+
+export const nearbyVehiclesQuery = hireQuery.extend({
   ...pageQuery.shape,
   vehicleType: z.enum(VEHICLE_TYPES).optional(),
-  pickupAt: instantInput.optional().describe('Leaves out vehicles that are booked then'),
 });
 export type NearbyVehiclesQuery = z.infer<typeof nearbyVehiclesQuery>;
 

@@ -1,11 +1,13 @@
 import { z } from 'zod';
-import { CHANNELS } from '../vocabulary';
+import { CHANNELS, MESSAGE_TOPICS } from '../vocabulary';
 import { instant, instantInput, pageOf, pageQuery } from './common';
 
 const notificationSchema = z.object({
   id: z.string(),
   userId: z.string(),
   bookingId: z.string().nullable(),
+  tripId: z.string().optional().describe('Set where the topic is `trip`'),
+  topic: z.enum(MESSAGE_TOPICS).optional(),
   channel: z.enum(CHANNELS),
   text: z.string().describe("In the reader's language at the time"),
   sentAt: instant,

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
-import { OFFER_KINDS, OFFER_STATUSES } from '../vocabulary';
+import { OFFER_END_REASONS, OFFER_KINDS, OFFER_STATUSES } from '../vocabulary';
 import {
   amountInput,
   driverContactSchema,
@@ -24,6 +24,8 @@ export const offerSchema = z.object({
   note: z.string(),
   expiresAt: instant,
   status: z.enum(OFFER_STATUSES),
+  endReason: z.enum(OFFER_END_REASONS).optional().describe('Why it no longer stands'),
+  createdAt: instant.optional(),
 });
 export type Offer = z.infer<typeof offerSchema>;
 

@@ -22,5 +22,14 @@ export const tripSearchResultSchema = pageOf(tripMatchSchema).extend({
     .array(calendarDate)
     .optional()
     .describe('On an empty first page: the nearest dates that have a match'),
+  mostFreeKg: z
+    .number()
+    .optional()
+    .describe('On an empty first page, if vehicles pass that day: the most room on any of them'),
 });
 export type TripSearchResult = z.infer<typeof tripSearchResultSchema>;
+
+export const tripCheckSchema = z.object({
+  match: tripMatchSchema.nullable().describe('Null if it has filled, closed, paused or passed'),
+});
+export type TripCheck = z.infer<typeof tripCheckSchema>;

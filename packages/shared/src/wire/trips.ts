@@ -37,9 +37,16 @@ export const tripSchema = offeringSchema.extend({
   scheduleId: z.string().nullable(),
   status: z.enum(TRIP_STATUSES),
   pausedBy: z
-    .enum(['vehicle_inactive', 'driver_unavailable', 'allowance_exhausted'])
+    .enum([
+      'vehicle_inactive',
+      'driver_unavailable',
+      'allowance_exhausted',
+      'vehicle_busy',
+      'breakdown',
+      'loads_stopped',
+    ])
     .optional()
-    .describe('Why an open trip takes no bookings for now'),
+    .describe('Why an open or full trip takes no bookings for now'),
 });
 export type Trip = z.infer<typeof tripSchema>;
 

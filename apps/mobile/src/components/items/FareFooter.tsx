@@ -39,14 +39,14 @@ export function FareFooter({ match }: { match: TripMatch }): ReactElement {
           <Fact
             icon="error"
             color="error"
-            text={t('customer.items.overCapacity', {
+            text={t('load.items.overCapacity', {
               free: format.kg(match.freeKg),
               excess: format.kg(excessKg),
             })}
           />
         </Row>
       )}
-      <SubmitButton icon="check" label={t('customer.items.submit')} disabled={excessKg > 0} />
+      <SubmitButton icon="check" label={t('load.items.submit')} disabled={excessKg > 0} />
     </>
   );
 }

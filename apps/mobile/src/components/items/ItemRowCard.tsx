@@ -74,7 +74,7 @@ export const ItemRowCard = memo(function ItemRowCard(props: Props): ReactElement
         <RowUnit {...inRow} unit={row.unit} />
         {guessed && (
           <Text variant="caption" color="secondary">
-            {t('customer.items.guessed', { weight: format.kg(usualKg(row.unit)) })}
+            {t('load.items.guessed', { weight: format.kg(usualKg(row.unit)) })}
           </Text>
         )}
       </Card>

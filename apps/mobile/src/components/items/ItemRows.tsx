@@ -22,7 +22,7 @@ function SameAsLastTime({ onPick }: { onPick: (rows: ItemRow[]) => void }): Reac
     <Card inset tone="accent">
       <ListRow
         icon="repeat"
-        title={t('customer.items.sameAsLast')}
+        title={t('load.items.sameAsLast')}
         subtitle={`${summary(items)} · ${format.kg(toKg(totalGrams(items)))}`}
         onPress={() => onPick(rowsOf(items))}
       />
@@ -52,12 +52,12 @@ export function ItemRows(): ReactElement {
         <Button
           variant="secondary"
           icon="plus"
-          label={t('customer.items.add')}
+          label={t('load.items.add')}
           onPress={() => setRows([...rows, blankRow(rows)])}
         />
       ) : (
         <Text color="secondary" align="center">
-          {t('customer.items.full', { most: LIMITS.itemRows })}
+          {t('load.items.full', { most: LIMITS.itemRows })}
         </Text>
       )}
     </Stack>

@@ -8,8 +8,8 @@ export function NoteField(): ReactElement {
     <TextField
       multiline
       name="note"
-      label={t('customer.items.note')}
-      placeholder={t('customer.items.notePrompt')}
+      label={t('load.items.note')}
+      placeholder={t('load.items.notePrompt')}
     />
   );
 }

@@ -20,12 +20,7 @@ export function ProduceChips({ onPick }: { onPick: (kind: Produce) => void }): R
         />
       ))}
       {!all && (
-        <Chip
-          grow
-          icon="chevron-down"
-          label={t('customer.items.more')}
-          onPress={() => setAll(true)}
-        />
+        <Chip grow icon="chevron-down" label={t('load.items.more')} onPress={() => setAll(true)} />
       )}
     </Row>
   );

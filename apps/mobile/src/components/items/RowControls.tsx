@@ -24,9 +24,9 @@ interface BoxProps extends InRow {
 }
 
 const BOXES = {
-  name: { label: 'customer.items.name', typed: withName },
-  quantity: { label: 'customer.items.quantity', typed: withQuantity },
-  weightKg: { label: 'customer.items.weight', typed: withWeight },
+  name: { label: 'load.items.name', typed: withName },
+  quantity: { label: 'load.items.quantity', typed: withQuantity },
+  weightKg: { label: 'load.items.weight', typed: withWeight },
 } as const;
 
 export const RowBox = memo(function RowBox(props: BoxProps): ReactElement {
@@ -35,12 +35,12 @@ export const RowBox = memo(function RowBox(props: BoxProps): ReactElement {
   const { label, typed } = BOXES[field];
   const unchanging = useMemo(() => {
     const inRow = (words: string): string =>
-      t('customer.items.inRow', { field: words, number: index + 1 });
+      t('load.items.inRow', { field: words, number: index + 1 });
     return {
       label: t(label),
       'aria-label': inRow(t(label)),
       ...(field === 'name'
-        ? { placeholder: t('customer.items.namePrompt') }
+        ? { placeholder: t('load.items.namePrompt') }
         : { grow: true, inputMode: 'decimal' as const }),
       right: removes && (
         <IconButton
@@ -81,7 +81,7 @@ export const RowUnit = memo(function RowUnit({
   return (
     <ChipGroup
       fill
-      label={t('customer.items.inRow', { field: t('customer.items.unit'), number: index + 1 })}
+      label={t('load.items.inRow', { field: t('load.items.unit'), number: index + 1 })}
       options={UNITS.map((value) => ({ value, label: t(`common.unit.${value}`) }))}
       value={unit}
       onChange={(chosen) => actions.change(index, (row) => withUnit(row, chosen))}

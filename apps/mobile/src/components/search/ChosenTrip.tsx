@@ -17,7 +17,7 @@ export function ChosenTrip({ match, pickup, drop }: TripChoice): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const when = usePickupTime({ hireType: 'shared', pickupAt: match.pickupAt, events: [] });
-  const free = t('customer.match.free', { weight: format.kg(match.freeKg) });
+  const free = t('load.match.free', { weight: format.kg(match.freeKg) });
   const rate = t('common.perKg', { amount: format.rupees(match.ratePerKg) });
   return (
     <Hero>

@@ -28,18 +28,18 @@ export function MatchCard({ match, date, now, weightKg, onPress }: Props): React
 
   const type = t(`common.vehicleType.${match.vehicleType}`);
   const rate = t('common.perKg', { amount: format.rupees(match.ratePerKg) });
-  const passes = t('customer.match.passes', { time: format.time(match.pickupAt) });
+  const passes = t('load.match.passes', { time: format.time(match.pickupAt) });
   const hasLeft = Date.parse(match.departAt) <= now;
-  const departs = t(`customer.match.${hasLeft ? 'departed' : 'departs'}`, {
+  const departs = t(`load.match.${hasLeft ? 'departed' : 'departs'}`, {
     time: leavesSameDay ? format.time(match.departAt) : format.dayTime(match.departAt),
   });
-  const free = t('customer.match.free', { weight: format.kg(match.freeKg) });
+  const free = t('load.match.free', { weight: format.kg(match.freeKg) });
   const offRoute =
     match.pickupOffKm < ON_ROUTE_KM
-      ? t('customer.match.onRoute')
-      : t('customer.match.offRoute', { distance: format.km(match.pickupOffKm) });
+      ? t('load.match.onRoute')
+      : t('load.match.offRoute', { distance: format.km(match.pickupOffKm) });
   const fare = format.rupees(sharedFare(match.ratePerKg, toGrams(weightKg)));
-  const forWeight = t('customer.match.cost', { weight: format.kg(weightKg) });
+  const forWeight = t('load.match.cost', { weight: format.kg(weightKg) });
 
   return (
     <Card
@@ -67,7 +67,7 @@ export function MatchCard({ match, date, now, weightKg, onPress }: Props): React
         {match.dropOffKm >= FAR_DROP_KM && (
           <Fact
             icon="flag"
-            text={t('customer.match.dropOffRoute', { distance: format.km(match.dropOffKm) })}
+            text={t('load.match.dropOffRoute', { distance: format.km(match.dropOffKm) })}
           />
         )}
       </Row>

@@ -36,8 +36,8 @@ export function NoMatches({ form, search, nearestDates, offline }: Props): React
   const canGoBack = offline && lastSearch && lastSearch.date >= format.today();
   const next = canGoBack ? 'offline' : nearestDates.length > 0 ? 'otherDates' : 'noDates';
   const none = search.weightKg
-    ? t('customer.search.noRoom', { weight: format.kg(search.weightKg) })
-    : t('customer.search.none');
+    ? t('load.search.noRoom', { weight: format.kg(search.weightKg) })
+    : t('load.search.none');
 
   return (
     <Card testID="no-matches">
@@ -46,7 +46,7 @@ export function NoMatches({ form, search, nearestDates, offline }: Props): React
         <Stack grow gap="none">
           <Text variant="label">{offline ? t('common.noNetwork') : none}</Text>
           <Text variant="caption" color="secondary">
-            {t(`customer.search.${next}`)}
+            {t(`load.search.${next}`)}
           </Text>
         </Stack>
       </Row>
@@ -66,14 +66,14 @@ export function NoMatches({ form, search, nearestDates, offline }: Props): React
       {canGoBack && (
         <Button
           icon="history"
-          label={t('customer.search.last')}
+          label={t('load.search.last')}
           onPress={() => form.fill(lastSearch)}
         />
       )}
       <Button
         variant={next === 'noDates' ? 'primary' : 'secondary'}
         icon="truck"
-        label={t('customer.search.tryFixed')}
+        label={t('load.search.tryFixed')}
         onPress={async () => {
           if (await carryToFixedRequest(search)) navigation.navigate('FixedRequest');
         }}

@@ -24,12 +24,12 @@ export function SearchFields({ form }: { form: SearchForm }): ReactElement {
       />
       <Row gap="md">
         <Text grow color="neutral" aria-hidden>
-          {t('customer.search.weight')}
+          {t('load.search.weight')}
         </Text>
         <Input
           grow
           hideLabel
-          label={t('customer.search.weight')}
+          label={t('load.search.weight')}
           suffix={t('common.unit.kg')}
           inputMode="decimal"
           autoComplete="off"

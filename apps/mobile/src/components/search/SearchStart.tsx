@@ -19,7 +19,7 @@ export function SampleSearch({ form }: { form: SearchForm }): ReactElement | nul
     <Button
       variant="tinted"
       icon="idea"
-      label={t('customer.search.sample', { route })}
+      label={t('load.search.sample', { route })}
       onPress={() => form.change({ pickup, drop })}
     />
   );
@@ -32,8 +32,8 @@ export function SearchStart({ form }: { form: SearchForm }): ReactElement {
       <SampleSearch form={form} />
       <EmptyState
         icon="route"
-        title={t('customer.search.start')}
-        message={t('customer.search.startNext')}
+        title={t('load.search.start')}
+        message={t('load.search.startNext')}
       />
     </>
   );

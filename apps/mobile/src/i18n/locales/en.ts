@@ -6,6 +6,7 @@ import { en as customer } from './customer/en';
 import { en as driver } from './driver/en';
 import { en as errors } from './errors/en';
 import { en as form } from './form/en';
+import { en as load } from './load/en';
 import { en as offline } from './offline/en';
 import { en as owner } from './owner/en';
 import { en as places } from './places/en';
@@ -20,6 +21,7 @@ export const en = {
   driver,
   errors,
   form,
+  load,
   offline,
   owner,
   places,

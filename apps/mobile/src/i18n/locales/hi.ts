@@ -6,6 +6,7 @@ import { hi as customer } from './customer/hi';
 import { hi as driver } from './driver/hi';
 import { hi as errors } from './errors/hi';
 import { hi as form } from './form/hi';
+import { hi as load } from './load/hi';
 import { hi as offline } from './offline/hi';
 import { hi as owner } from './owner/hi';
 import { hi as places } from './places/hi';
@@ -20,6 +21,7 @@ export const hi = {
   driver,
   errors,
   form,
+  load,
   offline,
   owner,
   places,

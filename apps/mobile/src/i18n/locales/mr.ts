@@ -6,6 +6,7 @@ import { mr as customer } from './customer/mr';
 import { mr as driver } from './driver/mr';
 import { mr as errors } from './errors/mr';
 import { mr as form } from './form/mr';
+import { mr as load } from './load/mr';
 import { mr as offline } from './offline/mr';
 import { mr as owner } from './owner/mr';
 import { mr as places } from './places/mr';
@@ -20,6 +21,7 @@ export const mr = {
   driver,
   errors,
   form,
+  load,
   offline,
   owner,
   places,

@@ -1,4 +1,5 @@
 import type {
+  Broadcast,
   DriverChange,
   InvitationAnswer,
   NewFixedBooking,
@@ -39,7 +40,7 @@ export interface ActionInputs {
   advanceStage: OnBooking & StageChange;
   rateBooking: OnBooking & NewRating;
 
-  broadcastRequest: OnBooking;
+  broadcastRequest: OnBooking & Broadcast;
   declineRequest: OnBooking;
   sendOffer: OnBooking & { offer: NewOffer };
   acceptOffer: OnOffer & { expectedAmount: number };
@@ -48,10 +49,12 @@ export interface ActionInputs {
   createTrip: WithVehicle<NewTrip>;
   updateTrip: OnTrip & { change: TripChange };
   closeTrip: OnTrip;
+  resumeTrip: OnTrip;
   cancelTrip: OnTrip;
   advanceTrip: OnTrip & TripStageChange & { bookingIds: string[] };
   createSchedule: WithVehicle<NewSchedule>;
   updateSchedule: { scheduleId: string; change: ScheduleChange };
+  deleteSchedule: { scheduleId: string };
 
   createVehicle: Omit<NewVehicle, 'id'>;
   updateVehicle: OnVehicle & { change: VehicleChange };

@@ -7,7 +7,7 @@ import { changing, declare } from './declaration';
 export const offerActions = {
   ...declare('broadcastRequest', {
     offline: 'pending',
-    call: ({ bookingId }) => requestService.broadcast(bookingId),
+    call: ({ bookingId, ...body }) => requestService.broadcast(bookingId, body),
     links: ({ bookingId }) => changing('booking', bookingId),
     applied: storeBooking,
   }),

@@ -9,7 +9,7 @@ import { driverOf } from './vehicle-actions';
 
 const storeTrip = (cache: RecordCache, trip: Trip): void => cache.tripChanged(trip);
 const storeSchedule = (cache: RecordCache, schedule: WeeklySchedule): void =>
-  cache.scheduleChanged(schedule);
+  cache.scheduleChanged(schedule.id, schedule);
 
 const drivenVehicle = (id: string): string[] => [recordName('vehicle', id), driverOf(id)];
 
@@ -41,6 +41,13 @@ export const tripActions = {
     call: ({ tripId }) => tripService.close(tripId),
     links: ({ tripId }) => changing('trip', tripId),
     expects: { trip: () => ({ expectedStatus: 'departed' }) },
+    applied: storeTrip,
+  }),
+
+  ...declare('resumeTrip', {
+    offline: 'pending',
+    call: ({ tripId }) => tripService.resume(tripId),
+    links: ({ tripId }) => changing('trip', tripId),
     applied: storeTrip,
   }),
 
@@ -83,5 +90,12 @@ export const tripActions = {
     links: ({ scheduleId }) => changing('schedule', scheduleId),
     expects: { schedule: ({ change }) => change },
     applied: storeSchedule,
+  }),
+
+  ...declare('deleteSchedule', {
+    offline: 'pending',
+    call: ({ scheduleId }) => scheduleService.delete(scheduleId),
+    links: ({ scheduleId }) => changing('schedule', scheduleId),
+    applied: (cache, _, { scheduleId }) => cache.scheduleChanged(scheduleId, null),
   }),
 };

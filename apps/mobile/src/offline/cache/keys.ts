@@ -9,6 +9,7 @@ export type TripFilter = Omit<TripListQuery, 'cursor'>;
 export type CacheKey =
   | ['me' | 'info' | 'driver' | 'vehicles' | 'schedules' | 'ownerDay' | 'requests']
   | ['booking' | 'route' | 'trip' | 'runSheet', id?: string]
+  | ['tripCheck', tripId?: string, journey?: object]
   | ['bookings', BookingFilter?]
   | ['trips', TripFilter?]
   | ['sentOffers', ('owner' | 'driver')?]

@@ -1,11 +1,13 @@
 import { isLive, type Channel } from '@rural-cargo/shared';
 import type {
   Booking,
+  HireQuery,
   JourneyQuery,
   NearbyVehiclesQuery,
   Page,
   Place,
   Trip,
+  TripCheck,
   ServerInfo,
   User,
   DriverProfile,
@@ -41,7 +43,8 @@ export interface Journey {
   weightKg?: number;
 }
 export type TripSearch = Journey & { date: string };
-export type VehicleSearch = Journey & Pick<NearbyVehiclesQuery, 'vehicleType' | 'pickupAt'>;
+export type Hire = Journey & Pick<HireQuery, 'pickupAt' | 'bookingId'>;
+export type VehicleSearch = Hire & Pick<NearbyVehiclesQuery, 'vehicleType'>;
 
 type CachedDay = Omit<VehicleDay, 'trips' | 'jobs'> & { tripIds: string[]; jobIds: string[] };
 
@@ -92,12 +95,14 @@ export const queries = {
 
   search: (search: TripSearch): PagedQuery<TripSearchResult> =>
     paged(['search', search], (cursor) => tripService.search({ ...journeyQuery(search), cursor })),
+  tripCheck: (tripId: string, journey: Journey): OneQuery<TripCheck> =>
+    one(['tripCheck', tripId, journey], tripService.check(tripId, journeyQuery(journey))),
   nearby: (search: VehicleSearch): PagedQuery<NearbyVehicles> =>
     paged(['nearby', search], (cursor) =>
       vehicleService.nearby({ ...journeyQuery(search), cursor }),
     ),
-  preview: (journey: Journey): OneQuery<RequestPreview> =>
-    one(['preview', journey], requestService.preview(journeyQuery(journey))),
+  preview: (hire: Hire): OneQuery<RequestPreview> =>
+    one(['preview', hire], requestService.preview(journeyQuery(hire))),
 
   booking: (cache: RecordCache, id: string): OneQuery<Booking> => ({
     queryKey: ['booking', id],

@@ -103,7 +103,8 @@ export class RecordCache {
     this.refresh(['bookings', { as: 'owner' }], ['ownerDay']);
     if (driverId === this.userId) this.refresh(['driver']);
     if (!tripId && customerId !== this.userId) this.refresh(['requests'], ['sentOffers']);
-    if (tripId) this.refresh(['search'], ['trip', tripId], ['runSheet', tripId]);
+    if (tripId)
+      this.refresh(['search'], ['tripCheck', tripId], ['trip', tripId], ['runSheet', tripId]);
     if (tripId && !this.client.getQueryData(['trip', tripId])) this.refresh(['trips']);
   }
 
@@ -130,8 +131,9 @@ export class RecordCache {
     this.tripChanged(runSheet.trip);
   }
 
-  scheduleChanged(schedule: WeeklySchedule): void {
-    this.patch<WeeklySchedule[]>(['schedules'], (all) => replaced(all, schedule.id, schedule));
+  /** Null for a schedule that was deleted. */
+  scheduleChanged(id: string, schedule: WeeklySchedule | null): void {
+    this.patch<WeeklySchedule[]>(['schedules'], (all) => replaced(all, id, schedule));
     this.refresh(['trips'], ['ownerDay']);
   }
 

@@ -74,7 +74,7 @@ export function FixedRequestScreen({
         subtitle={driver ? driver.name : t('customer.request.subtitle')}
       >
         <WhereAndWhen />
-        <Section title={t('customer.items.title')}>
+        <Section title={t('load.items.title')}>
           <ItemRows />
           <NoteField />
         </Section>

@@ -37,7 +37,7 @@ export function ItemEntryScreen({ route, navigation }: ScreenProps<'ItemEntry'>)
         navigation.setParams({ match: { ...choice.match, freeKg } });
       }}
     >
-      <Screen title={t('customer.items.title')} footer={<FareFooter match={choice.match} />}>
+      <Screen title={t('load.items.title')} footer={<FareFooter match={choice.match} />}>
         <ChosenTrip {...choice} />
         <ItemRows />
         <NoteField />

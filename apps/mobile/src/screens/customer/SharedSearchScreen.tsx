@@ -65,7 +65,7 @@ export function SharedSearchScreen({
       }
     >
       <SearchFields form={form} />
-      {!!matches?.length && <Section title={t('customer.search.found')} />}
+      {!!matches?.length && <Section title={t('load.search.found')} />}
     </ListScreen>
   );
 }

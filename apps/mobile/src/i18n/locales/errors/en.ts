@@ -36,6 +36,7 @@ export const en = {
   base_required: 'Set your base place before going available.',
   allowance_exhausted:
     'The free bookings are used up. The driver can ask for a plan under Subscription.',
+  too_many_invitations: 'You have invited many drivers today. Try again tomorrow.',
   unknown_plan: 'That plan is no longer offered. Choose another.',
   invalid_route: 'That route does not work. Check the start, the end and the places between.',
   route_too_long: 'The route is too long. Split it into two trips.',
@@ -49,6 +50,7 @@ export const en = {
   trip_closed: 'This trip is not taking loads. Search for another.',
   trip_has_pickups:
     'A trip cannot be cancelled after a pickup. Deliver the loads aboard, and release the rest.',
+  drops_differ: "The trip's loads go to different places. Mark them arrived one place at a time.",
   capacity_exceeded:
     'The trip does not have that much free capacity. Send less, or choose another vehicle.',
   capacityLeft: 'Only {{kg}} kg of capacity is free now. Send less, or choose another vehicle.',
@@ -62,6 +64,8 @@ export const en = {
   too_many_direct_requests:
     'You have sent too many direct requests today. Send this one to all nearby vehicles.',
   ask_too_soon: 'Drivers were asked a moment ago. Give them 15 minutes to answer.',
+  nobody_to_ask:
+    'No other vehicle of that type can take this load now. Choose another type, or change the time.',
   request_closed: 'This request is no longer open. Go back to see the current ones.',
   offers_full_custom: 'Offer limit reached.',
   offers_full_preset: 'Offer limit reached.',

@@ -116,6 +116,9 @@ export const en = {
     loads_other: '{{count}} loads',
     paused: 'Paused',
     pausedBy: {
+      vehicle_busy: 'Paused: the vehicle or its driver has other work then',
+      breakdown: 'Paused after a breakdown',
+      loads_stopped: 'Not taking loads',
       driver_unavailable:
         'Takes no bookings while the owner’s or the driver’s account is being deleted or is suspended.',
       vehicle_inactive: 'Takes no bookings while the vehicle is off the road.',

@@ -115,6 +115,9 @@ export const hi: Translation<typeof en> = {
     loads_other: '{{count}} बुकिंग',
     paused: 'बुकिंग बंद',
     pausedBy: {
+      vehicle_busy: 'रुका है: उस समय गाड़ी या ड्राइवर के पास दूसरा काम है',
+      breakdown: 'गाड़ी खराब होने से रुका है',
+      loads_stopped: 'माल लेना बंद है',
       driver_unavailable:
         'मालिक या ड्राइवर का खाता हटाया जा रहा है या रोका गया है, इसलिए नई बुकिंग नहीं आएगी।',
       vehicle_inactive: 'गाड़ी बंद है, इसलिए नई बुकिंग नहीं आएगी।',

@@ -116,6 +116,9 @@ export const mr: Translation<typeof en> = {
     loads_other: '{{count}} बुकिंग',
     paused: 'बुकिंग बंद',
     pausedBy: {
+      vehicle_busy: 'थांबवली: त्या वेळी गाडीला किंवा ड्रायव्हरला दुसरे काम आहे',
+      breakdown: 'गाडी बिघडल्याने थांबवली',
+      loads_stopped: 'माल घेणे बंद आहे',
       driver_unavailable:
         'मालकाचे किंवा ड्रायव्हरचे खाते हटवले जात आहे किंवा थांबवले आहे, म्हणून नवीन बुकिंग येणार नाही.',
       vehicle_inactive: 'गाडी बंद आहे, म्हणून नवीन बुकिंग येणार नाही.',

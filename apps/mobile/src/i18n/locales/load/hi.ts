@@ -1,0 +1,47 @@
+import type { Translation } from '../../translation';
+import type { en } from './en';
+
+export const hi: Translation<typeof en> = {
+  search: {
+    weight: 'आपका माल (चाहें तो)',
+    start: 'माल कहाँ भेजना है?',
+    startNext: 'दोनों जगह चुनें। 10 किमी के अंदर से जाने वाली गाड़ियाँ दिखेंगी।',
+    sample: 'आज़माएँ: {{route}}',
+    found: 'आपके रास्ते की गाड़ियाँ',
+    none: 'इस तारीख को कोई गाड़ी नहीं है।',
+    otherDates: 'इन तारीखों को गाड़ी है:',
+    noDates: 'आप पूरी गाड़ी मँगा सकते हैं।',
+    tryFixed: 'पूरी गाड़ी मँगाएँ',
+    offline: 'नई खोज के लिए नेटवर्क चाहिए। पिछली खोज से अब भी बुक कर सकते हैं।',
+    last: 'पिछली खोज दिखाएँ',
+    noRoom: 'इस तारीख को किसी गाड़ी में {{weight}} की जगह नहीं है।',
+  },
+  match: {
+    passes: '{{time}} के करीब आएगी',
+    departs: 'निकलेगी {{time}}',
+    departed: 'निकली {{time}}',
+    free: '{{weight}} जगह',
+    onRoute: 'आप इसके रास्ते पर हैं',
+    offRoute: 'रास्ते से {{distance}} दूर',
+    dropOffRoute: 'मंज़िल रास्ते से {{distance}} दूर',
+    cost: '{{weight}} के लिए',
+  },
+  items: {
+    title: 'आपका माल',
+    inRow: '{{field}}, माल {{number}}',
+    name: 'माल का नाम',
+    namePrompt: 'नीचे चुनें या लिखें',
+    more: 'और',
+    quantity: 'गिनती',
+    unit: 'माप',
+    weight: 'वज़न',
+    guessed: 'एक का वज़न {{weight}} माना है। अलग हो तो वज़न बदलें।',
+    add: 'और माल जोड़ें',
+    full: 'एक बुकिंग में ज़्यादा से ज़्यादा {{most}} माल आते हैं।',
+    sameAsLast: 'पिछली बार जैसा',
+    note: 'ड्राइवर के लिए सूचना (चाहें तो)',
+    notePrompt: 'जैसे: मंदिर के पास रुकें',
+    overCapacity: 'सिर्फ़ {{free}} जगह है। {{excess}} कम करें या दूसरी गाड़ी चुनें।',
+    submit: 'बुकिंग करें',
+  },
+};

@@ -1,0 +1,47 @@
+import type { Translation } from '../../translation';
+import type { en } from './en';
+
+export const mr: Translation<typeof en> = {
+  search: {
+    weight: 'तुमचा माल (हवे तर)',
+    start: 'माल कुठे पाठवायचा आहे?',
+    startNext: 'दोन्ही ठिकाणे निवडा. 10 किमीच्या आतून जाणाऱ्या गाड्या दिसतील.',
+    sample: 'करून पहा: {{route}}',
+    found: 'तुमच्या वाटेवरच्या गाड्या',
+    none: 'या तारखेला एकही गाडी नाही.',
+    otherDates: 'या तारखांना गाडी आहे:',
+    noDates: 'तुम्ही पूर्ण गाडी मागवू शकता.',
+    tryFixed: 'पूर्ण गाडी मागवा',
+    offline: 'नवीन शोधासाठी नेटवर्क लागते. मागच्या शोधातून अजूनही बुक करता येईल.',
+    last: 'मागचा शोध दाखवा',
+    noRoom: 'या तारखेला एकाही गाडीत {{weight}}ची जागा नाही.',
+  },
+  match: {
+    passes: 'अंदाजे {{time}} येईल',
+    departs: 'निघणार {{time}}',
+    departed: 'निघाली {{time}}',
+    free: '{{weight}} जागा',
+    onRoute: 'तुम्ही तिच्या वाटेवर आहात',
+    offRoute: 'वाटेपासून {{distance}} दूर',
+    dropOffRoute: 'उतरवण्याचे ठिकाण वाटेपासून {{distance}} दूर',
+    cost: '{{weight}}साठी',
+  },
+  items: {
+    title: 'तुमचा माल',
+    inRow: '{{field}}, माल {{number}}',
+    name: 'मालाचे नाव',
+    namePrompt: 'खाली निवडा किंवा लिहा',
+    more: 'आणखी',
+    quantity: 'संख्या',
+    unit: 'माप',
+    weight: 'वजन',
+    guessed: 'एकाचे वजन {{weight}} धरले आहे. वेगळे असल्यास वजन बदला.',
+    add: 'आणखी माल जोडा',
+    full: 'एका बुकिंगमध्ये जास्तीत जास्त {{most}} माल चालतात.',
+    sameAsLast: 'मागच्या वेळेसारखे',
+    note: 'ड्रायव्हरसाठी सूचना (हवी तर)',
+    notePrompt: 'उदा. मंदिराजवळ थांबा',
+    overCapacity: 'फक्त {{free}} जागा आहे. {{excess}} कमी करा किंवा दुसरी गाडी निवडा.',
+    submit: 'बुकिंग करा',
+  },
+};
