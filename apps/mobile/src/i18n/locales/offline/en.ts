@@ -17,6 +17,7 @@ export const en = {
   stuckMessage: 'The server keeps failing on this one. Try again, or discard it.',
   heldMessage: 'It waits behind one that is stuck.',
   unansweredMessage: 'No answer has come for this one. It will be sent again by itself.',
+  andMore: 'and {{total}} more',
   refusedTitle: 'Not done: {{action}}',
   followed: 'It was not sent, because the step before it did not go through.',
   retryNow: 'Retry now',
@@ -32,6 +33,13 @@ export const en = {
     discarded: 'Discarded. It was never done.',
     already_applied: 'It had already reached the server, so it stands.',
     unreachable: 'It may have reached the server already. Try again when there is a network.',
+  },
+  setting: {
+    name: 'Change your name to “{{name}}”',
+    language: 'Change the language to {{language}}',
+    roles: 'Add a role',
+    on: 'Turn on “{{what}}”',
+    off: 'Turn off “{{what}}”',
   },
   action: {
     bookShared: 'Book space',

@@ -20,6 +20,7 @@ export const hi: Translation<typeof en> = {
   stuckMessage: 'सर्वर इसे ले नहीं पा रहा। फिर कोशिश करें, या हटा दें।',
   heldMessage: 'इससे पहले वाला अटका है, इसलिए यह रुका है।',
   unansweredMessage: 'इसका जवाब अभी नहीं आया। यह अपने आप फिर भेजा जाएगा।',
+  andMore: 'और {{total}} बाकी',
   refusedTitle: 'नहीं हुआ: {{action}}',
   followed: 'इससे पहले का काम नहीं हुआ, इसलिए यह भेजा नहीं गया।',
   retryNow: 'अभी भेजें',
@@ -35,6 +36,13 @@ export const hi: Translation<typeof en> = {
     discarded: 'हटा दिया। यह काम हुआ नहीं था।',
     already_applied: 'यह पहले ही पहुँच चुका था, इसलिए हो गया है।',
     unreachable: 'शायद यह पहुँच चुका है। नेटवर्क आने पर फिर कोशिश करें।',
+  },
+  setting: {
+    name: 'नाम बदलकर “{{name}}” करना',
+    language: 'भाषा {{language}} करना',
+    roles: 'भूमिका जोड़ना',
+    on: '“{{what}}” चालू करना',
+    off: '“{{what}}” बंद करना',
   },
   action: {
     bookShared: 'जगह बुक करना',

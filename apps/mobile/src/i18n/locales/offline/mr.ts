@@ -20,6 +20,7 @@ export const mr: Translation<typeof en> = {
   stuckMessage: 'सर्व्हर हे घेऊ शकत नाही. पुन्हा प्रयत्न करा, किंवा काढून टाका.',
   heldMessage: 'याआधीचे अडकले आहे, म्हणून हे थांबले आहे.',
   unansweredMessage: 'याचे उत्तर अजून आले नाही. हे आपोआप पुन्हा पाठवले जाईल.',
+  andMore: 'आणि आणखी {{total}}',
   refusedTitle: 'झाले नाही: {{action}}',
   followed: 'याआधीचे काम झाले नाही, म्हणून हे पाठवले नाही.',
   retryNow: 'आता पाठवा',
@@ -35,6 +36,13 @@ export const mr: Translation<typeof en> = {
     discarded: 'काढून टाकले. हे काम झाले नव्हते.',
     already_applied: 'हे आधीच पोहोचले होते, म्हणून झाले आहे.',
     unreachable: 'हे कदाचित पोहोचले असेल. नेटवर्क आल्यावर पुन्हा प्रयत्न करा.',
+  },
+  setting: {
+    name: 'नाव बदलून “{{name}}” करणे',
+    language: 'भाषा {{language}} करणे',
+    roles: 'भूमिका जोडणे',
+    on: '“{{what}}” चालू करणे',
+    off: '“{{what}}” बंद करणे',
   },
   action: {
     bookShared: 'जागा बुक करणे',
