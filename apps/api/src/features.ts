@@ -1,6 +1,7 @@
 import { authFeature } from './auth/auth.routes';
 import { bookingsFeature } from './bookings/bookings.routes';
 import { invoicesFeature } from './bookings/invoices.routes';
+import { changesFeature } from './changes/changes.routes';
 import { demoFeature } from './demo/demo.routes';
 import { erasureFeature } from './erasure/erasure.routes';
 import { fleetFeature } from './fleet/fleet.routes';
@@ -33,5 +34,6 @@ export const FEATURES: Feature[] = [
   operationsFeature,
   trackingFeature,
   erasureFeature,
+  changesFeature,
   demoFeature,
 ];

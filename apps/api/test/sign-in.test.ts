@@ -79,7 +79,7 @@ test('every route but the public few needs a token', async () => {
       if (status !== 401) open.push(path);
     }
   }
-  const allowed = ['/health', '/info', '/auth/otp', '/auth/verify'];
+  const allowed = ['/health', '/info', '/auth/otp', '/auth/verify', '/auth/erased'];
   expect(open.filter((path) => !allowed.includes(path))).toEqual([]);
   expect(open).toContain('/health');
 });

@@ -26,6 +26,8 @@ export const LIMITS = {
   maxCoverageKm: 100,
   daysAhead: 366,
   callsPerMinute: 600,
+  readsPerPoll: 12,
+  peoplePerPhone: 50,
 } as const;
 
 export const SIGN_IN = {

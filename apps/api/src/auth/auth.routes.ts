@@ -3,6 +3,7 @@ import {
   doneSchema,
   sessionSchema,
   userChangeSchema,
+  userIdsSchema,
   userSchema,
   verifyRequestSchema,
 } from '@rural-cargo/shared/wire';
@@ -11,7 +12,7 @@ import { DONE, write } from '../platform/http/api';
 import { bearerToken } from './guard';
 import { closeSession } from './sessions.service';
 import { forgetOldSignIns, sendCode, verifyCode } from './sign-in.service';
-import { changeUser, getUser, toUser } from './users.service';
+import { changeUser, erasedAmong, getUser, toUser } from './users.service';
 
 export const authFeature: Feature = {
   chores: [{ name: 'forget-old-sign-ins', cron: '10 * * * *', run: forgetOldSignIns }],
@@ -46,6 +47,19 @@ export const authFeature: Feature = {
       '/auth/sign-out',
       { schema: { summary: 'Revoke this token', response: { 200: doneSchema } } },
       (request) => closeSession(ctx, bearerToken(request)).then(() => DONE),
+    );
+
+    api.post(
+      '/auth/erased',
+      {
+        config: { public: true },
+        schema: {
+          summary: 'Which of these people have been erased, so that a phone can forget them',
+          body: userIdsSchema,
+          response: { 200: userIdsSchema },
+        },
+      },
+      async ({ body }) => ({ userIds: await erasedAmong(ctx, body.userIds) }),
     );
 
     api.get(

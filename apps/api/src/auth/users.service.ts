@@ -47,6 +47,11 @@ export function findUserByPhone(ctx: Context, phone: string): Promise<UserRow | 
   return selectUserByPhone(ctx.db, phone);
 }
 
+/** A user's id cannot be guessed, and those who know one already see that its name has gone. */
+export async function erasedAmong(ctx: Context, ids: string[]): Promise<string[]> {
+  return (await selectUsers(ctx.db, ids)).filter(({ erasedAt }) => erasedAt).map(({ id }) => id);
+}
+
 export function isInGoodStanding(user: UserRow): boolean {
   return user.deletionRequestedAt === null && user.suspendedAt === null;
 }
@@ -75,11 +80,11 @@ export function saveStanding(
 }
 
 export async function changeUser(tx: Tx, id: string, change: UserChange): Promise<User> {
-  const { preferences, roles, ...fields } = change;
+  const { preferences, roles, addRoles = [], ...fields } = change;
   const before = toUser(await lockUser(tx, id));
   const wanted = { ...before.preferences, ...preferences };
   const muted = MESSAGE_PREFERENCES.filter((name) => !wanted[name]);
-  const distinctRoles = [...new Set(roles ?? before.roles)];
+  const distinctRoles = [...new Set([...(roles ?? before.roles), ...addRoles])];
   return toUser(await updateUser(tx.db, id, { ...fields, roles: distinctRoles, muted }));
 }
 

@@ -1,4 +1,4 @@
-import { hasEnded, isLive } from '@rural-cargo/shared';
+import { isLive } from '@rural-cargo/shared';
 import { useEffect } from 'react';
 import { queries } from '../offline/cache/queries';
 import type { BookingView } from '../offline/views';
@@ -13,9 +13,7 @@ export function useBooking(id: string | null): Read<BookingView> {
   const { cache } = useUserData();
   const unsent = useUnsent('booking', id);
   const [known] = useBookingViews(id ? [id] : []);
-  const read = useRead(id && !unsent ? queries.booking(cache, id) : null, {
-    live: !known || !hasEnded(known.status),
-  });
+  const read = useRead(id && !unsent ? queries.booking(cache, id) : null);
 
   const watched = useOnScreen() && known && isLive(known.status) ? id : null;
   useEffect(() => (watched ? watchBooking(watched) : undefined), [watched]);

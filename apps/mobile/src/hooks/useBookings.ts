@@ -7,7 +7,11 @@ import { usePagedRead, withData, type ListRead } from './useRead';
 import { useUserData } from './useUserData';
 import { useBookingViews, useViewer } from './useViewer';
 
-export function useBookings({ as, when, hireType }: BookingFilter): ListRead<BookingView> {
+export function useBookings({
+  as,
+  when,
+  hireType,
+}: BookingFilter): ListRead<BookingView> & { neverBooked: boolean } {
   const { cache } = useUserData();
   const viewer = useViewer();
   const read = usePagedRead(queries.bookings(cache, { as, when, hireType }));
@@ -23,5 +27,6 @@ export function useBookings({ as, when, hireType }: BookingFilter): ListRead<Boo
       ? inListOrder(bookings, when, ({ pickupAt }) => pickupAt)
       : undefined;
   }, [viewer, known, loaded, as, when, hireType, cache]);
-  return withData(read, data);
+  const neverBooked = !!read.first?.neverBooked && read.first.items.length === 0;
+  return { ...withData(read, data), neverBooked };
 }

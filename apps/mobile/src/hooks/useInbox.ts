@@ -8,7 +8,7 @@ import { useViewer } from './useViewer';
 
 export function useInbox(channel: Channel = 'push'): ListRead<Notification> & { unread: number } {
   const upTo = useViewer().view('inbox', { readUpTo: '' }).readUpTo;
-  // Every header shows the count, and the socket keeps it current, so age alone fetches nothing.
+  // Every header shows the count, and the socket or the poll keeps it current, so age alone fetches nothing.
   const read = usePagedRead(queries.inbox(channel), { staleTime: Infinity });
   const items = read.data;
   const unread = read.first?.unread ?? 0;

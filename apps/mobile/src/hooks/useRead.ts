@@ -7,8 +7,6 @@ import { ApiError } from '../services/api-error';
 import { useConnection } from '../store/connection.store';
 import { useOnScreen } from './useOnScreen';
 
-const POLL_MS = 30_000;
-
 export interface Read<Data> {
   data: Data | undefined;
   loading: boolean;
@@ -26,8 +24,6 @@ export interface ListRead<Item> extends Read<Item[]> {
 }
 
 interface ReadOptions {
-  /** Poll while the socket is down. */
-  live?: boolean;
   staleTime?: number;
 }
 
@@ -40,13 +36,8 @@ const SKIPPED = {
 } as never;
 
 /** Screens that lie beneath the open one fetch nothing until they are shown again. */
-function useFetching(
-  wanted: boolean,
-  { live, ...options }: ReadOptions,
-): { enabled: boolean; refetchInterval: number | false } {
-  const onScreen = useOnScreen();
-  const polls = useConnection(({ socketUp }) => !!live && !socketUp);
-  return { ...options, enabled: wanted && onScreen, refetchInterval: polls && POLL_MS };
+function useFetching(wanted: boolean, options: ReadOptions): ReadOptions & { enabled: boolean } {
+  return { ...options, enabled: useOnScreen() && wanted };
 }
 
 function useStatus<Data>(result: UseQueryResult<Data>, wanted: boolean): Read<Data> {

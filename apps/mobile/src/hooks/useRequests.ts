@@ -12,7 +12,7 @@ function isAnswered({ offers, pendingOffer, declining }: BookingView): boolean {
 
 /** A driver's open requests, direct ones first. */
 export function useRequests(): ListRead<BookingView> & { unanswered: number } {
-  const read = usePagedRead(queries.requests(useUserData().cache), { live: true });
+  const read = usePagedRead(queries.requests(useUserData().cache));
   const known = useBookingViews(read.data);
   const open = useMemo(
     () =>

@@ -15,7 +15,7 @@ interface RunSheetView {
 export function useRunSheet(tripId: string): Read<RunSheetView> {
   const { cache } = useUserData();
   const unsent = useUnsent('trip', tripId);
-  const read = useRead(unsent ? null : queries.runSheet(cache, tripId), { live: true });
+  const read = useRead(unsent ? null : queries.runSheet(cache, tripId));
   const [trip = unsent] = useTripViews([tripId]);
   const bookings = useBookingViews(read.data);
   // A trip that has no loads needs no stored sheet to open offline.

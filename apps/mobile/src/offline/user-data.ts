@@ -14,6 +14,7 @@ import { declarationOf, linksOf } from './actions';
 import { recordName } from './actions/declaration';
 import { announce } from './announcements';
 import { LiveEvents } from './cache/live-events';
+import { Poller } from './cache/poller';
 import { createQueryClient } from './cache/query-client';
 import { RecordCache } from './cache/record-cache';
 import { Refresher } from './cache/refresher';
@@ -92,8 +93,11 @@ async function openUserData(session: Session): Promise<UserData> {
     useLastBooking.open(user.id),
   ]);
   client.setQueryData(['me'], user);
+  // The stored session is as old as the stored cache.
+  void client.invalidateQueries({ queryKey: ['me'], refetchType: 'none' });
   await queue.open();
   refresher.soon();
+  const poller = new Poller(cache, (message) => events.messageArrived(message));
 
   const stops = [
     client.getQueryCache().subscribe(({ type, query }) => {
@@ -109,14 +113,11 @@ async function openUserData(session: Session): Promise<UserData> {
         void refresher.catchUp();
       }
     }),
-    openSocket(token, (socket) => {
-      events.listen(socket);
-      socket.on('notification:new', (notification) => announce({ notification }));
-    }),
+    openSocket(token, (socket) => events.listen(socket)),
   ];
 
   const close = (): void => {
-    for (const part of [queue, refresher, events, stored]) part.close();
+    for (const part of [queue, refresher, poller, events, stored]) part.close();
     for (const stop of stops) stop();
     client.clear();
     useQueue.setState(EMPTY_QUEUE);

@@ -4,6 +4,7 @@ import type {
   Session,
   User,
   UserChange,
+  UserIds,
   VerifyRequest,
 } from '@rural-cargo/shared/wire';
 import { get, patch, post, remove, type ApiCall } from './api-call';
@@ -12,6 +13,7 @@ export const accountService = {
   requestCode: (body: CodeRequest): ApiCall<Done> => post('/auth/otp', body),
   verify: (body: VerifyRequest): ApiCall<Session> => post('/auth/verify', body),
   signOut: (): ApiCall<Done> => post('/auth/sign-out'),
+  erased: (body: UserIds): ApiCall<UserIds> => post('/auth/erased', body),
   get: (): ApiCall<User> => get('/me'),
   update: (change: UserChange): ApiCall<User> => patch('/me', change),
   requestDeletion: (): ApiCall<User> => post('/me/deletion'),

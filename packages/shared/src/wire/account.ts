@@ -1,9 +1,10 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
 import { LANGUAGES, MESSAGE_PREFERENCES, ROLES } from '../vocabulary';
-import { instant, phoneInput, placeSchema, text } from './common';
+import { id, instant, phoneInput, placeSchema, text } from './common';
 
 const preference = z.enum(MESSAGE_PREFERENCES);
+const roleList = z.array(z.enum(ROLES)).min(1).max(ROLES.length);
 
 export const userSchema = z.object({
   id: z.string(),
@@ -29,11 +30,15 @@ export type VerifyRequest = z.infer<typeof verifyRequestSchema>;
 export const sessionSchema = z.object({ token: z.string(), user: userSchema });
 export type Session = z.infer<typeof sessionSchema>;
 
+export const userIdsSchema = z.object({ userIds: z.array(id).max(LIMITS.peoplePerPhone) });
+export type UserIds = z.infer<typeof userIdsSchema>;
+
 export const userChangeSchema = z
   .object({
     name: text(LIMITS.personNameChars).min(1),
     language: z.enum(LANGUAGES),
-    roles: z.array(z.enum(ROLES)).min(1).max(ROLES.length),
+    roles: roleList.describe('Replaces the roles'),
+    addRoles: roleList.describe('Keeps the roles that the account has by then'),
     preferences: z.partialRecord(preference, z.boolean()),
   })
   .partial();

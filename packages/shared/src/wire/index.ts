@@ -2,6 +2,7 @@
 export * from './account';
 export * from './billing';
 export * from './bookings';
+export * from './changes';
 export * from './common';
 export * from './events';
 export * from './fleet';

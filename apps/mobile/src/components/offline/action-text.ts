@@ -10,11 +10,12 @@ function switched(what: string, on: boolean | undefined): string | undefined {
   return on === undefined ? on : i18n.t(`offline.setting.${on ? 'on' : 'off'}`, { what });
 }
 
-function settingsChanged({ name, language, roles, preferences }: ActionInputs['updateMe']): string {
+function settingsChanged(change: ActionInputs['updateMe']): string {
+  const { name, language, roles, addRoles, preferences } = change;
   const changes = [
     name && i18n.t('offline.setting.name', { name }),
     language && i18n.t('offline.setting.language', { language: LANGUAGE_NAMES[language] }),
-    roles && i18n.t('offline.setting.roles'),
+    (addRoles ?? roles) && i18n.t('offline.setting.roles'),
     ...MESSAGE_PREFERENCES.map((kind) =>
       switched(i18n.t(`account.preference.${kind}`), preferences?.[kind]),
     ),

@@ -22,7 +22,7 @@ export function RolesSection(): ReactElement {
       confirmLabel: t('common.add'),
     });
     if (!sure) return;
-    const outcome = await update.run({ roles: [...roles, role] });
+    const outcome = await update.run({ addRoles: [role] });
     if (!('error' in outcome)) setRole(role);
   };
 

@@ -15,19 +15,20 @@ export const accountActions = {
     call: accountService.update,
     links: () => changing('me'),
     expects: {
-      me: (change, user) => ({
+      me: ({ addRoles = [], ...change }, user) => ({
         ...change,
+        roles: [...new Set([...(change.roles ?? user.roles), ...addRoles])],
         preferences: { ...user.preferences, ...change.preferences },
       }),
     },
     applied: storeUser,
   }),
 
+  // No screen queues this, but a stored queue may hold one.
   ...declare('requestDeletion', {
     offline: 'pending',
     call: accountService.requestDeletion,
     links: () => changing('me'),
-    expects: { me: (_, __, { at }) => ({ deletionRequestedAt: at }) },
     applied: storeUser,
   }),
 
@@ -35,7 +36,6 @@ export const accountActions = {
     offline: 'pending',
     call: accountService.cancelDeletion,
     links: () => changing('me'),
-    expects: { me: () => ({ deletionRequestedAt: null }) },
     applied: storeUser,
   }),
 
@@ -72,8 +72,13 @@ export const accountActions = {
         invitations: invitations.filter(({ vehicle }) => vehicle.id !== vehicleId),
       }),
     },
-    applied: (cache, driver) => {
+    applied: (cache, driver, { accept }) => {
       cache.driverChanged(driver);
+      if (!accept) return;
+      cache.patch<User>(['me'], (user) => ({
+        ...user,
+        roles: [...new Set([...user.roles, 'driver' as const])],
+      }));
       cache.refresh(['trips'], ['bookings']);
     },
   }),

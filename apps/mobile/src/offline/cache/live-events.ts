@@ -1,10 +1,12 @@
-import type { Booking, BookingChange } from '@rural-cargo/shared/wire';
+import type { Booking, BookingChange, Notification } from '@rural-cargo/shared/wire';
 import { bookingService } from '../../services/booking.service';
 import { ApiError } from '../../services/api-error';
 import { request } from '../../services/client';
 import type { ApiSocket } from '../../services/socket.service';
+import { announce } from '../announcements';
 import { withOffer, withPosition, withStage } from './booking-changes';
 import type { RecordCache } from './record-cache';
+import { FLEET, STALE_AFTER } from './topics';
 
 /** Long enough for a burst of events, and for the reply to our own write, to arrive first. */
 const FETCH_DELAY_MS = 300;
@@ -41,18 +43,21 @@ export class LiveEvents {
     socket.on('driver:position', ({ bookingId, ...position }) =>
       cache.patch<Booking>(['booking', bookingId], (booking) => withPosition(booking, position)),
     );
-    socket.on('notification:new', (notification) => cache.notified(notification));
-    socket.on('fleet:update', () =>
-      cache.refresh(
-        ['me'],
-        ['driver'],
-        ['vehicles'],
-        ['ownerDay'],
-        ['schedules'],
-        ['trips'],
-        ['runSheet'],
-      ),
-    );
+    socket.on('notification:new', (notification) => this.messageArrived(notification));
+    socket.on('fleet:update', () => cache.refresh(...FLEET));
+  }
+
+  /** Pushed or polled. It may come with no event, as one from an operator's command does. */
+  messageArrived(notification: Notification): void {
+    const { bookingId, topic } = notification;
+    this.cache.notified(notification);
+    if (topic) this.cache.refresh(...STALE_AFTER[topic]);
+    if (bookingId) {
+      // A message does not say which version it tells of.
+      this.announced.set(bookingId, Infinity);
+      this.fetchSoon();
+    }
+    announce({ notification });
   }
 
   close(): void {

@@ -109,7 +109,10 @@ export const queries = {
     queryFn: async ({ signal }) =>
       cache.putBooking(await fetchBooking(id, cache.booking(id), signal)),
   }),
-  bookings: (cache: RecordCache, filter: BookingFilter): PagedQuery<Page<string>> =>
+  bookings: (
+    cache: RecordCache,
+    filter: BookingFilter,
+  ): PagedQuery<Page<string> & { neverBooked?: boolean }> =>
     paged(
       ['bookings', filter],
       (cursor) => bookingService.list({ ...filter, cursor }),

@@ -101,7 +101,7 @@ export class RecordCache {
       (filter) => filter.as !== 'owner' && bookingFits(booking, filter, this.userId),
     );
     this.refresh(['bookings', { as: 'owner' }], ['ownerDay']);
-    if (driverId === this.userId) this.refresh(['driver']);
+    if (driverId === this.userId) this.refresh(['driver'], ['requests']);
     if (!tripId && customerId !== this.userId) this.refresh(['requests'], ['sentOffers']);
     if (tripId)
       this.refresh(['search'], ['tripCheck', tripId], ['trip', tripId], ['runSheet', tripId]);

@@ -17,7 +17,6 @@ import { SignInFrame } from '../../components/sign-in/SignInFrame';
 import { Button, ListRow, Stack } from '../../components/ui';
 import { useAction } from '../../hooks/useAction';
 import { useUser } from '../../hooks/useUser';
-import { useLanguage } from '../../i18n';
 import { signOut } from '../../store/account';
 import { setRole } from '../../store/settings.store';
 
@@ -49,13 +48,11 @@ function RoleField(): ReactElement {
 export function FirstSignInScreen(): ReactElement {
   const { t } = useTranslation();
   const user = useUser();
-  const language = useLanguage();
   const update = useAction('updateMe');
 
   const save = async ({ name, role }: { name: string; role: Role }): Promise<void> => {
     setRole(role);
-    const roles = [...new Set([role, ...user.roles])];
-    const outcome = await update.run({ name, language, roles }, { inPlace: true });
+    const outcome = await update.run({ name, addRoles: [role] }, { inPlace: true });
     if ('error' in outcome) throw outcome.error;
   };
 
