@@ -20,6 +20,6 @@ export function suggestedWeightKg(quantity: number, unit: Unit): number {
 }
 
 /** A kg or a quintal always weighs the same. A bag or a crate weighs what its owner says. */
-export function hasExactWeight(unit: Unit): boolean {
+export function hasExactWeight(unit: Unit): unit is 'kg' | 'quintal' {
   return unit === 'kg' || unit === 'quintal';
 }

@@ -18,8 +18,8 @@ declare module './routes' {
     CustomerHome: undefined;
     SharedSearch: Partial<TripSearch> | undefined;
     ItemEntry: TripChoice & Pick<TripSearch, 'weightKg'>;
-    /** `driver` is one whom the customer wants again. */
-    FixedRequest: { driver?: Pick<Contact, 'id' | 'name'> } | undefined;
+    /** `driver` is one whom the customer wants again; `replaces` an open request to withdraw. */
+    FixedRequest: { driver?: Pick<Contact, 'id' | 'name'>; replaces?: string } | undefined;
     NearbyVehicles: {
       request: FixedRequestInput;
       form: FormLink;

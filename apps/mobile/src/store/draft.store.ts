@@ -1,4 +1,5 @@
 import { DAY_MS } from '@rural-cargo/shared';
+import type { Failure } from '../services/api-error';
 import { personalStore } from './persisted';
 
 const MOST_DRAFTS = 20;
@@ -10,6 +11,8 @@ export interface Draft {
   savedAt: number;
   /** Set when a refusal put the values back, so that a form inside a sheet opens by itself. */
   reopened?: boolean;
+  /** Why a reopened form was refused. */
+  failure?: Failure;
   /** The app filled it in from something that is kept elsewhere, and nothing was typed since. */
   copied?: boolean;
 }

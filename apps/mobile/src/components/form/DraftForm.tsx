@@ -1,7 +1,7 @@
 import { useFormikContext, type FormikProps, type FormikValues } from 'formik';
 import { useImperativeHandle, useRef, type ReactElement, type ReactNode, type Ref } from 'react';
 import type { AnyObjectSchema, InferType } from 'yup';
-import { useDraft, type FormDraft } from '../../hooks/useDraft';
+import { useDraft, type FormDraft, type Revive } from '../../hooks/useDraft';
 import { Form } from './Form';
 
 interface Props<Values, Schema extends AnyObjectSchema> {
@@ -9,13 +9,24 @@ interface Props<Values, Schema extends AnyObjectSchema> {
   name: string;
   initialValues: Values;
   schema: Schema;
+  revive?: Revive<Values>;
   /** Pass the draft on to the action's `run`. */
   onSubmit: (values: InferType<Schema>, draft: FormDraft) => unknown;
   children: ReactNode | ((form: FormikProps<Values>) => ReactNode);
 }
 
-function DraftKeeper({ name, ref }: { name: string; ref: Ref<FormDraft> }): null {
-  const draft = useDraft(name, useFormikContext<FormikValues>());
+interface KeeperProps<Values> {
+  name: string;
+  revive: Revive<Values> | undefined;
+  ref: Ref<FormDraft>;
+}
+
+function DraftKeeper<Values extends FormikValues>({
+  name,
+  revive,
+  ref,
+}: KeeperProps<Values>): null {
+  const draft = useDraft(name, useFormikContext<Values>(), revive);
   useImperativeHandle(ref, () => draft);
   return null;
 }
@@ -24,7 +35,7 @@ function DraftKeeper({ name, ref }: { name: string; ref: Ref<FormDraft> }): null
 export function DraftForm<Values extends FormikValues, Schema extends AnyObjectSchema>(
   props: Props<Values, Schema>,
 ): ReactElement {
-  const { name, onSubmit, children, ...form } = props;
+  const { name, revive, onSubmit, children, ...form } = props;
   const draft = useRef<FormDraft>(null);
   return (
     <Form
@@ -34,7 +45,7 @@ export function DraftForm<Values extends FormikValues, Schema extends AnyObjectS
     >
       {(state) => (
         <>
-          <DraftKeeper name={name} ref={draft} />
+          <DraftKeeper name={name} revive={revive} ref={draft} />
           {typeof children === 'function' ? children(state) : children}
         </>
       )}

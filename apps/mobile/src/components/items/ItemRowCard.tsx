@@ -1,11 +1,13 @@
+import { hasExactWeight } from '@rural-cargo/shared';
 import { memo, useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '../../i18n/useFormat';
-import { space } from '../../theme';
+import { size, space } from '../../theme';
+import { Field } from '../form';
 import type { InputHandle } from '../form/Input';
 import { Card, Row, Text } from '../ui';
-import { isGuessed, usualKg, withName, withUnit, type ItemRow } from './item-rows';
+import { eachText, rowKg, usualKg, withName, withUnit, type ItemRow } from './item-rows';
 import { PRODUCE, type Produce } from './produce';
 import { ProduceChips } from './ProduceChips';
 import { RowBox, RowUnit } from './RowControls';
@@ -19,16 +21,35 @@ interface Props extends RowState {
   removable: boolean;
 }
 
+/** Kg and quintals weigh what their quantity says, so there is nothing to type. */
+function ExactTotal({ row, error }: { row: ItemRow; error: string | undefined }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <Field grow label={t('load.items.weight')} error={error}>
+      <Row style={{ minHeight: size.control }}>
+        <Text variant="subheading" testID="exact-weight">
+          {format.kg(rowKg(row) ?? 0)}
+        </Text>
+      </Row>
+    </Field>
+  );
+}
+
 /** Memoised, so that a key in one row of forty redraws no other. */
 export const ItemRowCard = memo(function ItemRowCard(props: Props): ReactElement {
   const { row, index, actions, removable, focusField, focusAfterSubmit } = props;
+  const { unit } = row;
   const { t } = useTranslation();
   const format = useFormat();
   const name = useRef<InputHandle>(null);
   const quantity = useRef<InputHandle>(null);
+  const typedEach = useRef<InputHandle>(null);
   const weightKg = useRef<InputHandle>(null);
   useEffect(() => {
-    if (focusField) ({ name, quantity, weightKg })[focusField].current?.focus();
+    if (!focusField) return;
+    const box = { name, quantity, typedEach, weightKg }[focusField].current ?? quantity.current;
+    box?.focus();
   }, [focusField, focusAfterSubmit]);
 
   const pick = (kind: Produce): void => {
@@ -38,7 +59,7 @@ export const ItemRowCard = memo(function ItemRowCard(props: Props): ReactElement
     });
     if (row.quantity === '') quantity.current?.focus();
   };
-  const guessed = isGuessed(row.unit) && row.kgEach === usualKg(row.unit) && row.name !== '';
+  const guessed = row.kgEach === usualKg(unit) && row.typedEach === undefined && row.name !== '';
   const inRow = { index, actions };
 
   return (
@@ -48,34 +69,52 @@ export const ItemRowCard = memo(function ItemRowCard(props: Props): ReactElement
           {...inRow}
           ref={name}
           field="name"
+          label={t('load.items.name')}
           value={row.name}
           error={props.nameError}
           removes={removable}
         />
         {row.name === '' && <ProduceChips onPick={pick} />}
+        <RowUnit {...inRow} unit={unit} />
         <Row gap="md">
           <RowBox
             {...inRow}
+            grow
             ref={quantity}
             field="quantity"
+            label={t('load.items.quantity')}
             value={row.quantity}
             error={props.quantityError}
-            suffix={t(`common.unit.${row.unit}`)}
+            suffix={t(`common.unit.${unit}`)}
           />
+          {hasExactWeight(unit) ? (
+            <ExactTotal row={row} error={props.weightKgError} />
+          ) : (
+            <RowBox
+              {...inRow}
+              grow
+              ref={typedEach}
+              field="typedEach"
+              label={t(`load.items.each.${unit}`)}
+              value={eachText(row)}
+              error={props.typedEachError}
+              suffix={t('common.unit.kg')}
+            />
+          )}
+        </Row>
+        {!hasExactWeight(unit) && (
           <RowBox
             {...inRow}
             ref={weightKg}
             field="weightKg"
+            label={t(`load.items.all.${unit}`)}
             value={row.weightKg}
             error={props.weightKgError}
+            hint={
+              guessed ? t('load.items.guessed', { weight: format.kg(usualKg(unit)) }) : undefined
+            }
             suffix={t('common.unit.kg')}
           />
-        </Row>
-        <RowUnit {...inRow} unit={row.unit} />
-        {guessed && (
-          <Text variant="caption" color="secondary">
-            {t('load.items.guessed', { weight: format.kg(usualKg(row.unit)) })}
-          </Text>
         )}
       </Card>
     </View>

@@ -3,7 +3,7 @@ import { memo, startTransition, useMemo, useOptimistic, type ReactElement, type 
 import { useTranslation } from 'react-i18next';
 import { Input, type InputHandle } from '../form/Input';
 import { ChipGroup, IconButton } from '../ui';
-import { withName, withQuantity, withUnit, withWeight } from './item-rows';
+import { withEach, withName, withQuantity, withUnit, withWeight } from './item-rows';
 import type { RowActions, TypedField } from './useItemRows';
 
 // Each control is memoised and takes plain values, so that a key redraws only the box it changes.
@@ -15,33 +15,33 @@ interface InRow {
 
 interface BoxProps extends InRow {
   field: TypedField;
+  label: string;
   value: string;
   error: string | undefined;
+  hint?: string;
   suffix?: string;
+  grow?: boolean;
   /** The box holds the button that removes its row. */
   removes?: boolean;
   ref: Ref<InputHandle>;
 }
 
-const BOXES = {
-  name: { label: 'load.items.name', typed: withName },
-  quantity: { label: 'load.items.quantity', typed: withQuantity },
-  weightKg: { label: 'load.items.weight', typed: withWeight },
-} as const;
+const TYPED = { name: withName, quantity: withQuantity, typedEach: withEach, weightKg: withWeight };
 
 export const RowBox = memo(function RowBox(props: BoxProps): ReactElement {
-  const { index, actions, field, removes, value, ...input } = props;
+  const { index, actions, field, label, removes, value, ...input } = props;
   const { t } = useTranslation();
-  const { label, typed } = BOXES[field];
   const unchanging = useMemo(() => {
     const inRow = (words: string): string =>
       t('load.items.inRow', { field: words, number: index + 1 });
     return {
-      label: t(label),
-      'aria-label': inRow(t(label)),
+      label,
+      'aria-label': inRow(label),
       ...(field === 'name'
         ? { placeholder: t('load.items.namePrompt') }
-        : { grow: true, inputMode: 'decimal' as const }),
+        : { inputMode: 'decimal' as const }),
+      // The app fills the weights in, and a key must replace its figure rather than add to it.
+      selectTextOnFocus: field === 'typedEach' || field === 'weightKg',
       right: removes && (
         <IconButton
           plain
@@ -58,7 +58,7 @@ export const RowBox = memo(function RowBox(props: BoxProps): ReactElement {
   const change = (text: string): void =>
     startTransition(() => {
       show(text);
-      actions.change(index, (row) => typed(row, text));
+      actions.change(index, (row) => TYPED[field](row, text));
     });
   return (
     <Input

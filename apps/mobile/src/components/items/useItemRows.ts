@@ -1,3 +1,4 @@
+import { LIMITS } from '@rural-cargo/shared';
 import {
   getIn,
   setIn,
@@ -9,10 +10,10 @@ import {
 } from 'formik';
 import { useMemo, useState } from 'react';
 import { showsError } from '../form/useFormField';
-import type { ItemRow } from './item-rows';
+import { rowKg, rowsInUse, settled, type ItemRow } from './item-rows';
 import { rowSchema, type LoadForm } from './load-form';
 
-const TYPED_FIELDS = ['name', 'quantity', 'weightKg'] as const;
+const TYPED_FIELDS = ['name', 'quantity', 'typedEach', 'weightKg'] as const;
 export type TypedField = (typeof TYPED_FIELDS)[number];
 
 export interface RowActions {
@@ -50,7 +51,10 @@ function without<Entry>(list: Entry[] | undefined, index: number): Entry[] {
   return Array.from(list ?? []).filter((_, each) => each !== index);
 }
 
-function withRowErrors(state: State, rowErrors: RowErrors): State {
+function withRowErrors(state: State, found: RowErrors): State {
+  const rowErrors = rowsInUse(state.values.items).map((inUse, index) =>
+    inUse ? found[index] : undefined,
+  );
   return setIn(state, 'errors.items', rowErrors.some(Boolean) ? rowErrors : undefined);
 }
 
@@ -97,7 +101,7 @@ export function useItemRows(): ItemRowsForm {
       change: (index, edit) => setFormikState((state) => withEditedRow(state, index, edit)),
       leave: (index, field) =>
         setFormikState((state) =>
-          withEditedRow(setIn(state, `touched.items.${index}.${field}`, true), index, (row) => row),
+          withEditedRow(setIn(state, `touched.items.${index}.${field}`, true), index, settled),
         ),
       remove: (index) => setFormikState((state) => withoutRow(state, index)),
     }),
@@ -110,10 +114,17 @@ export function useItemRows(): ItemRowsForm {
       own && showsError(getIn(touched, ['items', String(index), field]), row[field], submitCount)
         ? own[field]
         : undefined;
+    const [quantityError, typedEachError] = [shown('quantity'), shown('typedEach')];
+    // The total is mostly worked out, so nobody leaves its box, and its cause may be shown already.
+    const totalError = (): string | undefined => {
+      if ((rowKg(row) ?? 0) > LIMITS.maxItemKg) return errorsOf(row)?.weightKg;
+      return quantityError || typedEachError ? undefined : shown('weightKg');
+    };
     return {
       nameError: shown('name'),
-      quantityError: shown('quantity'),
-      weightKgError: shown('weightKg'),
+      quantityError,
+      typedEachError,
+      weightKgError: totalError(),
       ...(focus.key === row.key && { focusField: focus.field, focusAfterSubmit: focus.submit }),
     };
   };

@@ -6,7 +6,7 @@ import { useFormat } from '../../i18n/useFormat';
 import type { TripSearch } from '../../offline/cache/queries';
 import { findDraft, typedValues } from '../../store/draft.store';
 import { replaceDraft } from '../form';
-import { loadWeighing, SHARED_LOAD_DRAFT } from '../items/load-form';
+import { loadFor, SHARED_LOAD_DRAFT } from '../items/load-form';
 import { FIXED_REQUEST_DRAFT } from '../request/fixed-form';
 import { Button, Card, Chip, IconTile, Row, Stack, Text } from '../ui';
 import { SampleSearch } from './SearchStart';
@@ -22,8 +22,8 @@ interface Props {
 
 function carryToFixedRequest({ pickup, drop, date, weightKg }: TripSearch): Promise<boolean> {
   const begun = typedValues(FIXED_REQUEST_DRAFT);
-  const load = findDraft(SHARED_LOAD_DRAFT)?.values;
-  const values = { ...loadWeighing(weightKg), ...begun, ...load, pickup, drop, date };
+  const load = loadFor(weightKg, findDraft(SHARED_LOAD_DRAFT)?.values, begun);
+  const values = { ...begun, ...load, pickup, drop, date };
   return replaceDraft({ name: FIXED_REQUEST_DRAFT, values, copied: !begun });
 }
 

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DraftForm } from '../../components/form';
+import { confirmWeights } from '../../components/items/confirm-weights';
 import { FareFooter } from '../../components/items/FareFooter';
 import {
+  loadFor,
   loadSchema,
-  loadWeighing,
   SHARED_LOAD_DRAFT,
   wireItems,
 } from '../../components/items/load-form';
@@ -14,10 +15,12 @@ import { ChosenTrip } from '../../components/search/ChosenTrip';
 import { Screen } from '../../components/ui';
 import { useAction } from '../../hooks/useAction';
 import { useBookingPlaced } from '../../hooks/useBookingPlaced';
+import { useFormat } from '../../i18n/useFormat';
 import type { ScreenProps } from '../../navigation/routes';
 
 export function ItemEntryScreen({ route, navigation }: ScreenProps<'ItemEntry'>): ReactElement {
   const { t } = useTranslation();
+  const format = useFormat();
   const book = useAction('bookShared');
   const placed = useBookingPlaced();
   const { weightKg, ...choice } = route.params;
@@ -25,10 +28,12 @@ export function ItemEntryScreen({ route, navigation }: ScreenProps<'ItemEntry'>)
   return (
     <DraftForm
       name={SHARED_LOAD_DRAFT}
-      initialValues={loadWeighing(weightKg)}
+      initialValues={loadFor(weightKg)}
+      revive={(values, { reopened }) => (reopened ? values : loadFor(weightKg, values))}
       schema={loadSchema}
       onSubmit={async ({ items, note }, draft) => {
         const booking = { ...choice, items: wireItems(items), note };
+        if (!(await confirmWeights(booking.items, format))) return;
         const outcome = await book.run(booking, { draft });
         if (!('error' in outcome)) return placed('BookingDetail', outcome.id, booking);
         const freeKg = outcome.error.params?.freeKg;
