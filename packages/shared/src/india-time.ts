@@ -35,3 +35,8 @@ export function indiaInstant(date: string, time = '00:00'): Date {
 export function addIndiaDays(date: string, days: number): string {
   return indiaDate(indiaInstant(date).getTime() + days * DAY_MS);
 }
+
+/** A YYYY-MM-DD date as DD/MM, which reads the same in every language. */
+export function dayAndMonth(date: string): string {
+  return `${date.slice(8)}/${date.slice(5, 7)}`;
+}

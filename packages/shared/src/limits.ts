@@ -28,6 +28,7 @@ export const LIMITS = {
   callsPerMinute: 600,
   readsPerPoll: 12,
   peoplePerPhone: 50,
+  invitationsPerDay: 100,
 } as const;
 
 export const SIGN_IN = {
@@ -56,9 +57,12 @@ export const FIXED_HIRE = {
   openRequests: 20,
   directRequestsPerDay: 20,
   textedDrivers: 20,
+  /** A village and its own market are listed at one point, and are still a drive apart. */
+  leastRoadKm: 2,
+  afterBreakdownMs: DAY_MS,
 } as const;
 
-export const ALLOWANCE = { freeBookings: 100, warnAt: [80, 95] } as const;
+export const ALLOWANCE = { freeBookings: 100, warnAt: [80, 95], planWarningDays: 3 } as const;
 
 export const ERASURE_DELAY_MS = 7 * DAY_MS;
 

@@ -45,6 +45,8 @@ export function parseNumber(typed: string): TypedNumber {
 
 const STATE_PLATE = /^([A-Z]{2}) ?(\d{1,2}) ?((?:[A-Z] ?){0,3})(\d{1,4})$/;
 const BHARAT_PLATE = /^\d\dBH\d{4}[A-Z]{1,2}$/;
+/** Issued before 1989, and still on the road. */
+const THREE_LETTER_PLATE = /^([A-Z]{3})(\d{1,4})$/;
 
 /** A registration number in capitals, with no gaps and its numbers padded (MH05AB0123), or null. */
 export function parseRegNo(typed: string): string | null {
@@ -54,6 +56,8 @@ export function parseRegNo(typed: string): string | null {
     .trim();
   const compact = spaced.replace(/ /g, '');
   if (BHARAT_PLATE.test(compact)) return compact;
+  const [, letters, digits] = THREE_LETTER_PLATE.exec(compact) ?? [];
+  if (letters && digits) return letters + digits.padStart(4, '0');
   const [, state, office, series = '', number] =
     STATE_PLATE.exec(spaced) ?? STATE_PLATE.exec(compact) ?? [];
   if (!state || !office || !number) return null;
@@ -65,6 +69,6 @@ export function parseRegNo(typed: string): string | null {
 }
 
 export function formatRegNo(regNo: string): string {
-  const groups = /^(\d\d)(BH)(\d{4})(\D+)$/.exec(regNo) ?? /^(\D+)(\d+)(\D*)(\d{4})$/.exec(regNo);
+  const groups = /^(\d\d)(BH)(\d{4})(\D+)$/.exec(regNo) ?? /^(\D+)(\d*)(\D*)(\d{4})$/.exec(regNo);
   return groups ? groups.slice(1).filter(Boolean).join(' ') : regNo;
 }

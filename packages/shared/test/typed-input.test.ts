@@ -45,13 +45,15 @@ test.each([
   ['dl01caa1111', 'DL1CAA1111', 'DL 1 CAA 1111'],
   ['22 BH 1234 AB', '22BH1234AB', '22 BH 1234 AB'],
   ['MH 15 1234', 'MH151234', 'MH 15 1234'],
+  ['MTV 4521', 'MTV4521', 'MTV 4521'],
+  ['m.t.v.-४५२', 'MTV0452', 'MTV 0452'],
 ])('plate %s is stored as %s', (typed, stored, shown) => {
   expect(parseRegNo(typed)).toBe(stored);
   expect(formatRegNo(stored)).toBe(shown);
   expect(parseRegNo(shown)).toBe(stored);
 });
 
-test.each(['tempo', 'MH15', 'MH15123', '1234'])('"%s" is no plate', (typed) =>
+test.each(['tempo', 'MH15', 'MH15123', 'MTV 45210', '1234'])('"%s" is no plate', (typed) =>
   expect(parseRegNo(typed)).toBeNull(),
 );
 

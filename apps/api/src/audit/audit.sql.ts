@@ -29,7 +29,7 @@ export const auditChecks = (now: Date): Record<AuditArea, Check[]> => ({
       having count(*) > case b.status when 'requested' then ${FIXED_HIRE.offersPerKind}::int else 0 end`,
     sql`select format('Booking %s does not agree with its accepted offer.', b.ref) as finding
       from bookings b left join offers o on o.booking_id = b.id and o.status = 'accepted'
-      where b.hire_type = 'fixed' and (o.vehicle_id, o.paise) is distinct from
+      where b.hire_type = 'fixed' and b.status <> 'cancelled' and (o.vehicle_id, o.paise) is distinct from
         (b.vehicle_id, case when b.vehicle_id is not null then b.fare_paise end)`,
   ],
   allowances: [

@@ -3,15 +3,12 @@ import { vehiclesDrivenBy, type VehicleRow } from '../fleet/vehicles.service';
 import { offersOn } from '../offers/offers.service';
 import type { Context } from '../platform/context';
 import { found } from '../platform/errors';
-import { isOpen, isParty } from './booking-rules';
+import { isOpen, isParty, typesAsked } from './booking-rules';
 import { getBooking, type BookingRow } from './bookings.service';
 import { recipientsOf } from './recipients.service';
 
-export function isOfTypeAsked(
-  vehicle: VehicleRow,
-  booking: Pick<BookingRow, 'vehicleType'>,
-): boolean {
-  return vehicle.active && vehicle.type === booking.vehicleType;
+export function isOfTypeAsked(vehicle: VehicleRow, booking: BookingRow): boolean {
+  return vehicle.active && typesAsked(booking).includes(vehicle.type);
 }
 
 /** Whether a broadcast would reach this driver now, though it may have gone out before. */
@@ -19,6 +16,7 @@ export function reaches(booking: BookingRow, driver: DriverRow, vehicles: Vehicl
   return (
     booking.broadcastAt !== null &&
     booking.customerId !== driver.id &&
+    !booking.unaskedDriverIds.includes(driver.id) &&
     covers(driver, booking.pickup) &&
     vehicles.some((vehicle) => isOfTypeAsked(vehicle, booking))
   );

@@ -1,4 +1,4 @@
-import { FIXED_HIRE, travelMs, type BookingStatus } from '@rural-cargo/shared';
+import { FIXED_HIRE, travelMs, type BookingStatus, type VehicleType } from '@rural-cargo/shared';
 import { shifted } from '../platform/clock';
 import type { Context } from '../platform/context';
 import { present } from '../platform/rows';
@@ -31,6 +31,10 @@ export function bookingStatus(
 /** The one driver who is asked, until the request goes to everyone. */
 export function directDriverOf(booking: BookingRow): string | null {
   return booking.broadcastAt ? null : booking.directDriverId;
+}
+
+export function typesAsked({ vehicleType, otherVehicleTypes }: BookingRow): VehicleType[] {
+  return [...new Set(present([vehicleType, ...otherVehicleTypes]))];
 }
 
 export function partiesOf(booking: BookingRow): string[] {

@@ -17,7 +17,8 @@ function asSeenBy(readerId: string, row: BookingRow): BookingRow {
   if (isParty(row, readerId)) return row;
   return {
     ...row,
-    status: row.driverId && row.status !== 'cancelled' ? 'confirmed' : row.status,
+    status: row.driverId ? 'confirmed' : row.status,
+    cancellation: row.driverId ? null : row.cancellation,
     driverId: null,
     ownerId: null,
     vehicleId: null,
@@ -81,6 +82,7 @@ export async function presentBookings(
       customer: directory.person(customerId, mayCallCustomer),
       driverId,
       driver: driverId ? directory.driver(driverId, true) : null,
+      ownerId: row.ownerId ?? undefined,
       vehicleId,
       vehicle: vehicleId ? directory.vehicle(vehicleId) : null,
       tripId: row.tripId,

@@ -1,13 +1,25 @@
-import { toPaise, toRupees, totalGrams, toGrams, toKg } from '@rural-cargo/shared';
-import type { BookingListQuery, NewBooking, Page } from '@rural-cargo/shared/wire';
+import {
+  FIXED_HIRE,
+  hasExactWeight,
+  suggestedWeightKg,
+  toPaise,
+  toRupees,
+  totalGrams,
+  toGrams,
+  toKg,
+  type ErrorParams,
+} from '@rural-cargo/shared';
+import type { BookingListQuery, NewBooking, NewItem, Page } from '@rural-cargo/shared/wire';
 import { randomUUID } from 'node:crypto';
 import { lockDriver } from '../fleet/drivers.service';
+import { tell, type EventOf } from '../notifications/telling.service';
+import { shifted } from '../platform/clock';
 import type { Context, Tx } from '../platform/context';
 import { found, Refusal } from '../platform/errors';
 import { emitToUsers } from '../platform/realtime';
-import { byId } from '../platform/rows';
+import { byId, present } from '../platform/rows';
 import type { Hours } from '../platform/sql';
-import { expiryCutoff, isParty } from './booking-rules';
+import { directDriverOf, expiryCutoff, isParty } from './booking-rules';
 import * as bookings from './bookings.sql';
 import type { BookingRow, BookingUpdate, NewBookingRow, RequestFilter } from './bookings.sql';
 
@@ -42,9 +54,23 @@ export function requireActor(
   if (!actors.includes(userId)) throw new Refusal('not_allowed');
 }
 
-export function requirePriceSeen(expectedAmount: number | undefined, paise: number): void {
+export function requirePriceSeen(
+  expectedAmount: number | undefined,
+  paise: number,
+  facts: ErrorParams = {},
+): void {
   if (expectedAmount === undefined || toPaise(expectedAmount) === paise) return;
-  throw new Refusal('price_changed', { params: { amount: toRupees(paise) } });
+  throw new Refusal('price_changed', { params: { ...facts, amount: toRupees(paise) } });
+}
+
+/** Not in the wire schema, so that the repeat of a write that was applied still gets its result. */
+export function requireExactWeights(items: NewItem[]): void {
+  for (const [row, { quantity, unit, weightKg }] of items.entries()) {
+    const exactKg = suggestedWeightKg(quantity, unit);
+    if (!hasExactWeight(unit) || toGrams(weightKg) === toGrams(exactKg)) continue;
+    const detail = `items.${row}.weightKg: ${quantity} ${unit} weighs ${exactKg} kg, not ${weightKg}.`;
+    throw new Refusal('invalid_request', { detail });
+  }
 }
 
 type Terms = Pick<NewBookingRow, 'pickupAt' | 'farePaise'> & Partial<NewBookingRow>;
@@ -87,6 +113,22 @@ export function announceBooking(
   name: 'booking:update' | 'request:new' = 'booking:update',
 ): void {
   tx.afterCommit(() => emitToUsers(tx.realtime, userIds, name, { bookingId, version }));
+}
+
+/** Tells the booking's parties, or `drivers` in place of its own. */
+export function tellOfBooking(
+  tx: Tx,
+  event: EventOf<'booking'>,
+  booking: BookingRow,
+  drivers?: { ids: string[]; smsTo?: string[] },
+): void {
+  const driver = drivers?.ids ?? booking.driverId ?? directDriverOf(booking);
+  tell(
+    tx,
+    event,
+    { customer: booking.customerId, driver, owner: booking.ownerId },
+    { subject: String(booking.ref), bookingId: booking.id, smsTo: drivers?.smsTo },
+  );
 }
 
 export function bookingsOf(
@@ -132,4 +174,10 @@ export function directRequestsSince(
 
 export async function driversUsedBy(ctx: Context, customerId: string): Promise<Set<string | null>> {
   return new Set(await bookings.selectDriversUsed(ctx.db, customerId));
+}
+
+/** Those who have just let this customer down with a breakdown. */
+export async function driversBrokenDownFor(ctx: Context, customerId: string): Promise<string[]> {
+  const since = shifted(ctx.clock.now(), -FIXED_HIRE.afterBreakdownMs);
+  return present(await bookings.selectBrokenDownDrivers(ctx.db, customerId, since));
 }

@@ -40,9 +40,15 @@ interface BookingsTable {
   rating: number | null;
   cancellation: ColumnType<Booking['cancellation'], never, string>;
   vehicleType: VehicleType | null;
+  /** What else the customer would take. */
+  otherVehicleTypes: Generated<VehicleType[]>;
+  /** Drivers whom a broadcast passes over. */
+  unaskedDriverIds: Generated<string[]>;
   roadKm: number | null;
   directVehicleId: string | null;
   directDriverId: string | null;
+  /** Set once the end of a direct request's time to answer has been announced. */
+  answerTimeOver: Generated<boolean>;
   broadcastAt: Date | null;
   createdAt: Date;
 }
@@ -164,6 +170,34 @@ export function selectOverdueRequests(db: Db, cutoff: Date): Promise<{ id: strin
     .where(REQUESTED)
     .where('pickupAt', '<=', cutoff)
     .execute();
+}
+
+export function selectUnannouncedWaits(db: Db, sentBy: Date): Promise<{ id: string }[]> {
+  return db
+    .selectFrom('bookings')
+    .select('id')
+    .where(REQUESTED)
+    .where(
+      sql<boolean>`direct_driver_id is not null and broadcast_at is null and not answer_time_over`,
+    )
+    .where('createdAt', '<=', sentBy)
+    .execute();
+}
+
+export async function selectBrokenDownDrivers(
+  db: Db,
+  customerId: string,
+  since: Date,
+): Promise<(string | null)[]> {
+  const rows = await db
+    .selectFrom('bookings')
+    .innerJoin('stageEvents', 'stageEvents.bookingId', 'bookings.id')
+    .select('driverId')
+    .where('customerId', '=', customerId)
+    .where(sql<boolean>`cancellation->>'reason' = 'breakdown' and stage = 'cancelled'`)
+    .where('at', '>', since)
+    .execute();
+  return rows.map(({ driverId }) => driverId);
 }
 
 export async function countDirectRequests(

@@ -1,14 +1,37 @@
-import { canCancel, hasEnded, type EndReason } from '@rural-cargo/shared';
+import { canCancel, hasEnded, isLive, type EndReason } from '@rural-cargo/shared';
 import type { Booking } from '@rural-cargo/shared/wire';
-import { queueMessages } from '../notifications/notifications.service';
+import { endAcceptedOffer } from '../offers/offers.service';
 import type { Tx } from '../platform/context';
 import { Refusal } from '../platform/errors';
-import { bookingStatus, directDriverOf } from './booking-rules';
-import { lockBooking, requireActor, type BookingRow } from './bookings.service';
+import { present } from '../platform/rows';
+import { pauseForBreakdown } from '../trips/publishing.service';
+import { getTrip, tripsDuring } from '../trips/trips.service';
+import { bookingStatus, hoursOfHire } from './booking-rules';
+import {
+  bookingsOnTrip,
+  lockBooking,
+  requireActor,
+  tellOfBooking,
+  type BookingRow,
+} from './bookings.service';
 import { closeRequest } from './offer-changes.service';
 import { changeStage } from './stages.service';
 
 type Cancellation = NonNullable<Booking['cancellation']>;
+
+/** Takes the vehicle's trips in this booking's hours off sale, and warns their other loads. */
+async function recordBreakdown(tx: Tx, booking: BookingRow): Promise<void> {
+  const trips = booking.tripId
+    ? [await getTrip(tx, booking.tripId)]
+    : await tripsDuring(tx, present([booking.vehicleId]), hoursOfHire(booking));
+  for (const trip of trips.filter(({ brokeDown }) => !brokeDown)) {
+    await pauseForBreakdown(tx, trip);
+    for (const load of await bookingsOnTrip(tx, trip.id)) {
+      if (load.id !== booking.id && isLive(load.status))
+        tellOfBooking(tx, 'breakdown_on_its_trip', load);
+    }
+  }
+}
 
 async function cancel(
   tx: Tx,
@@ -21,15 +44,18 @@ async function cancel(
   const status = bookingStatus(tx, booking);
   if (hasEnded(status)) throw new Refusal('booking_ended');
   if (!canCancel(status) && by !== 'operator') throw new Refusal('already_picked_up');
-  if (status === 'requested') await closeRequest(tx, booking);
-  const driverId = booking.driverId ?? directDriverOf(booking);
-  if (driverId && by !== 'driver')
-    queueMessages(tx, { kind: 'job_cancelled', to: [driverId], booking });
+  const released = by === 'driver' || by === 'owner';
+  if (status === 'requested') {
+    await closeRequest(tx, booking, { status: 'rejected', endReason: 'request_cancelled' });
+  } else if (!booking.tripId) {
+    await endAcceptedOffer(tx, booking.id, released);
+  }
+  if (cancellation.reason === 'breakdown') await recordBreakdown(tx, booking);
   return changeStage(tx, booking, {
     stage: 'cancelled',
     at,
     change: { cancellation: JSON.stringify(cancellation) },
-    message: by === 'driver' || by === 'owner' ? 'released' : undefined,
+    event: released ? 'released' : 'cancelled',
   });
 }
 

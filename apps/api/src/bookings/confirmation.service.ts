@@ -1,24 +1,41 @@
 import { countBooking, giveBookingBack, isBlocked } from '../fleet/allowance.service';
 import { pairingOf, type DrivenCrew } from '../fleet/crew.service';
-import { freeReservation, reserve } from '../fleet/reservations.service';
-import { queueMessages } from '../notifications/notifications.service';
+import type { Reservation } from '../fleet/reservations.service';
+import { announceFleetChange } from '../fleet/vehicles.service';
+import { recordHandOver } from '../offers/offers.service';
 import type { Tx } from '../platform/context';
-import { changeLoad, getTrip, hoursOfTrip } from '../trips/trips.service';
+import { present } from '../platform/rows';
+import { addLoad, holdHours, hoursOfTrip } from '../trips/trips.service';
 import { hoursOfHire, partiesOf } from './booking-rules';
-import { announceBooking, saveBooking } from './bookings.service';
+import { announceBooking, saveBooking, tellOfBooking } from './bookings.service';
 import type { BookingRow } from './bookings.sql';
 import { invoiceBooking } from './invoicing.service';
-import { closeRequest, settleOffers } from './offer-changes.service';
+import { closeRequest, withdrawOffers } from './offer-changes.service';
 import { changeStage } from './stages.service';
 
-/** Takes the driver's allowance and a fixed hire's hours, and withdraws offers he cannot now keep. */
-async function commitCrew(tx: Tx, booking: BookingRow, crew: DrivenCrew): Promise<void> {
-  const pairing = pairingOf(crew);
-  const { tripId } = booking;
-  const hours = tripId ? hoursOfTrip(await getTrip(tx, tripId)) : hoursOfHire(booking);
-  if (!tripId) await reserve(tx, booking.id, pairing, hours);
-  const blocked = isBlocked(tx, await countBooking(tx, pairing.driverId));
-  await settleOffers(tx, { crew: pairing, during: blocked ? undefined : hours }, 'withdrawn');
+/** Counts the job against its driver's allowance, and withdraws the offers that he cannot now keep. */
+async function commitDriver(tx: Tx, work: Reservation): Promise<void> {
+  const driver = await countBooking(tx, work.driverId);
+  await withdrawOffers(tx, { crew: work, during: work }, 'hours_taken');
+  if (isBlocked(tx, driver)) await withdrawOffers(tx, { crew: work }, 'allowance_exhausted');
+}
+
+/** A shared booking takes its kg and its trip's hours; a fixed hire ends its request and takes its own. */
+async function takeVehicle(
+  tx: Tx,
+  booking: BookingRow,
+  crew: DrivenCrew,
+  offerId?: string,
+): Promise<Reservation> {
+  if (booking.tripId) return hoursOfTrip(await addLoad(tx, booking.tripId, booking.weightGrams));
+  await closeRequest(tx, booking, {
+    status: 'rejected',
+    endReason: 'other_chosen',
+    acceptedId: offerId,
+  });
+  const work = { workId: booking.id, ...pairingOf(crew), ...hoursOfHire(booking) };
+  await holdHours(tx, work);
+  return work;
 }
 
 /**
@@ -32,29 +49,31 @@ export async function confirmBooking(
   farePaise: number,
   offerId?: string,
 ): Promise<BookingRow> {
-  if (booking.tripId) await changeLoad(tx, booking.tripId, booking.weightGrams, 1);
-  else await closeRequest(tx, booking, offerId);
-  await commitCrew(tx, booking, crew);
+  await commitDriver(tx, await takeVehicle(tx, booking, crew, offerId));
   const change = { ...pairingOf(crew), ownerId: crew.owner.id, farePaise };
-  const confirmed = await changeStage(tx, booking, { stage: 'confirmed', change });
-  const kind = booking.tripId ? 'new_load' : 'offer_accepted';
-  queueMessages(tx, { kind, to: [change.driverId], booking });
+  const event = booking.tripId ? 'load_booked' : 'hire_confirmed';
+  const confirmed = await changeStage(tx, booking, { stage: 'confirmed', event, change });
+  if (change.ownerId !== change.driverId) announceFleetChange(tx, [change.ownerId]);
   await invoiceBooking(tx, confirmed);
   return confirmed;
 }
 
-/** Hands a booking that is not yet picked up to its vehicle's new driver. */
-export async function handOver(tx: Tx, before: BookingRow, crew: DrivenCrew): Promise<void> {
-  const { driverId } = pairingOf(crew);
-  await freeReservation(tx, before.id);
-  await commitCrew(tx, before, crew);
-  const booking = await saveBooking(tx, before.id, { driverId });
-  if (before.driverId) {
-    await giveBookingBack(tx, before.driverId);
-    queueMessages(tx, { kind: 'job_cancelled', to: [before.driverId], booking });
-  }
-  queueMessages(tx, { kind: 'driver_changed', to: [booking.customerId], booking });
-  queueMessages(tx, { kind: 'job_assigned', to: [driverId], booking });
+/** Hands a live booking to its vehicle's new driver, who already holds the hours of its `work`. */
+export async function handOver(tx: Tx, before: BookingRow, work: Reservation): Promise<void> {
+  await commitDriver(tx, work);
+  const booking = await saveBooking(tx, before.id, { driverId: work.driverId });
+  if (before.driverId) await giveBookingBack(tx, before.driverId);
+  if (!booking.tripId) await recordHandOver(tx, booking.id, work.driverId);
+  tellOfBooking(tx, 'taken_from_old_driver', booking, { ids: present([before.driverId]) });
+  tellOfBooking(tx, 'handed_to_new_driver', booking);
   announceBooking(tx, booking, [...partiesOf(booking), before.driverId]);
+  await invoiceBooking(tx, booking);
+}
+
+/** The customer looks out for a plate and a type, so a change to either is confirmed to her afresh. */
+export async function reconfirmVehicle(tx: Tx, { id }: BookingRow): Promise<void> {
+  const booking = await saveBooking(tx, id);
+  tellOfBooking(tx, 'plate_or_type_changed', booking);
+  announceBooking(tx, booking, partiesOf(booking));
   await invoiceBooking(tx, booking);
 }

@@ -1,7 +1,14 @@
 import { addRating } from '../fleet/drivers.service';
 import type { Tx } from '../platform/context';
 import { Refusal } from '../platform/errors';
-import { lockBooking, requireActor, saveBooking, type BookingRow } from './bookings.service';
+import {
+  announceBooking,
+  lockBooking,
+  requireActor,
+  saveBooking,
+  tellOfBooking,
+  type BookingRow,
+} from './bookings.service';
 
 export async function rateBooking(
   tx: Tx,
@@ -17,5 +24,8 @@ export async function rateBooking(
   }
   if (booking.rating !== null) throw new Refusal('already_rated');
   await addRating(tx, booking.driverId, stars);
-  return saveBooking(tx, id, { rating: stars });
+  const rated = await saveBooking(tx, id, { rating: stars });
+  tellOfBooking(tx, 'rated', rated);
+  announceBooking(tx, rated, [rated.driverId, rated.ownerId]);
+  return rated;
 }

@@ -15,7 +15,7 @@ import { shifted } from '../platform/clock';
 import type { Context } from '../platform/context';
 import { byId } from '../platform/rows';
 import { isOfTypeAsked } from './access.service';
-import { directDriverOf, isOpen, requestExpiry } from './booking-rules';
+import { directDriverOf, isOpen, requestExpiry, typesAsked } from './booking-rules';
 import type { BookingRow } from './bookings.sql';
 import { selectRecipients, selectTallies } from './recipients.sql';
 
@@ -112,6 +112,7 @@ export async function loadRequestView(
     const directDriverId = directDriverOf(booking);
     return {
       vehicleType,
+      vehicleTypes: typesAsked(booking),
       roadKm,
       expiresAt: requestExpiry(booking).toISOString(),
       asked,

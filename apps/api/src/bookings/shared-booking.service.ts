@@ -1,13 +1,18 @@
-import { sharedFarePaise, toKg, totalGrams } from '@rural-cargo/shared';
+import { sharedFarePaise, toKg, toRupees, totalGrams } from '@rural-cargo/shared';
 import type { NewSharedBooking } from '@rural-cargo/shared/wire';
 import { holdUser, requireGoodStanding } from '../auth/users.service';
 import { requireReady } from '../fleet/crew.service';
-import { reservedAmong } from '../fleet/reservations.service';
+import { requireFree } from '../fleet/reservations.service';
 import { locateOnTrip } from '../matching/matching.service';
 import type { Tx } from '../platform/context';
 import { Refusal } from '../platform/errors';
 import { freeGrams, hoursOfTrip, isTakingLoads, lockTrip } from '../trips/trips.service';
-import { addBooking, requirePriceSeen, type BookingRow } from './bookings.service';
+import {
+  addBooking,
+  requireExactWeights,
+  requirePriceSeen,
+  type BookingRow,
+} from './bookings.service';
 import { confirmBooking } from './confirmation.service';
 
 /** Checks the whole match again under the trip's lock: the search may be hours old. */
@@ -16,19 +21,19 @@ export async function bookShared(
   customerId: string,
   input: NewSharedBooking,
 ): Promise<BookingRow> {
+  requireExactWeights(input.items);
   requireGoodStanding(await holdUser(tx, customerId));
   const { trip, crew } = await lockTrip(tx, input.tripId);
-  if (!isTakingLoads(tx, trip)) throw new Refusal('trip_closed');
+  if (!isTakingLoads(tx, trip) || trip.brokeDown) throw new Refusal('trip_closed');
   requireReady(tx, crew, customerId);
   if (crew.driver.user.id !== trip.driverId) throw new Refusal('trip_closed');
-  if ((await reservedAmong(tx, [trip], hoursOfTrip(trip))).length > 0)
-    throw new Refusal('vehicle_busy');
+  await requireFree(tx, hoursOfTrip(trip));
   const { pickupAt } = await locateOnTrip(tx, trip, input.pickup, input.drop);
   const grams = totalGrams(input.items);
-  if (grams > freeGrams(trip))
-    throw new Refusal('capacity_exceeded', { params: { freeKg: toKg(freeGrams(trip)) } });
+  const today = { freeKg: toKg(freeGrams(trip)), ratePerKg: toRupees(trip.paisePerKg) };
+  if (grams > freeGrams(trip)) throw new Refusal('capacity_exceeded', { params: today });
   const farePaise = sharedFarePaise(trip.paisePerKg, grams);
-  requirePriceSeen(input.expectedAmount, farePaise);
+  requirePriceSeen(input.expectedAmount, farePaise, today);
   const booking = await addBooking(tx, customerId, input, { tripId: trip.id, pickupAt, farePaise });
   return confirmBooking(tx, booking, crew, farePaise);
 }

@@ -3,7 +3,7 @@ import { Command, InvalidArgumentError } from 'commander';
 import { usersById } from '../auth/users.service';
 import { failedSms } from '../notifications/notifications.service';
 import { shifted } from '../platform/clock';
-import { follow } from '../platform/rows';
+import { follow, present } from '../platform/rows';
 import { indiaDateTime, printLines } from './output';
 import { describePerson } from './people';
 import { withContext } from './with-context';
@@ -20,12 +20,14 @@ export const failedSmsCommand = new Command('failed-sms')
   .action(({ days }: { days: number }) =>
     withContext(async (ctx) => {
       const rows = await failedSms(ctx, shifted(ctx.clock.now(), -days * DAY_MS));
-      const readers = await usersById(
-        ctx,
-        rows.map(({ userId }) => userId),
-      );
-      const lines = rows.map(({ sentAt, userId, failure, text }) =>
-        [indiaDateTime(sentAt), describePerson(follow(readers, userId)), failure, text].join(' | '),
+      const readers = await usersById(ctx, present(rows.map(({ userId }) => userId)));
+      const lines = rows.map(({ sentAt, userId, phone, failure, text }) =>
+        [
+          indiaDateTime(sentAt),
+          describePerson(userId ? follow(readers, userId) : { name: '', phone }),
+          failure,
+          text,
+        ].join(' | '),
       );
       printLines(lines, 'No SMS failed in that time.');
     }),

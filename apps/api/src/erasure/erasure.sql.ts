@@ -56,7 +56,8 @@ export async function clearPersonalColumns(db: Db, user: UserRow, now: Date): Pr
     sql`update stage_events set lat = null, lng = null
       where booking_id in (${bookingsWith(db, id).select('id')})`,
     sql`update offers set note = '' where driver_id = ${id}`,
-    sql`delete from notifications where user_id = ${id}`,
+    sql`delete from notifications
+      where user_id = ${id} or phone = ${phone} or (phone is not null and sender_id = ${id})`,
     sql`delete from idempotency_keys where user_id = ${id}`,
     sql`delete from call_counts where user_id = ${id}`,
     sql`delete from sign_in_codes where phone = ${phone}`,

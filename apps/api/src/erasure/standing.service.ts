@@ -1,9 +1,16 @@
 import type { User } from '@rural-cargo/shared/wire';
 import { closeAllSessions } from '../auth/sessions.service';
-import { lockUser, saveStanding, toUser } from '../auth/users.service';
+import {
+  isInGoodStanding,
+  lockUser,
+  saveStanding,
+  toUser,
+  type UserRow,
+} from '../auth/users.service';
 import { openRequests } from '../bookings/bookings.service';
 import { cancelBooking } from '../bookings/cancellation.service';
-import { lockRequests, settleOffers } from '../bookings/offer-changes.service';
+import { lockRequests, withdrawOffers } from '../bookings/offer-changes.service';
+import { tellOfVehicle, vehiclesDrivenBy, vehiclesOwnedBy } from '../fleet/vehicles.service';
 import type { Tx } from '../platform/context';
 import { Refusal } from '../platform/errors';
 
@@ -12,8 +19,27 @@ async function withdrawFromMarket(tx: Tx, userId: string): Promise<void> {
   const offers = { driverOrOwner: userId };
   const requestIds = (await openRequests(tx, { customerId: userId })).map(({ id }) => id);
   await lockRequests(tx, offers, requestIds);
-  await settleOffers(tx, offers, 'withdrawn');
+  await withdrawOffers(tx, offers, 'account_closed');
   for (const id of requestIds) await cancelBooking(tx, userId, id);
+}
+
+/** Whoever shares a vehicle with the person hears that it stops, or starts, taking work. */
+async function changeStanding(
+  tx: Tx,
+  before: UserRow,
+  change: Parameters<typeof saveStanding>[2],
+): Promise<User> {
+  const after = await saveStanding(tx, before.id, change);
+  if (isInGoodStanding(after) === isInGoodStanding(before)) return toUser(after);
+  const event = isInGoodStanding(after) ? 'account_reopened' : 'account_closing';
+  const vehicles = [
+    ...(await vehiclesOwnedBy(tx, after.id)),
+    ...(await vehiclesDrivenBy(tx, [after.id])),
+  ];
+  for (const vehicle of vehicles) {
+    if (vehicle.driverId && vehicle.driverId !== vehicle.ownerId) tellOfVehicle(tx, event, vehicle);
+  }
+  return toUser(after);
 }
 
 /** Asking again keeps the first date. */
@@ -21,21 +47,22 @@ export async function requestDeletion(tx: Tx, userId: string): Promise<User> {
   const user = await lockUser(tx, userId);
   if (user.deletionRequestedAt) return toUser(user);
   await withdrawFromMarket(tx, userId);
-  return toUser(await saveStanding(tx, userId, { deletionRequestedAt: tx.clock.now() }));
+  return changeStanding(tx, user, { deletionRequestedAt: tx.clock.now() });
 }
 
 export async function callOffDeletion(tx: Tx, userId: string): Promise<User> {
-  if ((await lockUser(tx, userId)).erasedAt) throw new Refusal('unauthorized');
-  return toUser(await saveStanding(tx, userId, { deletionRequestedAt: null }));
+  const user = await lockUser(tx, userId);
+  if (user.erasedAt) throw new Refusal('unauthorized');
+  return changeStanding(tx, user, { deletionRequestedAt: null });
 }
 
 export async function suspendAccount(tx: Tx, userId: string): Promise<void> {
-  const { suspendedAt } = await lockUser(tx, userId);
+  const user = await lockUser(tx, userId);
   await withdrawFromMarket(tx, userId);
-  await saveStanding(tx, userId, { suspendedAt: suspendedAt ?? tx.clock.now() });
+  await changeStanding(tx, user, { suspendedAt: user.suspendedAt ?? tx.clock.now() });
   await closeAllSessions(tx, userId);
 }
 
 export async function restoreAccount(tx: Tx, userId: string): Promise<void> {
-  await saveStanding(tx, userId, { suspendedAt: null });
+  await changeStanding(tx, await lockUser(tx, userId), { suspendedAt: null });
 }

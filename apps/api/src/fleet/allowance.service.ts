@@ -1,11 +1,11 @@
-import { addIndiaDays, ALLOWANCE, indiaDate } from '@rural-cargo/shared';
+import { addIndiaDays, ALLOWANCE, dayAndMonth, indiaDate } from '@rural-cargo/shared';
 import type { Allowance, Plan } from '@rural-cargo/shared/wire';
-import { queueMessages } from '../notifications/notifications.service';
-import type { Context, Tx } from '../platform/context';
+import { tell } from '../notifications/telling.service';
+import { transact, type Context, type Tx } from '../platform/context';
 import { Refusal } from '../platform/errors';
 import { lockDriver } from './drivers.service';
-import { addToCounts, updateDriver, type DriverRow } from './drivers.sql';
-import { announceFleetChange } from './vehicles.service';
+import { addToCounts, selectPlansEndingBy, updateDriver, type DriverRow } from './drivers.sql';
+import { announceFleetChange, tellOfVehicle, vehiclesDrivenBy } from './vehicles.service';
 
 function hasPlan(ctx: Context, driver: DriverRow): boolean {
   return (driver.subscriptionUntil ?? '') >= indiaDate(ctx.clock.now());
@@ -25,10 +25,21 @@ const WARNINGS = new Map<number, 'allowance_80' | 'allowance_95' | 'allowance_us
   [ALLOWANCE.freeBookings, 'allowance_used_up'],
 ]);
 
+async function tellOwners(
+  tx: Tx,
+  event: 'driver_needs_plan' | 'driver_has_plan',
+  driverId: string,
+): Promise<void> {
+  for (const vehicle of await vehiclesDrivenBy(tx, [driverId])) {
+    if (vehicle.ownerId !== driverId) tellOfVehicle(tx, event, vehicle);
+  }
+}
+
 export async function countBooking(tx: Tx, driverId: string): Promise<DriverRow> {
   const driver = await addToCounts(tx.db, driverId, { bookings: 1 });
-  const kind = WARNINGS.get(driver.freeBookingsUsed);
-  if (kind && !hasPlan(tx, driver)) queueMessages(tx, { kind, to: [driverId] });
+  const warning = WARNINGS.get(driver.freeBookingsUsed);
+  if (warning && !hasPlan(tx, driver)) tell(tx, warning, { driver: driverId });
+  if (isBlocked(tx, driver)) await tellOwners(tx, 'driver_needs_plan', driverId);
   announceFleetChange(tx, [driverId]);
   return driver;
 }
@@ -56,8 +67,33 @@ export async function activatePlan(tx: Tx, driverId: string, planId: string): Pr
   const yesterday = addIndiaDays(indiaDate(tx.clock.now()), -1);
   const coveredTo = (hasPlan(tx, driver) && driver.subscriptionUntil) || yesterday;
   const subscriptionUntil = addIndiaDays(coveredTo, planNamed(tx, planId).days);
-  await updateDriver(tx.db, driverId, { subscriptionUntil, requestedPlanId: null });
-  queueMessages(tx, { kind: 'plan_activated', to: [driverId] });
-  announceFleetChange(tx, [driverId]);
+  await updateDriver(tx.db, driverId, {
+    subscriptionUntil,
+    requestedPlanId: null,
+    planNotice: null,
+  });
+  tell(tx, 'plan_activated', { driver: driverId });
+  if (isBlocked(tx, driver)) await tellOwners(tx, 'driver_has_plan', driverId);
   return subscriptionUntil;
+}
+
+function lastDayToWarnOf(ctx: Context): string {
+  return addIndiaDays(indiaDate(ctx.clock.now()), ALLOWANCE.planWarningDays);
+}
+
+async function givePlanNotice(tx: Tx, driverId: string): Promise<void> {
+  const driver = await lockDriver(tx, driverId);
+  const { subscriptionUntil: lastDay } = driver;
+  const planNotice = hasPlan(tx, driver) ? 'ending' : 'ended';
+  if (!lastDay || lastDay > lastDayToWarnOf(tx) || planNotice === driver.planNotice) return;
+  await updateDriver(tx.db, driverId, { planNotice });
+  tell(tx, `plan_${planNotice}`, { driver: driverId }, { subject: dayAndMonth(lastDay) });
+  if (isBlocked(tx, driver)) await tellOwners(tx, 'driver_needs_plan', driverId);
+}
+
+/** Tells each driver once that his plan is about to end, and once that it has. */
+export async function givePlanNotices(ctx: Context): Promise<void> {
+  for (const { id } of await selectPlansEndingBy(ctx.db, lastDayToWarnOf(ctx))) {
+    await transact(ctx, (tx) => givePlanNotice(tx, id));
+  }
 }

@@ -1,4 +1,3 @@
-import type { Trip } from '@rural-cargo/shared/wire';
 import {
   holdUser,
   isInGoodStanding,
@@ -22,7 +21,7 @@ export interface Crew {
 
 export type DrivenCrew = Crew & { driver: NonNullable<Crew['driver']> };
 
-type Obstacle = NonNullable<Trip['pausedBy']>;
+type Obstacle = 'vehicle_inactive' | 'driver_unavailable' | 'allowance_exhausted';
 
 /** Locks the people and then the vehicle, which is the order that every writer keeps. */
 export async function lockCrew(tx: Tx, vehicleId: string): Promise<Crew> {

@@ -16,6 +16,8 @@ interface DriversTable {
   freeBookingsUsed: Generated<number>;
   subscriptionUntil: string | null;
   requestedPlanId: string | null;
+  /** The last thing that he was told of this plan's end. */
+  planNotice: 'ending' | 'ended' | null;
   ratingSum: Generated<number>;
   ratingCount: Generated<number>;
 }
@@ -48,6 +50,15 @@ export function selectDriversAround(db: Db, { lat, lng }: LatLng): Promise<Drive
     .selectFrom('drivers')
     .selectAll()
     .where(sql<boolean>`available and reach && box(point(${lng}, ${lat}))`)
+    .execute();
+}
+
+export function selectPlansEndingBy(db: Db, date: string): Promise<DriverRow[]> {
+  return db
+    .selectFrom('drivers')
+    .selectAll()
+    .where('subscriptionUntil', '<=', date)
+    .where(sql<boolean>`plan_notice is distinct from 'ended'`)
     .execute();
 }
 

@@ -11,7 +11,7 @@ import {
 import type { Feature } from '../platform/feature';
 import { write } from '../platform/http/api';
 import { mapPage } from '../platform/paging';
-import { requestPlan } from './allowance.service';
+import { givePlanNotices, requestPlan } from './allowance.service';
 import { driverProfile } from './driver-profile.service';
 import { changeDriver } from './drivers.service';
 import {
@@ -24,6 +24,8 @@ import {
 } from './vehicles.service';
 
 export const fleetFeature: Feature = {
+  // From 08:30 to 19:30 in India, so that no SMS comes at night.
+  chores: [{ name: 'give-plan-notices', cron: '0 3-14 * * *', run: givePlanNotices }],
   routes(api, ctx) {
     const profile = { 200: driverProfileSchema };
 

@@ -1,23 +1,45 @@
 import type { Context, Tx } from '../platform/context';
+import { Refusal } from '../platform/errors';
+import { groupBy } from '../platform/rows';
 import type { Hours } from '../platform/sql';
 import {
   deleteReservation,
   insertReservation,
   selectReserved,
   type Pairing,
+  type Reservation,
 } from './reservations.sql';
 
-export type { Pairing };
+export type { Pairing, Reservation };
 
-export function reserve(tx: Tx, bookingId: string, pairing: Pairing, hours: Hours): Promise<void> {
-  return insertReservation(tx.db, bookingId, pairing, hours);
+/** Hours that a vehicle and its driver are wanted for. Work that holds them already names itself. */
+export type Wanted = Pairing & Hours & { workId?: string };
+
+/** A fixed hire holds its hours until it ends, and a trip while it has live bookings. */
+export function reserve(tx: Tx, reservation: Reservation): Promise<void> {
+  return insertReservation(tx.db, reservation);
 }
 
-export function freeReservation(tx: Tx, bookingId: string): Promise<void> {
-  return deleteReservation(tx.db, bookingId);
+export function freeReservation(tx: Tx, workId: string): Promise<void> {
+  return deleteReservation(tx.db, workId);
 }
 
-/** The fixed hires that hold any of these vehicles or drivers in those hours. */
-export function reservedAmong(ctx: Context, among: Pairing[], hours: Hours): Promise<Pairing[]> {
-  return selectReserved(ctx.db, among, hours);
+/** The one rule on hours: for each, whether other work holds its vehicle or its driver then. */
+export async function areBusy(ctx: Context, all: Wanted[]): Promise<boolean[]> {
+  if (all.length === 0) return [];
+  const from = new Date(Math.min(...all.map((wanted) => +wanted.from)));
+  const to = new Date(Math.max(...all.map((wanted) => +wanted.to)));
+  const held = await selectReserved(ctx.db, all, { from, to });
+  const byVehicle = groupBy(held, ({ vehicleId }) => vehicleId);
+  const byDriver = groupBy(held, ({ driverId }) => driverId);
+  return all.map((wanted) =>
+    [...(byVehicle.get(wanted.vehicleId) ?? []), ...(byDriver.get(wanted.driverId) ?? [])].some(
+      (work) => work.workId !== wanted.workId && work.from < wanted.to && wanted.from < work.to,
+    ),
+  );
+}
+
+export async function requireFree(ctx: Context, wanted: Wanted): Promise<void> {
+  const [isBusy] = await areBusy(ctx, [wanted]);
+  if (isBusy) throw new Refusal('vehicle_busy');
 }

@@ -1,14 +1,21 @@
-import { presetFarePaise, toGrams, toKg, toPaise, toRupees } from '@rural-cargo/shared';
+import {
+  formatRegNo,
+  presetFarePaise,
+  toGrams,
+  toKg,
+  toPaise,
+  toRupees,
+} from '@rural-cargo/shared';
 import type { NewVehicle, Page, Vehicle, VehicleBrief } from '@rural-cargo/shared/wire';
 import { randomUUID } from 'node:crypto';
 import {
   addRole,
-  findUserByPhone,
   holdUser,
   requireGoodStanding,
   toContact,
   usersById,
 } from '../auth/users.service';
+import { tell, type EventOf } from '../notifications/telling.service';
 import type { Context, Tx } from '../platform/context';
 import { found, Refusal } from '../platform/errors';
 import { emitToUsers } from '../platform/realtime';
@@ -82,6 +89,10 @@ export function vehiclesDrivenBy(ctx: Context, driverIds: string[]): Promise<Veh
   return vehicles.selectVehicles(ctx.db, 'driverId', driverIds);
 }
 
+export function vehiclesOwnedBy(ctx: Context, ownerId: string): Promise<VehicleRow[]> {
+  return vehicles.selectVehicles(ctx.db, 'ownerId', [ownerId]);
+}
+
 export function vehiclesInviting(ctx: Context, phone: string): Promise<VehicleRow[]> {
   return vehicles.selectInvitations(ctx.db, phone);
 }
@@ -96,6 +107,14 @@ export function ownedVehicles(
 
 export function announceFleetChange(tx: Tx, userIds: (string | null)[]): void {
   tx.afterCommit(() => emitToUsers(tx.realtime, userIds, 'fleet:update'));
+}
+
+export function tellOfVehicle(
+  tx: Tx,
+  event: EventOf<'vehicle' | 'invitation'>,
+  { driverId, ownerId, regNo }: VehicleRow,
+): void {
+  tell(tx, event, { driver: driverId, owner: ownerId }, { subject: formatRegNo(regNo) });
 }
 
 type VehicleFields = Omit<NewVehicle, 'id' | 'driverId'>;
@@ -137,10 +156,6 @@ export async function saveVehicle(
   change: VehicleUpdate,
 ): Promise<VehicleRow> {
   const after = await vehicles.updateVehicle(tx.db, before.id, change);
-  const uninvited =
-    before.invitedPhone && before.invitedPhone !== after.invitedPhone
-      ? await findUserByPhone(tx, before.invitedPhone)
-      : undefined;
-  announceFleetChange(tx, [before.ownerId, before.driverId, after.driverId, uninvited?.id ?? null]);
+  announceFleetChange(tx, [before.ownerId, before.driverId, after.driverId]);
   return after;
 }

@@ -66,7 +66,7 @@ export function lockVehicleRow(db: Db, id: string): Promise<VehicleRow> {
 
 export async function selectVehicles(
   db: Db,
-  by: 'id' | 'driverId',
+  by: 'id' | 'driverId' | 'ownerId',
   ids: string[],
 ): Promise<VehicleRow[]> {
   if (ids.length === 0) return [];

@@ -6,7 +6,7 @@ import { requireReady } from '../fleet/crew.service';
 import { getOffer, offerStatus } from '../offers/offers.service';
 import type { Tx } from '../platform/context';
 import { found, Refusal } from '../platform/errors';
-import { requireFree, requireRoom } from './crew-checks';
+import { requireFreeForHire, requireRoom } from './crew-checks';
 import { lockHire } from './hire-lock.service';
 
 export async function acceptOffer(
@@ -21,13 +21,13 @@ export async function acceptOffer(
   found(booking.customerId === customerId);
   requireGoodStanding(customer);
   const offer = await getOffer(tx, offerId);
-  if (offer.status === 'accepted' && booking.status !== 'cancelled') return booking;
+  if (offer.status === 'accepted') return booking;
 
   const status = offerStatus(tx, offer);
   if (status === 'expired') throw new Refusal('offer_expired');
   if (!isOpen(tx, booking)) throw new Refusal('request_closed');
   // These come before the offer's own state, because they are why an offer gets withdrawn.
-  await requireFree(tx, offer, booking);
+  await requireFreeForHire(tx, offer, booking);
   requireReady(tx, crew, customerId);
   if (status !== 'pending' || crew.driver.user.id !== offer.driverId)
     throw new Refusal('offer_closed');

@@ -7,13 +7,13 @@ import {
   lockBooking,
   openRequests,
   saveBooking,
+  tellOfBooking,
 } from '../bookings/bookings.service';
-import { settleOffers } from '../bookings/offer-changes.service';
+import { recordOutcome, withdrawOffers } from '../bookings/offer-changes.service';
 import { recipientsOf, recordAnswer } from '../bookings/recipients.service';
 import { baseOf, getDriver } from '../fleet/drivers.service';
 import { vehiclesDrivenBy } from '../fleet/vehicles.service';
-import { queueMessages } from '../notifications/notifications.service';
-import { liveOffers, offersOn, unclosedOffers } from '../offers/offers.service';
+import { liveOffers, offersOn, unclosedOffers, type OfferFilter } from '../offers/offers.service';
 import type { Context, Tx } from '../platform/context';
 import { found } from '../platform/errors';
 import { mapPage, pageOfList } from '../platform/paging';
@@ -62,10 +62,13 @@ export async function declineRequest(tx: Tx, driverId: string, bookingId: string
   const [answer] = await recipientsOf(tx, [bookingId], driverId);
   if (!isOpen(tx, before) || answer?.declined) return;
   const own = (await offersOn(tx, [bookingId])).filter((offer) => offer.driverId === driverId);
-  await settleOffers(tx, { by: 'id', ids: own.map(({ id }) => id) }, 'withdrawn');
+  const his: OfferFilter = { by: 'id', ids: own.map(({ id }) => id) };
+  // His no to a direct request says all that the customer needs to hear.
+  if (directDriverOf(before))
+    await recordOutcome(tx, his, { status: 'withdrawn', endReason: 'taken_back' });
+  else await withdrawOffers(tx, his, 'taken_back');
   await recordAnswer(tx, { bookingId, driverId, declined: true });
   const booking = await saveBooking(tx, bookingId);
-  if (directDriverOf(booking))
-    queueMessages(tx, { kind: 'direct_declined', to: [booking.customerId], booking });
+  if (directDriverOf(booking)) tellOfBooking(tx, 'direct_request_declined', booking);
   announceBooking(tx, booking, [booking.customerId]);
 }

@@ -1,10 +1,11 @@
 import {
   acceptanceSchema,
   bookingSchema,
+  broadcastSchema,
   doneSchema,
   driverRequestsSchema,
   idParams,
-  journeyQuery,
+  hireQuery,
   nearbyVehiclesQuery,
   nearbyVehiclesSchema,
   newBookingSchema,
@@ -46,7 +47,7 @@ export const hiringFeature: Feature = {
       {
         schema: {
           summary: 'Whom a fixed request would reach, and at what prices',
-          querystring: journeyQuery,
+          querystring: hireQuery,
           response: { 200: requestPreviewSchema },
         },
       },
@@ -67,8 +68,17 @@ export const hiringFeature: Feature = {
 
     api.post(
       '/bookings/:id/broadcast',
-      { schema: { summary: 'Ask every nearby driver', ...oneBooking } },
-      (request) => writeBooking(request, (tx) => askAgain(tx, request.userId, request.params.id)),
+      {
+        schema: {
+          summary: 'Ask every nearby driver',
+          body: broadcastSchema.nullish(),
+          ...oneBooking,
+        },
+      },
+      (request) =>
+        writeBooking(request, (tx) =>
+          askAgain(tx, request.userId, request.params.id, request.body ?? {}),
+        ),
     );
 
     api.get(

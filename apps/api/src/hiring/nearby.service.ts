@@ -1,24 +1,36 @@
-import { toGrams, toRupees, VEHICLE_TYPES, type VehicleType } from '@rural-cargo/shared';
+import {
+  FIXED_HIRE,
+  toGrams,
+  toRupees,
+  VEHICLE_TYPES,
+  type VehicleType,
+} from '@rural-cargo/shared';
 import type { LatLng } from '@rural-cargo/shared/geo';
 import type {
-  JourneyQuery,
+  HireQuery,
   NearbyVehicles,
   NearbyVehiclesQuery,
   RequestPreview,
 } from '@rural-cargo/shared/wire';
 import { isInGoodStanding, usersById } from '../auth/users.service';
-import { isOfTypeAsked } from '../bookings/access.service';
-import { hoursOfHire } from '../bookings/booking-rules';
-import { driversUsedBy } from '../bookings/bookings.service';
+import { directDriverOf, hoursOfHire } from '../bookings/booking-rules';
+import {
+  bookingsById,
+  driversBrokenDownFor,
+  driversUsedBy,
+  type BookingRow,
+} from '../bookings/bookings.service';
+import { recipientsOf } from '../bookings/recipients.service';
 import { obstacleTo, pairingOf, type DrivenCrew } from '../fleet/crew.service';
 import { driversCovering, kmFromBase, toDriverContact } from '../fleet/drivers.service';
+import { areBusy } from '../fleet/reservations.service';
 import { presetPaise, toVehicleBrief, vehiclesDrivenBy } from '../fleet/vehicles.service';
+import { liveOffers, offersOn } from '../offers/offers.service';
 import type { Context } from '../platform/context';
 import { pageOfList } from '../platform/paging';
 import { byId, follow, present } from '../platform/rows';
 import type { Hours } from '../platform/sql';
 import { roadDistanceKm } from '../roads/roads.service';
-import { busyTest } from '../trips/trips.service';
 
 export type NearbyCrew = DrivenCrew & { km: number };
 
@@ -26,9 +38,10 @@ export type NearbyCrew = DrivenCrew & { km: number };
 export async function crewsNear(
   ctx: Context,
   pickup: LatLng,
-  customerId: string,
+  leftOut: string[],
 ): Promise<NearbyCrew[]> {
-  const drivers = byId((await driversCovering(ctx, pickup)).filter(({ id }) => id !== customerId));
+  const drivers = byId(await driversCovering(ctx, pickup));
+  for (const id of leftOut) drivers.delete(id);
   const vehicles = (await vehiclesDrivenBy(ctx, [...drivers.keys()])).filter(
     ({ active }) => active,
   );
@@ -51,8 +64,23 @@ export async function crewsNear(
     .sort((a, b) => a.km - b.km);
 }
 
-export function ofType(crews: NearbyCrew[], vehicleType: VehicleType | null): NearbyCrew[] {
-  return crews.filter(({ vehicle }) => isOfTypeAsked(vehicle, { vehicleType }));
+/** Those whom asking again would not help: they have answered, or were the one asked, or are passed over. */
+export async function driversNotToAsk(ctx: Context, request: BookingRow): Promise<string[]> {
+  const decliners = (await recipientsOf(ctx, [request.id])).filter(({ declined }) => declined);
+  const answers = [...decliners, ...liveOffers(ctx, await offersOn(ctx, [request.id]))];
+  return present([
+    ...answers.map(({ driverId }) => driverId),
+    directDriverOf(request),
+    ...request.unaskedDriverIds,
+  ]);
+}
+
+export async function hireDistanceKm(ctx: Context, pickup: LatLng, drop: LatLng): Promise<number> {
+  return Math.max(await roadDistanceKm(ctx, pickup, drop), FIXED_HIRE.leastRoadKm);
+}
+
+export function ofTypes(crews: NearbyCrew[], types: VehicleType[]): NearbyCrew[] {
+  return crews.filter(({ vehicle }) => types.includes(vehicle.type));
 }
 
 export function driversOf(crews: NearbyCrew[]): string[] {
@@ -70,8 +98,11 @@ export async function ableAmong(
     (crew) => crew.vehicle.capacityGrams >= grams && !obstacleTo(ctx, crew),
   );
   if (!hours) return ready;
-  const isBusy = await busyTest(ctx, ready.map(pairingOf), hours);
-  return ready.filter((crew) => !isBusy(pairingOf(crew)));
+  const busy = await areBusy(
+    ctx,
+    ready.map((crew) => ({ ...pairingOf(crew), ...hours })),
+  );
+  return ready.filter((_, index) => !busy[index]);
 }
 
 /** In paise, lowest first. */
@@ -81,34 +112,47 @@ export function presetPrices(crews: NearbyCrew[], roadKm: number, grams: number)
   );
 }
 
-async function survey(
-  ctx: Context,
-  customerId: string,
-  query: JourneyQuery,
-): Promise<{ crews: NearbyCrew[]; roadKm: number; grams: number }> {
+interface Survey {
+  crews: NearbyCrew[];
+  able: NearbyCrew[];
+  roadKm: number;
+  grams: number;
+}
+
+async function survey(ctx: Context, customerId: string, query: HireQuery): Promise<Survey> {
   const pickup = { lat: query.pickupLat, lng: query.pickupLng };
-  const [crews, roadKm] = await Promise.all([
-    crewsNear(ctx, pickup, customerId),
-    roadDistanceKm(ctx, pickup, { lat: query.dropLat, lng: query.dropLng }),
+  const [requests, brokenDown, roadKm] = await Promise.all([
+    query.bookingId ? bookingsById(ctx, [query.bookingId]) : undefined,
+    driversBrokenDownFor(ctx, customerId),
+    hireDistanceKm(ctx, pickup, { lat: query.dropLat, lng: query.dropLng }),
   ]);
-  return { crews, roadKm, grams: toGrams(query.weightKg ?? 0) };
+  const [request] = requests?.values() ?? [];
+  const asked = request?.customerId === customerId ? await driversNotToAsk(ctx, request) : [];
+  const crews = await crewsNear(ctx, pickup, [customerId, ...brokenDown, ...asked]);
+  const grams = toGrams(query.weightKg ?? 0);
+  const hours = query.pickupAt
+    ? hoursOfHire({ pickupAt: new Date(query.pickupAt), roadKm })
+    : undefined;
+  return { crews, able: await ableAmong(ctx, crews, grams, hours), roadKm, grams };
 }
 
 export async function previewRequest(
   ctx: Context,
   customerId: string,
-  query: JourneyQuery,
+  query: HireQuery,
 ): Promise<RequestPreview> {
-  const { crews, roadKm, grams } = await survey(ctx, customerId, query);
+  const { crews, able, roadKm, grams } = await survey(ctx, customerId, query);
   const types = VEHICLE_TYPES.map((type) => {
-    const matching = ofType(crews, type);
+    const matching = ofTypes(crews, [type]);
     const bigEnough = matching.filter(({ vehicle }) => vehicle.capacityGrams >= grams);
-    const prices = presetPrices(bigEnough, roadKm, grams).map(toRupees);
+    const canCome = ofTypes(able, [type]);
+    const prices = presetPrices(canCome, roadKm, grams).map(toRupees);
     const [low, high] = [prices[0], prices.at(-1)];
     return {
       type,
       recipients: driversOf(matching).length,
       bigEnough: driversOf(bigEnough).length,
+      able: driversOf(canCome).length,
       presetRange: low && high ? { low, high } : null,
     };
   });
@@ -120,15 +164,11 @@ export async function nearbyVehicles(
   customerId: string,
   query: NearbyVehiclesQuery,
 ): Promise<NearbyVehicles> {
-  const { crews, roadKm, grams } = await survey(ctx, customerId, query);
-  const hours = query.pickupAt
-    ? hoursOfHire({ pickupAt: new Date(query.pickupAt), roadKm })
-    : undefined;
-  const [able, used] = await Promise.all([
-    ableAmong(ctx, query.vehicleType ? ofType(crews, query.vehicleType) : crews, grams, hours),
+  const [{ able, roadKm, grams }, used] = await Promise.all([
+    survey(ctx, customerId, query),
     driversUsedBy(ctx, customerId),
   ]);
-  const listed = able
+  const listed = (query.vehicleType ? ofTypes(able, [query.vehicleType]) : able)
     .map(({ vehicle, driver, km }) => ({
       ...toVehicleBrief(vehicle),
       driver: toDriverContact(driver.user, driver.profile, false),

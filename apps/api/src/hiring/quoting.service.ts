@@ -2,22 +2,23 @@ import { FIXED_HIRE, toPaise } from '@rural-cargo/shared';
 import type { NewOffer, Offer, Page, SentOffer, SentOffersQuery } from '@rural-cargo/shared/wire';
 import { randomUUID } from 'node:crypto';
 import { holdUser } from '../auth/users.service';
-import { isAsked } from '../bookings/access.service';
+import { isAsked, isOfTypeAsked } from '../bookings/access.service';
 import { directDriverOf, hoursOfHire, isOpen, requestExpiry } from '../bookings/booking-rules';
 import {
   bookingsById,
   getBooking,
   requirePriceSeen,
   saveBooking,
+  tellOfBooking,
   type BookingRow,
 } from '../bookings/bookings.service';
 import { confirmBooking } from '../bookings/confirmation.service';
-import { settleOffers } from '../bookings/offer-changes.service';
+import { recordOutcome, withdrawOffers } from '../bookings/offer-changes.service';
 import { recipientsOf, recordAnswer } from '../bookings/recipients.service';
 import { presetFor, vehiclesFor } from '../bookings/request-view';
 import { pairingOf, requireReady } from '../fleet/crew.service';
+import { areBusy } from '../fleet/reservations.service';
 import { vehiclesDrivenBy, type VehicleRow } from '../fleet/vehicles.service';
-import { queueMessages } from '../notifications/notifications.service';
 import {
   getOffer,
   liveOffers,
@@ -34,8 +35,7 @@ import { found, Refusal } from '../platform/errors';
 import { mapPage } from '../platform/paging';
 import { emitToUsers } from '../platform/realtime';
 import { follow } from '../platform/rows';
-import { busyTest } from '../trips/trips.service';
-import { requireFree, requireRoom } from './crew-checks';
+import { requireFreeForHire, requireRoom } from './crew-checks';
 import { lockHire } from './hire-lock.service';
 
 /** The smallest that fits and is free; failing that, the largest, whose refusal will say why. */
@@ -51,15 +51,13 @@ async function chooseVehicle(
   const largest = options.at(-1);
   if (!largest) throw new Refusal('no_matching_vehicle');
   if (options.length === 1) return largest;
-  const isBusy = await busyTest(
+  const busy = await areBusy(
     ctx,
-    options.map(({ id }) => ({ vehicleId: id, driverId })),
-    hoursOfHire(booking),
+    options.map(({ id }) => ({ vehicleId: id, driverId, ...hoursOfHire(booking) })),
   );
   return (
     options.find(
-      ({ id, capacityGrams }) =>
-        capacityGrams >= booking.weightGrams && !isBusy({ vehicleId: id, driverId }),
+      ({ capacityGrams }, index) => capacityGrams >= booking.weightGrams && !busy[index],
     ) ?? largest
   );
 }
@@ -75,7 +73,7 @@ function priceOf(input: NewOffer, booking: BookingRow, vehicle: VehicleRow): num
 
 async function announceOffer(tx: Tx, row: OfferRow, isFirst: boolean): Promise<Offer> {
   const booking = await saveBooking(tx, row.bookingId);
-  if (isFirst) queueMessages(tx, { kind: 'first_offer', to: [booking.customerId], booking });
+  if (isFirst) tellOfBooking(tx, 'first_live_offer', booking);
   const offer = await presentOffer(tx, row);
   const event = { bookingId: booking.id, version: booking.version, offer };
   tx.afterCommit(() =>
@@ -100,10 +98,10 @@ export async function makeOffer(
   if (!isOpen(tx, booking)) throw new Refusal('request_closed');
   requireReady(tx, crew, driverId);
   const pairing = pairingOf(crew);
-  if (pairing.driverId !== driverId || crew.vehicle.type !== booking.vehicleType)
+  if (pairing.driverId !== driverId || !isOfTypeAsked(crew.vehicle, booking))
     throw new Refusal('no_matching_vehicle');
   requireRoom(crew.vehicle, booking.weightGrams);
-  await requireFree(tx, pairing, booking);
+  await requireFreeForHire(tx, pairing, booking);
 
   const confirms = input.kind === 'preset' && directDriverOf(booking) !== null;
   // The customer has been told no, and may have made other plans.
@@ -116,7 +114,11 @@ export async function makeOffer(
   if (placesLeft(live, input.kind) <= 0) throw new Refusal(`offers_full_${input.kind}`);
   const own = earlier.filter((offer) => offer.driverId === driverId && offer.status === 'pending');
   if (own.length > 0)
-    await settleOffers(tx, { by: 'id', ids: own.map(({ id }) => id) }, 'withdrawn');
+    await recordOutcome(
+      tx,
+      { by: 'id', ids: own.map(({ id }) => id) },
+      { status: 'withdrawn', endReason: 'taken_back' },
+    );
 
   const now = tx.clock.now();
   const row: OfferRow = {
@@ -128,12 +130,13 @@ export async function makeOffer(
     paise: priceOf(input, booking, crew.vehicle),
     note: input.note ?? '',
     status: confirms ? 'accepted' : 'pending',
+    endReason: null,
     expiresAt: new Date(Math.min(+now + FIXED_HIRE.offerLifeMs, +requestExpiry(booking))),
     createdAt: now,
   };
   await saveOffer(tx, row, hoursOfHire(booking));
   await recordAnswer(tx, { bookingId, driverId, declined: false });
-  if (!confirms) return announceOffer(tx, row, earlier.length === 0);
+  if (!confirms) return announceOffer(tx, row, live.length === 0);
   await confirmBooking(tx, booking, crew, row.paise);
   return presentOffer(tx, row);
 }
@@ -141,7 +144,7 @@ export async function makeOffer(
 export async function withdrawOffer(tx: Tx, userId: string, id: string): Promise<Offer> {
   const { driverId, ownerId } = await getOffer(tx, id);
   found([driverId, ownerId].includes(userId));
-  await settleOffers(tx, { by: 'id', ids: [id] }, 'withdrawn');
+  await withdrawOffers(tx, { by: 'id', ids: [id] }, 'taken_back');
   const offer = await getOffer(tx, id);
   if (offer.status === 'accepted') throw new Refusal('offer_closed');
   return presentOffer(tx, offer);

@@ -1,35 +1,39 @@
 import { FIXED_HIRE, indiaDate, indiaInstant, totalGrams } from '@rural-cargo/shared';
-import type { NewFixedBooking } from '@rural-cargo/shared/wire';
+import type { Broadcast, NewFixedBooking } from '@rural-cargo/shared/wire';
 import { holdUser, lockUser, requireGoodStanding } from '../auth/users.service';
-import { expiryCutoff, hoursOfHire, isOpen } from '../bookings/booking-rules';
+import { expiryCutoff, hoursOfHire, isOpen, typesAsked } from '../bookings/booking-rules';
 import {
   addBooking,
   announceBooking,
   directRequestsSince,
+  driversBrokenDownFor,
   lockBooking,
   openRequests,
   requireActor,
+  requireExactWeights,
   requirePriceSeen,
   saveBooking,
+  tellOfBooking,
   type BookingRow,
 } from '../bookings/bookings.service';
+import { cancelBooking } from '../bookings/cancellation.service';
 import { addRecipients, recipientsOf } from '../bookings/recipients.service';
 import { askAgainAt } from '../bookings/request-view';
 import { lockCrew, pairingOf, requireReady } from '../fleet/crew.service';
 import { covers } from '../fleet/drivers.service';
 import { presetPaise } from '../fleet/vehicles.service';
-import { queueMessages } from '../notifications/notifications.service';
 import { liveOffers, offersOn } from '../offers/offers.service';
 import type { Tx } from '../platform/context';
 import { Refusal } from '../platform/errors';
-import { roadDistanceKm } from '../roads/roads.service';
 import { requireNotTooFar } from '../trips/publishing.service';
-import { requireFree, requireRoom } from './crew-checks';
+import { requireFreeForHire, requireRoom } from './crew-checks';
 import {
   ableAmong,
   crewsNear,
+  driversNotToAsk,
   driversOf,
-  ofType,
+  hireDistanceKm,
+  ofTypes,
   presetPrices,
   type NearbyCrew,
 } from './nearby.service';
@@ -37,15 +41,21 @@ import {
 interface Hire {
   pickupAt: Date;
   roadKm: number;
+  unaskedDriverIds: string[];
 }
 
-async function broadcast(tx: Tx, booking: BookingRow, crews: NearbyCrew[]): Promise<void> {
-  const to = driversOf(crews);
-  const able = await ableAmong(tx, crews, booking.weightGrams, hoursOfHire(booking));
+/** Everyone gets the request; only the nearest who could take it get an SMS. */
+async function broadcast(
+  tx: Tx,
+  booking: BookingRow,
+  crews: NearbyCrew[],
+  able: NearbyCrew[],
+): Promise<void> {
+  const ids = driversOf(crews);
   const smsTo = driversOf(able).slice(0, FIXED_HIRE.textedDrivers);
-  await addRecipients(tx, booking.id, to);
-  queueMessages(tx, { kind: 'new_request', to, smsTo, booking });
-  announceBooking(tx, booking, to, 'request:new');
+  await addRecipients(tx, booking.id, ids);
+  tellOfBooking(tx, 'request_broadcast', booking, { ids, smsTo });
+  announceBooking(tx, booking, ids, 'request:new');
 }
 
 async function askEveryone(
@@ -55,15 +65,18 @@ async function askEveryone(
   hire: Hire,
 ): Promise<BookingRow> {
   const { vehicleType } = input;
-  const crews = ofType(await crewsNear(tx, input.pickup, customerId), vehicleType);
-  const [farePaise = 0] = presetPrices(crews, hire.roadKm, totalGrams(input.items));
+  const grams = totalGrams(input.items);
+  const near = await crewsNear(tx, input.pickup, [customerId, ...hire.unaskedDriverIds]);
+  const crews = ofTypes(near, [vehicleType]);
+  const able = await ableAmong(tx, crews, grams, hoursOfHire(hire));
+  const [farePaise = 0] = presetPrices(able, hire.roadKm, grams);
   const booking = await addBooking(tx, customerId, input, {
     ...hire,
     vehicleType,
     farePaise,
     broadcastAt: tx.clock.now(),
   });
-  await broadcast(tx, booking, crews);
+  await broadcast(tx, booking, crews, able);
   return booking;
 }
 
@@ -87,19 +100,28 @@ async function askOneDriver(
   if (!farePaise || driverId === customerId || !covers(crew.driver.profile, input.pickup)) {
     throw new Refusal('driver_unavailable');
   }
-  await requireFree(tx, pairingOf(crew), hire);
+  await requireFreeForHire(tx, pairingOf(crew), hire);
   requirePriceSeen(input.expectedAmount, farePaise);
   const booking = await addBooking(tx, customerId, input, {
     ...hire,
     vehicleType: crew.vehicle.type,
+    otherVehicleTypes: [input.vehicleType],
     farePaise,
     directVehicleId: vehicleId,
     directDriverId: driverId,
   });
   await addRecipients(tx, booking.id, [driverId]);
-  queueMessages(tx, { kind: 'direct_request', to: [driverId], booking });
+  tellOfBooking(tx, 'direct_request_sent', booking);
   announceBooking(tx, booking, [driverId], 'request:new');
   return booking;
+}
+
+/** Refused if a driver has taken it meanwhile, so that one load never gets two vehicles. */
+async function cancelReplaced(tx: Tx, customerId: string, id: string): Promise<void> {
+  const request = await lockBooking(tx, id);
+  requireActor(request, customerId, request.customerId);
+  if (isOpen(tx, request)) await cancelBooking(tx, customerId, id);
+  else if (request.driverId && request.status !== 'cancelled') throw new Refusal('request_closed');
 }
 
 export async function requestFixed(
@@ -107,36 +129,51 @@ export async function requestFixed(
   customerId: string,
   input: NewFixedBooking,
 ): Promise<BookingRow> {
+  requireExactWeights(input.items);
   requireGoodStanding(await lockUser(tx, customerId));
   const pickupAt = new Date(input.pickupAt);
   // A request that waited on a phone still counts until it would have expired.
   if (pickupAt <= expiryCutoff(tx)) throw new Refusal('time_in_past');
   requireNotTooFar(tx, pickupAt);
+  // The vehicle's lock comes before any booking's.
+  if (input.replaces && input.vehicleId) await lockCrew(tx, input.vehicleId);
+  if (input.replaces) await cancelReplaced(tx, customerId, input.replaces);
   if ((await openRequests(tx, { customerId })).length >= FIXED_HIRE.openRequests) {
     throw new Refusal('too_many_open_requests');
   }
-  const hire = { pickupAt, roadKm: await roadDistanceKm(tx, input.pickup, input.drop) };
+  const hire = {
+    pickupAt,
+    roadKm: await hireDistanceKm(tx, input.pickup, input.drop),
+    unaskedDriverIds: await driversBrokenDownFor(tx, customerId),
+  };
   return input.vehicleId
     ? askOneDriver(tx, customerId, input, hire, input.vehicleId)
     : askEveryone(tx, customerId, input, hire);
 }
 
 /** Sends a direct request to everyone, or a broadcast once more, sparing those who have answered. */
-export async function askAgain(tx: Tx, customerId: string, id: string): Promise<BookingRow> {
+export async function askAgain(
+  tx: Tx,
+  customerId: string,
+  id: string,
+  { vehicleTypes = [] }: Broadcast,
+): Promise<BookingRow> {
   requireGoodStanding(await holdUser(tx, customerId));
   const before = await lockBooking(tx, id);
   requireActor(before, customerId, before.customerId);
   if (!isOpen(tx, before)) throw new Refusal('request_closed');
-  const decliners = (await recipientsOf(tx, [id])).filter(({ declined }) => declined);
-  const answers = [...decliners, ...liveOffers(tx, await offersOn(tx, [id]))];
-  const answered = new Set(answers.map(({ driverId }) => driverId));
-  if (tx.clock.now() < askAgainAt(before, answered.size > 0)) throw new Refusal('ask_too_soon');
-  const booking = await saveBooking(tx, id, { broadcastAt: tx.clock.now() });
-  const crews = ofType(await crewsNear(tx, booking.pickup, customerId), booking.vehicleType);
-  await broadcast(
-    tx,
-    booking,
-    crews.filter(({ driver }) => !answered.has(driver.user.id)),
-  );
+  const declined = (await recipientsOf(tx, [id])).some((answer) => answer.declined);
+  const answered = declined || liveOffers(tx, await offersOn(tx, [id])).length > 0;
+  if (tx.clock.now() < askAgainAt(before, answered)) throw new Refusal('ask_too_soon');
+  const otherVehicleTypes = [...new Set([...before.otherVehicleTypes, ...vehicleTypes])];
+  const near = await crewsNear(tx, before.pickup, [
+    customerId,
+    ...(await driversNotToAsk(tx, before)),
+  ]);
+  const crews = ofTypes(near, typesAsked({ ...before, otherVehicleTypes }));
+  const able = await ableAmong(tx, crews, before.weightGrams, hoursOfHire(before));
+  if (able.length === 0) throw new Refusal('nobody_to_ask');
+  const booking = await saveBooking(tx, id, { otherVehicleTypes, broadcastAt: tx.clock.now() });
+  await broadcast(tx, booking, crews, able);
   return booking;
 }

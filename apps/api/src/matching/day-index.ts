@@ -15,6 +15,7 @@ const TOLERATED_WASTE_BYTES = 2 ** 20;
 
 export interface Wanted {
   journey: Journey;
+  /** With 0, full trips match too. */
   grams: number;
   now: number;
   after?: Departure;
@@ -68,8 +69,7 @@ export class DayIndex {
 
   /** In order of departure, then id, until `most` are sure to match. */
   first(wanted: Wanted, most: number): Candidate[] {
-    const passing: number[] = [];
-    this.cells.visitPassing(wanted.journey, (record) => void passing.push(record));
+    const passing = this.passing(wanted);
     const candidates: Candidate[] = [];
     let sure = 0;
     for (const batch of this.records.inOrder(passing, (record) => this.isOpen(record, wanted))) {
@@ -90,11 +90,28 @@ export class DayIndex {
     return candidates.slice(candidates.at(-1)?.ride ? -1 : 0);
   }
 
+  /** By falling room, until one is sure to match. */
+  roomiest(wanted: Wanted): Candidate[] {
+    const { records } = this;
+    const candidates: Candidate[] = [];
+    this.passing(wanted)
+      .filter((record) => this.isOpen(record, wanted))
+      .sort((a, b) => records.freeGrams(b) - records.freeGrams(a))
+      .some((record) => this.consider(record, wanted, candidates));
+    return candidates;
+  }
+
   /** The ride on this route, if the trip is listed for it on this day. */
   rideOn(route: PackedRoute, departAt: number, { journey, now }: Wanted): Ride | undefined {
     const ride = findRide(route, journey, departAt, now);
     if (typeof ride === 'string') return undefined;
     return dayOf(departAt) === this.day || dayOf(ride.pickupAt) === this.day ? ride : undefined;
+  }
+
+  private passing({ journey }: Wanted): number[] {
+    const records: number[] = [];
+    this.cells.visitPassing(journey, (record) => void records.push(record));
+    return records;
   }
 
   private isOpen(record: number, { grams, now, after }: Wanted): boolean {

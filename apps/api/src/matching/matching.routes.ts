@@ -1,7 +1,13 @@
-import { tripSearchQuery, tripSearchResultSchema } from '@rural-cargo/shared/wire';
+import {
+  idParams,
+  journeyQuery,
+  tripCheckSchema,
+  tripSearchQuery,
+  tripSearchResultSchema,
+} from '@rural-cargo/shared/wire';
 import type { Feature } from '../platform/feature';
 import type { Api } from '../platform/http/api';
-import { forgetOldChanges, loadComingDays, searchTrips } from './matching.service';
+import { checkTrip, forgetOldChanges, loadComingDays, searchTrips } from './matching.service';
 
 /** The server answers meanwhile: a search loads the day that it needs. */
 function loadDaysOnceListening(api: Api): void {
@@ -32,6 +38,19 @@ export const matchingFeature: Feature = {
         },
       },
       ({ query }) => searchTrips(ctx, query),
+    );
+
+    api.get(
+      '/trips/:id/match',
+      {
+        schema: {
+          summary: "One trip's present price and space for a journey",
+          params: idParams,
+          querystring: journeyQuery,
+          response: { 200: tripCheckSchema },
+        },
+      },
+      ({ params, query }) => checkTrip(ctx, params.id, query),
     );
   },
 };

@@ -1,6 +1,18 @@
 import { indiaDate, indiaInstant, PAGE_SIZE, toGrams, toKg, toRupees } from '@rural-cargo/shared';
-import { findRide, journeyBetween, packPolyline, type LatLng } from '@rural-cargo/shared/geo';
-import type { TripMatch, TripSearchQuery, TripSearchResult } from '@rural-cargo/shared/wire';
+import {
+  findRide,
+  journeyBetween,
+  packPolyline,
+  type Journey,
+  type LatLng,
+} from '@rural-cargo/shared/geo';
+import type {
+  JourneyQuery,
+  TripCheck,
+  TripMatch,
+  TripSearchQuery,
+  TripSearchResult,
+} from '@rural-cargo/shared/wire';
 import { perServer, type Context } from '../platform/context';
 import { Refusal } from '../platform/errors';
 import { decodeCursor, encodeCursor } from '../platform/paging';
@@ -10,6 +22,7 @@ import { deleteOldChanges } from './changes.sql';
 import type { Wanted } from './day-index';
 import { dayOf, startOfDay } from './days';
 import { settle, type Match } from './matches';
+import { selectTouchedTrips } from './searchable-trips.sql';
 
 const NEAREST_DATES = 3;
 const DAYS_EITHER_SIDE = 7;
@@ -79,9 +92,12 @@ async function findPage(
   const most = PAGE_SIZE + 1;
   const matches = await settle(ctx, index, index.first(wanted, most), wanted, most);
   if (matches.length === 0 && !wanted.after) {
+    const anyRoom = { ...wanted, grams: 0 };
+    const [roomiest] = await settle(ctx, index, index.roomiest(anyRoom), anyRoom, 1);
     return {
       items: [],
       nextCursor: null,
+      mostFreeKg: roomiest && toKg(roomiest.trip.freeGrams),
       nearestDates: await nearestDates(ctx, open, day, wanted),
     };
   }
@@ -92,15 +108,25 @@ async function findPage(
   };
 }
 
+function journeyOf({ pickupLat, pickupLng, dropLat, dropLng }: JourneyQuery): Journey {
+  return journeyBetween({ lat: pickupLat, lng: pickupLng }, { lat: dropLat, lng: dropLng });
+}
+
+/** One trip as a search would list it now, for a load of any weight. */
+export async function checkTrip(ctx: Context, id: string, query: JourneyQuery): Promise<TripCheck> {
+  const now = ctx.clock.now().getTime();
+  const trip = (await selectTouchedTrips(ctx.database, [id], now)).find((row) => row.id === id);
+  if (!trip?.routeId || trip.freeGrams === 0 || now >= trip.listedUntil) return { match: null };
+  const ride = findRide(packPolyline(trip.polyline), journeyOf(query), trip.departAt, now);
+  return { match: typeof ride === 'string' ? null : toTripMatch({ trip, ride }) };
+}
+
 /** Never call it inside a transaction. */
 export async function searchTrips(ctx: Context, query: TripSearchQuery): Promise<TripSearchResult> {
   const cursor = query.cursor === undefined ? undefined : decodeCursor(query.cursor);
   const wanted: Wanted = {
-    journey: journeyBetween(
-      { lat: query.pickupLat, lng: query.pickupLng },
-      { lat: query.dropLat, lng: query.dropLng },
-    ),
-    grams: toGrams(query.weightKg ?? 0),
+    journey: journeyOf(query),
+    grams: Math.max(1, toGrams(query.weightKg ?? 0)),
     now: ctx.clock.now().getTime(),
     after: cursor && { departAt: cursor.at.getTime(), id: cursor.id },
   };

@@ -98,12 +98,15 @@ export class TripRecords {
   }
 
   unlist(record: number): void {
-    this.set(record, FREE_GRAMS, 0);
+    this.set(record, FREE_GRAMS, NONE);
+  }
+
+  freeGrams(record: number): number {
+    return this.get(record, FREE_GRAMS);
   }
 
   canTake(record: number, grams: number, now: number): boolean {
-    const freeGrams = this.get(record, FREE_GRAMS);
-    if (freeGrams === 0 || freeGrams < grams) return false;
+    if (this.freeGrams(record) < grams) return false;
     return now < startOfDay(this.get(record, LISTED_UNTIL_DAY)) + this.get(record, LISTED_UNTIL_MS);
   }
 
@@ -141,7 +144,7 @@ export class TripRecords {
       id: this.id(record),
       departAt: this.departAt(record),
       routeId: this.get(record, ROUTE_ID),
-      freeGrams: this.get(record, FREE_GRAMS),
+      freeGrams: this.freeGrams(record),
       paisePerKg: this.get(record, PAISE_PER_KG),
       vehicleType: VEHICLE_TYPES[this.get(record, VEHICLE_TYPE)]!,
     };

@@ -4,12 +4,18 @@ import { sql } from 'kysely';
 import type { Db } from '../platform/database';
 import { pageBy } from '../platform/paging';
 import { anyOf } from '../platform/sql';
+import { TOPIC_OF_KIND } from './events';
 import type { MessageKind } from './message-kinds';
 
 export interface NotificationRow {
   id: string;
-  userId: string;
+  /** Null on an SMS to a number with no account. */
+  userId: string | null;
+  /** That number, kept only until the SMS is sent. */
+  phone: string | null;
+  senderId: string | null;
   bookingId: string | null;
+  tripId: string | null;
   kind: MessageKind;
   language: Language;
   channel: Channel;
@@ -27,15 +33,15 @@ declare module '../platform/database' {
   }
 }
 
-export type Draft = Pick<
-  NotificationRow,
-  'userId' | 'bookingId' | 'kind' | 'language' | 'channel' | 'text'
->;
+export type Draft = Pick<NotificationRow, 'kind' | 'language' | 'channel' | 'text'> &
+  Partial<Pick<NotificationRow, 'userId' | 'phone' | 'bookingId' | 'tripId'>>;
 
-export function toNotification(row: NotificationRow): Notification {
-  const { id, userId, bookingId, channel, text, status } = row;
+export function toNotification(row: NotificationRow, userId: string): Notification {
+  const { id, bookingId, channel, text, status } = row;
   return {
     ...{ id, userId, bookingId, channel, text },
+    tripId: row.tripId ?? undefined,
+    topic: TOPIC_OF_KIND.get(row.kind),
     sentAt: row.sentAt.toISOString(),
     status: status === 'failed' ? 'failed' : 'sent',
     read: row.read || channel === 'sms',
@@ -46,18 +52,21 @@ export function toNotification(row: NotificationRow): Notification {
 export async function insertNotifications(
   db: Db,
   drafts: Draft[],
+  senderId: string | null,
   now: Date,
 ): Promise<Pick<NotificationRow, 'id' | 'channel'>[]> {
   const { rows } = await sql<Pick<NotificationRow, 'id' | 'channel'>>`
-    insert into notifications (user_id, booking_id, kind, language, channel, text, status, sent_at)
-    select "userId", "bookingId", kind, language, channel, text,
+    insert into notifications
+      (user_id, phone, sender_id, booking_id, trip_id, kind, language, channel, text, status, sent_at)
+    select "userId", phone, ${senderId}::uuid, "bookingId", "tripId", kind, language, channel, text,
       case channel when 'push' then 'sent' else 'queued' end,
       greatest(
         ${now}::timestamptz,
         (select max(sent_at) + interval '1 ms' from notifications where user_id = "userId"))
       + interval '1 ms' * (row_number() over (partition by "userId", channel order by ordinality) - 1)
     from rows from (json_to_recordset(${JSON.stringify(drafts)}::text::json)
-      as ("userId" uuid, "bookingId" uuid, kind text, language text, channel text, text text))
+      as ("userId" uuid, phone text, "bookingId" uuid, "tripId" uuid,
+        kind text, language text, channel text, text text))
       with ordinality
     returning id, channel`.execute(db);
   return rows;
@@ -75,7 +84,9 @@ export function selectNotifications(db: Db, ids: string[]): Promise<Notification
 export async function recordDelivery(db: Db, id: string, failure: string | null): Promise<void> {
   await db
     .updateTable('notifications')
-    .set({ status: failure === null ? 'sent' : 'failed', failure })
+    .set(
+      failure === null ? { status: 'sent', failure, phone: null } : { status: 'failed', failure },
+    )
     .where('id', '=', id)
     .where('status', '<>', 'sent')
     .execute();
@@ -124,4 +135,15 @@ export function selectFailedSms(db: Db, since: Date): Promise<NotificationRow[]>
     .where('sentAt', '>=', since)
     .orderBy('sentAt')
     .execute();
+}
+
+export async function countInvitations(db: Db, senderId: string, since: Date): Promise<number> {
+  const { count } = await db
+    .selectFrom('notifications')
+    .select(sql<number>`count(*)::int`.as('count'))
+    .where(sql<boolean>`kind = 'vehicle_invitation' and channel = 'sms'`)
+    .where('senderId', '=', senderId)
+    .where('sentAt', '>=', since)
+    .executeTakeFirstOrThrow();
+  return count;
 }

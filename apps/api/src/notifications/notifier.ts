@@ -8,7 +8,7 @@ import { templateName } from '../platform/sms/templates';
 import { recordDelivery, toNotification, type NotificationRow } from './notifications.sql';
 
 interface Notifier {
-  send(userId: string, text: string, channel: Channel): Promise<Notification['status']>;
+  send(userId: string | null, text: string, channel: Channel): Promise<Notification['status']>;
 }
 
 /** Delivers one row of the outbox: a push as a toast, an SMS through the gateway. */
@@ -21,10 +21,17 @@ export class RowNotifier implements Notifier {
     private readonly row: NotificationRow,
   ) {}
 
-  async send(userId: string, text: string, channel: Channel): Promise<Notification['status']> {
+  async send(
+    userId: string | null,
+    text: string,
+    channel: Channel,
+  ): Promise<Notification['status']> {
     const { ctx, row } = this;
-    if (channel === 'push') {
-      emitToUsers(ctx.realtime, [userId], 'notification:new', { ...toNotification(row), text });
+    if (channel === 'push' && userId) {
+      emitToUsers(ctx.realtime, [userId], 'notification:new', {
+        ...toNotification(row, userId),
+        text,
+      });
       return 'sent';
     }
     const failure = await this.text(userId, text).then(
@@ -39,8 +46,8 @@ export class RowNotifier implements Notifier {
     return failure === null ? 'sent' : 'failed';
   }
 
-  private async text(userId: string, text: string): Promise<void> {
-    const { phone } = await getUser(this.ctx, userId);
+  private async text(userId: string | null, text: string): Promise<void> {
+    const { phone } = userId ? await getUser(this.ctx, userId) : this.row;
     if (!phone) throw new SmsRefused('The account has been erased.');
     const template = templateName(this.row.kind, this.row.language);
     await this.ctx.sms.send({ to: phone, template, text });

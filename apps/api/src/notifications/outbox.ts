@@ -54,7 +54,7 @@ async function deliver(ctx: Context, jobs: Job<Parcel>[]): Promise<JobResult[]> 
     jobs.flatMap((job) => job.data.ids),
   );
   const due = rows.filter((row) => row.channel === 'push' || row.status !== 'sent');
-  const byReader = [...groupBy(due, (row) => row.userId).values()];
+  const byReader = [...groupBy(due, (row) => row.userId ?? row.phone).values()];
   const results = await Promise.all(byReader.map((ofOne) => deliverInOrder(ctx, ofOne)));
   const toRetry = new Set(results.flat());
   return jobs.map(({ id, data }) => ({

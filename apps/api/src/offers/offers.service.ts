@@ -37,6 +37,8 @@ export function toOffer(ctx: Context, offer: OfferRow, directory: Directory): Of
     note,
     expiresAt: offer.expiresAt.toISOString(),
     status: offerStatus(ctx, offer),
+    endReason: offer.endReason ?? undefined,
+    createdAt: offer.createdAt.toISOString(),
   };
 }
 
@@ -83,6 +85,22 @@ export function closeOffers(
   outcome: OfferOutcome,
 ): Promise<OfferRow[]> {
   return offers.closePending(tx.db, filter, outcome, tx.clock.now());
+}
+
+/** An accepted offer ends with its booking. */
+export function endAcceptedOffer(tx: Tx, bookingId: string, released: boolean): Promise<void> {
+  return offers.updateAccepted(
+    tx.db,
+    bookingId,
+    released
+      ? { status: 'withdrawn', endReason: 'booking_released' }
+      : { status: 'rejected', endReason: 'booking_cancelled' },
+  );
+}
+
+/** The accepted offer still binds, and says whether its job has gone to another driver. */
+export function recordHandOver(tx: Tx, bookingId: string, driverId: string): Promise<void> {
+  return offers.markHandedOver(tx.db, bookingId, driverId);
 }
 
 export async function presentOffer(ctx: Context, row: OfferRow): Promise<Offer> {

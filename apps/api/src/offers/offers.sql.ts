@@ -1,8 +1,8 @@
-import type { OfferKind, OfferStatus } from '@rural-cargo/shared';
+import type { OfferEndReason, OfferKind, OfferStatus } from '@rural-cargo/shared';
 import type { Page } from '@rural-cargo/shared/wire';
-import { sql, type RawBuilder } from 'kysely';
+import { sql, type RawBuilder, type UpdateObject } from 'kysely';
 import type { Pairing } from '../fleet/reservations.service';
-import type { Db } from '../platform/database';
+import type { Db, Tables } from '../platform/database';
 import { refuseBreach } from '../platform/errors';
 import { pageBy } from '../platform/paging';
 import { anyOf, rangeOf, type Hours } from '../platform/sql';
@@ -17,6 +17,7 @@ export interface OfferRow extends Pairing {
   /** May still say `pending` after `expiresAt`; read it through `offerStatus`. */
   status: OfferStatus;
   expiresAt: Date;
+  endReason: OfferEndReason | null;
   createdAt: Date;
 }
 
@@ -76,6 +77,7 @@ export async function selectOfferingDrivers(db: Db): Promise<string[]> {
 /** What becomes of pending offers: `status`, but for the one that is accepted. */
 export interface OfferOutcome {
   status: OfferStatus;
+  endReason?: OfferEndReason;
   acceptedId?: string;
 }
 
@@ -83,7 +85,7 @@ export interface OfferOutcome {
 export function closePending(
   db: Db,
   filter: OfferFilter,
-  { status, acceptedId }: OfferOutcome,
+  { status, endReason, acceptedId }: OfferOutcome,
   now: Date,
 ): Promise<OfferRow[]> {
   return db
@@ -91,11 +93,31 @@ export function closePending(
     .set({
       status: sql`case when id = ${acceptedId ?? null} then 'accepted'
         when expires_at <= ${now} then 'expired' else ${status} end`,
+      endReason: sql`case when id = ${acceptedId ?? null} or expires_at <= ${now} then null
+        else ${endReason ?? null}::text end`,
     })
     .where(matches(filter))
     .where(PENDING)
     .returningAll()
     .execute();
+}
+
+export async function updateAccepted(
+  db: Db,
+  bookingId: string,
+  change: UpdateObject<Tables, 'offers'>,
+): Promise<void> {
+  await db
+    .updateTable('offers')
+    .set(change)
+    .where('bookingId', '=', bookingId)
+    .where(sql<boolean>`status = 'accepted'`)
+    .execute();
+}
+
+export function markHandedOver(db: Db, bookingId: string, driverId: string): Promise<void> {
+  const endReason = sql<OfferEndReason>`case when driver_id <> ${driverId} then 'driver_changed' end`;
+  return updateAccepted(db, bookingId, { endReason });
 }
 
 export function pageOffers(

@@ -1,4 +1,3 @@
-import { canCancel, formatRegNo } from '@rural-cargo/shared';
 import type { Vehicle } from '@rural-cargo/shared/wire';
 import {
   addRole,
@@ -12,59 +11,55 @@ import { liveBookings } from '../bookings/bookings.service';
 import { handOver } from '../bookings/confirmation.service';
 import { lockRequests } from '../bookings/offer-changes.service';
 import { isBlocked } from '../fleet/allowance.service';
-import { lockCrew, type DrivenCrew } from '../fleet/crew.service';
+import { lockCrew } from '../fleet/crew.service';
 import { lockDriver } from '../fleet/drivers.service';
-import { reservedAmong } from '../fleet/reservations.service';
+import { freeReservation, requireFree, type Pairing } from '../fleet/reservations.service';
 import {
-  announceFleetChange,
   presentVehicle,
   requireOperator,
   saveVehicle,
+  tellOfVehicle,
   type VehicleRow,
 } from '../fleet/vehicles.service';
-import { queueMessages } from '../notifications/notifications.service';
 import type { Tx } from '../platform/context';
 import { found, Refusal } from '../platform/errors';
+import { byId, follow, groupBy } from '../platform/rows';
 import { refreshSchedules } from '../schedules/generation.service';
-import { busyTest, hoursOfTrip, saveTrips, upcomingTrips } from '../trips/trips.service';
+import { holdHours, hoursOfTrip, saveTrips, upcomingTrips } from '../trips/trips.service';
+import { sendInvitation, withdrawInvitation } from './invitations.service';
 import { lockOwnVehicle, standDown, withdrawOffersOf } from './vehicle-changes.service';
 
-/** Moves future trips, and bookings that are not yet picked up, to the crew's new driver. */
-async function moveWork(tx: Tx, crew: DrivenCrew): Promise<void> {
-  const driverId = crew.driver.user.id;
-  // The vehicle's own work is what is moving, so only the driver's other work can clash.
-  const driverAlone = { driverId, vehicleId: driverId };
-  const live = await liveBookings(tx, 'vehicleId', crew.vehicle.id);
-  const underWay = new Set(
-    live.filter(({ status }) => !canCancel(status)).map(({ tripId }) => tripId),
-  );
-  const trips = (await upcomingTrips(tx, crew.vehicle.id)).filter(({ id }) => !underWay.has(id));
-  for (const trip of trips.filter((one) => one.liveBookings > 0)) {
-    if ((await reservedAmong(tx, [driverAlone], hoursOfTrip(trip))).length > 0)
-      throw new Refusal('vehicle_busy');
+/** Moves the vehicle's unfinished trips and all its live loads, aboard or not, to its new driver. */
+async function moveWork(tx: Tx, pairing: Pairing): Promise<void> {
+  const { vehicleId, driverId } = pairing;
+  const trips = byId(await saveTrips(tx, await upcomingTrips(tx, vehicleId), { driverId }));
+  const live = await liveBookings(tx, 'vehicleId', vehicleId);
+  for (const [workId, loads] of groupBy(live, ({ id, tripId }) => tripId ?? id)) {
+    const first = found(loads[0]);
+    const work = first.tripId
+      ? hoursOfTrip(follow(trips, workId))
+      : { workId, ...pairing, ...hoursOfHire(first) };
+    await requireFree(tx, work);
+    await freeReservation(tx, workId);
+    await holdHours(tx, work);
+    for (const booking of loads.filter((load) => load.driverId !== driverId)) {
+      if (isBlocked(tx, await lockDriver(tx, driverId))) throw new Refusal('allowance_exhausted');
+      await handOver(tx, booking, work);
+    }
   }
-  for (const booking of live.filter((one) => canCancel(one.status) && one.driverId !== driverId)) {
-    if (isBlocked(tx, await lockDriver(tx, driverId))) throw new Refusal('allowance_exhausted');
-    const isBusy = !booking.tripId && (await busyTest(tx, [driverAlone], hoursOfHire(booking)));
-    if (isBusy && isBusy(driverAlone)) throw new Refusal('vehicle_busy');
-    await handOver(tx, booking, crew);
-  }
-  await saveTrips(tx, trips, { driverId });
 }
 
 async function seatDriver(tx: Tx, before: VehicleRow, user: UserRow): Promise<VehicleRow> {
   requireGoodStanding(user);
   await addRole(tx, user, 'driver');
-  const profile = await lockDriver(tx, user.id);
+  await lockDriver(tx, user.id);
   const vehicle = await saveVehicle(tx, before, { driverId: user.id, invitedPhone: null });
   if (before.driverId === user.id) return vehicle;
-  await lockRequests(tx, { crew: { vehicleId: vehicle.id, driverId: user.id } });
-  await withdrawOffersOf(tx, vehicle);
-  await moveWork(tx, {
-    vehicle,
-    owner: await holdUser(tx, vehicle.ownerId),
-    driver: { user, profile },
-  });
+  tellOfVehicle(tx, 'driver_removed', before);
+  const pairing = { vehicleId: vehicle.id, driverId: user.id };
+  await lockRequests(tx, { crew: pairing });
+  await withdrawOffersOf(tx, vehicle, 'driver_changed');
+  await moveWork(tx, pairing);
   await refreshSchedules(tx, vehicle.id);
   return vehicle;
 }
@@ -77,14 +72,13 @@ export async function chooseDriver(
   phone: string,
 ): Promise<Vehicle> {
   const before = await lockOwnVehicle(tx, ownerId, id);
+  if (before.invitedPhone === phone) return presentVehicle(tx, before, ownerId);
+  await withdrawInvitation(tx, before);
   const user = await findUserByPhone(tx, phone);
   if (user && (user.id === ownerId || user.id === before.driverId)) {
     return presentVehicle(tx, await seatDriver(tx, before, await holdUser(tx, user.id)), ownerId);
   }
-  if (user && before.invitedPhone !== phone) {
-    queueMessages(tx, { kind: 'vehicle_invitation', to: [user.id] });
-    announceFleetChange(tx, [user.id]);
-  }
+  await sendInvitation(tx, before, phone);
   return presentVehicle(tx, await saveVehicle(tx, before, { invitedPhone: phone }), ownerId);
 }
 
@@ -98,19 +92,18 @@ export async function answerInvitation(
   const { vehicle } = await lockCrew(tx, id);
   found(user.phone !== null && vehicle.invitedPhone === user.phone);
   await (accept ? seatDriver(tx, vehicle, user) : saveVehicle(tx, vehicle, { invitedPhone: null }));
-  queueMessages(tx, {
-    kind: accept ? 'invitation_accepted' : 'invitation_declined',
-    to: [vehicle.ownerId],
-    subject: formatRegNo(vehicle.regNo),
-  });
+  tellOfVehicle(tx, accept ? 'invitation_accepted' : 'invitation_declined', vehicle);
 }
 
 /** By the owner, or by the driver who leaves. */
 export async function removeDriver(tx: Tx, userId: string, id: string): Promise<Vehicle> {
   const before = requireOperator((await lockCrew(tx, id)).vehicle, userId);
-  await standDown(tx, before);
-  const invitedPhone = before.ownerId === userId ? null : before.invitedPhone;
+  await standDown(tx, before, 'driver_changed');
+  const byOwner = before.ownerId === userId;
+  if (byOwner) await withdrawInvitation(tx, before);
+  const invitedPhone = byOwner ? null : before.invitedPhone;
   const vehicle = await saveVehicle(tx, before, { driverId: null, invitedPhone });
+  tellOfVehicle(tx, byOwner ? 'driver_removed' : 'driver_left', before);
   await refreshSchedules(tx, id);
   return presentVehicle(tx, vehicle, userId);
 }

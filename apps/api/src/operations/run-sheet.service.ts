@@ -8,12 +8,19 @@ import { advanceStage } from '../bookings/stages.service';
 import type { Context, Tx } from '../platform/context';
 import { found, Refusal } from '../platform/errors';
 import { presentTrip, presentTrips } from '../trips/trip-view';
-import { getTrip, lockTrip, requireOwnTrip, saveTrips } from '../trips/trips.service';
+import {
+  getTrip,
+  lockTrip,
+  requireOwnTrip,
+  saveTrips,
+  tellOfTrip,
+  tripStatus,
+} from '../trips/trips.service';
 
 export async function runSheet(ctx: Context, userId: string, tripId: string): Promise<RunSheet> {
   const [row, loads] = await Promise.all([getTrip(ctx, tripId), bookingsOnTrip(ctx, tripId)]);
   const own = loads.filter((booking) => isParty(booking, userId));
-  // After a swap on the road, the new driver has loads on a trip that is still the old one's.
+  // After a swap, the old driver still sees the loads that he delivered.
   if (!own.some(({ driverId }) => driverId === userId)) requireOwnTrip(row, userId);
   const [[trip], bookings] = await Promise.all([
     presentTrips(ctx, [row]),
@@ -35,10 +42,12 @@ export async function advanceTrip(
   const driven = (await bookingsOnTrip(tx, tripId)).filter(({ driverId }) => driverId === userId);
   if (driven.length === 0 && requireOwnTrip(trip, userId).driverId !== userId)
     throw new Refusal('not_allowed');
-  for (const { id, status } of driven) {
-    if (nextStage(status) === step.stage && (bookingIds?.includes(id) ?? true))
-      await advanceStage(tx, userId, id, step, at);
-  }
+  const due = driven.filter(
+    ({ id, status }) => nextStage(status) === step.stage && (bookingIds?.includes(id) ?? true),
+  );
+  const drops = new Set(due.map(({ dropOff }) => `${dropOff.lat},${dropOff.lng}`));
+  if (step.stage === 'arrived' && !bookingIds && drops.size > 1) throw new Refusal('drops_differ');
+  for (const { id } of due) await advanceStage(tx, userId, id, step, at);
   return runSheet(tx, userId, tripId);
 }
 
@@ -46,9 +55,10 @@ export async function cancelTrip(tx: Tx, userId: string, tripId: string): Promis
   const trip = requireOwnTrip((await lockTrip(tx, tripId)).trip, userId);
   const loads = (await bookingsOnTrip(tx, tripId)).filter(({ status }) => status !== 'cancelled');
   if (!loads.every(({ status }) => canCancel(status))) throw new Refusal('trip_has_pickups');
+  if (tripStatus(tx, trip) === 'cancelled') return presentTrip(tx, trip);
+  // Before the loads go, so that its schedule does not make the date again.
+  await saveTrips(tx, [trip], { state: 'cancelled' });
   for (const { id } of loads) await releaseBooking(tx, userId, id, 'trip_cancelled');
-  const [cancelled] = await saveTrips(tx, trip.state === 'withdrawn' ? [] : [trip], {
-    state: 'cancelled',
-  });
-  return presentTrip(tx, cancelled ?? trip);
+  tellOfTrip(tx, 'trip_cancelled', trip);
+  return presentTrip(tx, await getTrip(tx, tripId));
 }

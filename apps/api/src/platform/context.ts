@@ -19,6 +19,8 @@ export interface Context {
   jobs: Jobs;
   realtime: Realtime;
   sms: SmsGateway;
+  /** Whose write this is. The clock and the operator are nobody. */
+  actorId?: string;
 }
 
 /** A service that takes a `Tx` writes, and its writes stand or fall with the caller's. */

@@ -2,15 +2,18 @@ import {
   addIndiaDays,
   indiaDate,
   indiaInstant,
+  indiaTime,
   indiaWeekday,
   SHARED_HIRE,
 } from '@rural-cargo/shared';
 import type { WeeklySchedule } from '@rural-cargo/shared/wire';
+import { isDeepStrictEqual } from 'node:util';
 import { isInGoodStanding } from '../auth/users.service';
 import { lockCrew, type Crew } from '../fleet/crew.service';
 import { shifted } from '../platform/clock';
 import { transact, type Context, type Tx } from '../platform/context';
-import { addScheduledTrip, datesTaken } from '../trips/publishing.service';
+import { addScheduledTrip, restoreScheduledTrip } from '../trips/publishing.service';
+import { saveTrips, scheduledTrips, type TripRow } from '../trips/trips.service';
 import {
   selectSchedules,
   selectVehiclesDue,
@@ -27,20 +30,52 @@ function nextDeparture({ weekdays, departTime }: ScheduleRow, after: Date): Date
   }
 }
 
+const TERMS = ['routeId', 'origin', 'via', 'destination', 'capacityGrams', 'paisePerKg'] as const;
+
+function followsSchedule(trip: TripRow, schedule: ScheduleRow): boolean {
+  return (
+    indiaTime(trip.departAt) === schedule.departTime &&
+    schedule.weekdays.includes(indiaWeekday(trip.departAt)) &&
+    TERMS.every((term) => isDeepStrictEqual(trip[term], schedule[term]))
+  );
+}
+
+/** An empty trip that has not left goes when its schedule is paused, deleted or no longer like it. */
+function isUnwanted(ctx: Context, trip: TripRow, schedule?: ScheduleRow): boolean {
+  if (trip.state !== 'open' || trip.bookedGrams > 0 || trip.departAt <= ctx.clock.now())
+    return false;
+  return !schedule?.active || !(trip.changedByHand || followsSchedule(trip, schedule));
+}
+
+/** Gives the trips as they now are. With no schedule, it is being deleted. */
+export async function withdrawUnwanted(
+  tx: Tx,
+  trips: TripRow[],
+  schedule?: ScheduleRow,
+): Promise<TripRow[]> {
+  const unwanted = trips.filter((trip) => isUnwanted(tx, trip, schedule));
+  const withdrawn = await saveTrips(tx, unwanted, { state: 'withdrawn' });
+  return [...trips.filter((trip) => !unwanted.includes(trip)), ...withdrawn];
+}
+
 /** Makes the trip, or says why not. */
 async function tryTrip(
   tx: Tx,
   schedule: ScheduleRow,
   crew: Crew,
   departAt: Date,
+  changedByHand: TripRow | undefined,
 ): Promise<Skipped[number]['reason'] | null> {
   const { vehicle, owner, driver } = crew;
   if (!vehicle.active || !isInGoodStanding(owner)) return 'vehicle_inactive';
   if (!driver || !isInGoodStanding(driver.user)) return 'vehicle_no_driver';
-  return (await addScheduledTrip(tx, schedule, driver.user.id, departAt)) ? null : 'trip_overlap';
+  const made = changedByHand
+    ? await restoreScheduledTrip(tx, changedByHand, driver.user.id, vehicle.capacityGrams)
+    : await addScheduledTrip(tx, schedule, driver.user.id, departAt);
+  return made ? null : 'trip_overlap';
 }
 
-/** Makes the trips that are missing from the next 14 days. The caller holds the crew's lock. */
+/** Brings the next 14 days' trips into line with the schedule. The caller holds the crew's lock. */
 export async function generateTrips(
   tx: Tx,
   schedule: ScheduleRow,
@@ -48,12 +83,15 @@ export async function generateTrips(
 ): Promise<ScheduleRow> {
   const now = tx.clock.now();
   const horizon = shifted(now, SHARED_HIRE.scheduleAheadMs);
-  const taken = await datesTaken(tx, schedule.id);
+  const trips = await withdrawUnwanted(tx, await scheduledTrips(tx, schedule.id), schedule);
   const skipped: Skipped = [];
   let departAt = nextDeparture(schedule, now);
   for (; schedule.active && departAt <= horizon; departAt = nextDeparture(schedule, departAt)) {
     const date = indiaDate(departAt);
-    const reason = taken.has(date) ? null : await tryTrip(tx, schedule, crew, departAt);
+    const ofDate = trips.filter(({ scheduleDate }) => scheduleDate === date);
+    if (ofDate.some(({ state }) => state !== 'withdrawn')) continue;
+    const byHand = ofDate.find(({ changedByHand }) => changedByHand);
+    const reason = await tryTrip(tx, schedule, crew, departAt, byHand);
     if (reason) skipped.push({ date, reason });
   }
   // A skipped date is tried again on each run, since its cause may go.
@@ -68,6 +106,14 @@ export async function refreshSchedules(tx: Tx, vehicleId: string): Promise<void>
     const capacityGrams = Math.min(schedule.capacityGrams, crew.vehicle.capacityGrams);
     await generateTrips(tx, await updateSchedule(tx.db, schedule.id, { capacityGrams }), crew);
   }
+}
+
+/** A trip that outlived a change to its schedule only for its bookings follows it once they are gone. */
+export async function rejoinSchedule(tx: Tx, trip: TripRow): Promise<void> {
+  if (!trip.scheduleDate || trip.bookedGrams > 0) return;
+  const [schedule] = trip.scheduleId ? await selectSchedules(tx.db, 'id', trip.scheduleId) : [];
+  if (!isUnwanted(tx, trip, schedule)) return;
+  await (schedule ? refreshSchedules(tx, trip.vehicleId) : withdrawUnwanted(tx, [trip]));
 }
 
 export async function generateDueTrips(ctx: Context): Promise<void> {

@@ -1,4 +1,5 @@
 import {
+  doneSchema,
   idParams,
   newScheduleSchema,
   pageOf,
@@ -7,9 +8,9 @@ import {
   scheduleSchema,
 } from '@rural-cargo/shared/wire';
 import type { Feature } from '../platform/feature';
-import { write } from '../platform/http/api';
+import { DONE, write } from '../platform/http/api';
 import { generateDueTrips } from './generation.service';
-import { addSchedule, changeSchedule, listSchedules } from './schedules.service';
+import { addSchedule, changeSchedule, deleteSchedule, listSchedules } from './schedules.service';
 
 export const schedulesFeature: Feature = {
   chores: [{ name: 'generate-trips', cron: '*/5 * * * *', run: generateDueTrips }],
@@ -52,6 +53,21 @@ export const schedulesFeature: Feature = {
       },
       (request) =>
         write(request, (tx) => changeSchedule(tx, request.userId, request.params.id, request.body)),
+    );
+
+    api.delete(
+      '/schedules/:id',
+      {
+        schema: {
+          summary: 'Delete a schedule and its empty trips',
+          params: idParams,
+          response: { 200: doneSchema },
+        },
+      },
+      (request) =>
+        write(request, (tx) =>
+          deleteSchedule(tx, request.userId, request.params.id).then(() => DONE),
+        ),
     );
   },
 };

@@ -1,7 +1,8 @@
 import type { NewSchedule, Page, ScheduleChange, WeeklySchedule } from '@rural-cargo/shared/wire';
 import { randomUUID } from 'node:crypto';
-import { lockCrew, requireReady } from '../fleet/crew.service';
+import { lockCrew, requireReady, type Crew } from '../fleet/crew.service';
 import { vehiclesById, type VehicleRow } from '../fleet/vehicles.service';
+import { tell, type EventOf } from '../notifications/telling.service';
 import type { Context, Tx } from '../platform/context';
 import { found } from '../platform/errors';
 import { mapPage } from '../platform/paging';
@@ -12,8 +13,8 @@ import {
   presentOffering,
   toOfferingColumns,
 } from '../trips/offering';
-import { saveTrips, upcomingTrips } from '../trips/trips.service';
-import { generateTrips } from './generation.service';
+import { scheduledTrips } from '../trips/trips.service';
+import { generateTrips, withdrawUnwanted } from './generation.service';
 import * as schedules from './schedules.sql';
 import type { ScheduleRow } from './schedules.sql';
 
@@ -23,6 +24,23 @@ function toSchedule(row: ScheduleRow, vehicle: VehicleRow): WeeklySchedule {
 }
 
 const inOrder = (weekdays: number[]): number[] => [...new Set(weekdays)].sort();
+
+function tellDriver(tx: Tx, event: EventOf<'schedule'>, row: ScheduleRow, { vehicle }: Crew): void {
+  tell(tx, event, { driver: vehicle.driverId }, { subject: row.departTime });
+}
+
+async function lockOwnSchedule(
+  tx: Tx,
+  ownerId: string,
+  id: string,
+): Promise<{ schedule: ScheduleRow; crew: Crew }> {
+  const load = async (): Promise<ScheduleRow> =>
+    found(
+      (await schedules.selectSchedules(tx.db, 'id', id)).find((row) => row.ownerId === ownerId),
+    );
+  const crew = await lockCrew(tx, (await load()).vehicleId);
+  return { crew, schedule: await load() };
+}
 
 export function listSchedules(
   ctx: Context,
@@ -57,27 +75,19 @@ export async function addSchedule(
     dueAt: now,
     createdAt: now,
   });
+  tellDriver(tx, 'schedule_added', schedule, crew);
   return toSchedule(await generateTrips(tx, schedule, crew), vehicle);
 }
 
-/** Trips with bookings stay as they are; the empty ones are made again on the new terms. */
+/** Trips that have bookings or were changed by hand stay; the rest are made again on the new terms. */
 export async function changeSchedule(
   tx: Tx,
   ownerId: string,
   id: string,
   change: ScheduleChange,
 ): Promise<WeeklySchedule> {
-  const load = async (): Promise<ScheduleRow> =>
-    found(
-      (await schedules.selectSchedules(tx.db, 'id', id)).find((row) => row.ownerId === ownerId),
-    );
-  const crew = await lockCrew(tx, (await load()).vehicleId);
-  const before = await load();
+  const { schedule: before, crew } = await lockOwnSchedule(tx, ownerId, id);
   const offering = await changeOffering(tx, crew.vehicle, before, change);
-  const empty = (await upcomingTrips(tx, before.vehicleId)).filter(
-    (trip) => trip.scheduleId === id && trip.bookedGrams === 0 && trip.departAt > tx.clock.now(),
-  );
-  await saveTrips(tx, empty, { state: 'withdrawn' });
   const after = await schedules.updateSchedule(tx.db, id, {
     ...toOfferingColumns(offering),
     weekdays: inOrder(change.weekdays ?? before.weekdays),
@@ -85,9 +95,20 @@ export async function changeSchedule(
     travelMs: offering.travelMs,
     active: change.active,
   });
+  if (after.active)
+    tellDriver(tx, before.active ? 'schedule_changed' : 'schedule_resumed', after, crew);
+  else if (before.active) tellDriver(tx, 'schedule_paused', before, crew);
   return toSchedule(await generateTrips(tx, after, crew), crew.vehicle);
 }
 
+/** Its trips that have bookings stay. */
+export async function deleteSchedule(tx: Tx, ownerId: string, id: string): Promise<void> {
+  const { schedule, crew } = await lockOwnSchedule(tx, ownerId, id);
+  await withdrawUnwanted(tx, await scheduledTrips(tx, id));
+  await schedules.deleteSchedules(tx.db, 'id', id);
+  if (schedule.active) tellDriver(tx, 'schedule_deleted', schedule, crew);
+}
+
 export function removeSchedulesOf(tx: Tx, vehicleId: string): Promise<void> {
-  return schedules.deleteSchedulesOf(tx.db, vehicleId);
+  return schedules.deleteSchedules(tx.db, 'vehicleId', vehicleId);
 }

@@ -65,8 +65,8 @@ export function selectVehiclesDue(db: Db, now: Date): Promise<{ vehicleId: strin
     .execute();
 }
 
-export async function deleteSchedulesOf(db: Db, vehicleId: string): Promise<void> {
-  await db.deleteFrom('schedules').where('vehicleId', '=', vehicleId).execute();
+export async function deleteSchedules(db: Db, by: 'id' | 'vehicleId', id: string): Promise<void> {
+  await db.deleteFrom('schedules').where(by, '=', id).execute();
 }
 
 export function pageSchedules(

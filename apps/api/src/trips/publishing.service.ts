@@ -2,41 +2,42 @@ import { DAY_MS, indiaDate, LIMITS, toKg } from '@rural-cargo/shared';
 import type { NewTrip, Trip, TripChange } from '@rural-cargo/shared/wire';
 import { randomUUID } from 'node:crypto';
 import { lockCrew, requireReady } from '../fleet/crew.service';
-import { reservedAmong, type Pairing } from '../fleet/reservations.service';
+import { requireFree, type Reservation } from '../fleet/reservations.service';
 import { requireOperator } from '../fleet/vehicles.service';
+import type { EventOf } from '../notifications/telling.service';
 import { shifted } from '../platform/clock';
 import type { Context, Tx } from '../platform/context';
 import { found, Refusal } from '../platform/errors';
-import type { Hours } from '../platform/sql';
 import { changeOffering, makeOffering, toOfferingColumns, type TimedOffering } from './offering';
 import { presentTrip } from './trip-view';
 import {
   hoursOfTrip,
+  isOpenOrFull,
   isTakingLoads,
   lockTrip,
   requireOwnTrip,
   saveTrips,
+  tellOfTrip,
   tripsDuring,
 } from './trips.service';
-import { insertTrips, selectScheduledDates, type NewTripRow } from './trips.sql';
+import { insertTrips, type NewTripRow, type TripRow, type TripUpdate } from './trips.sql';
 
 export function requireNotTooFar(ctx: Context, instant: Date): void {
   if (instant > shifted(ctx.clock.now(), LIMITS.daysAhead * DAY_MS))
     throw new Refusal('time_too_far');
 }
 
+async function overlapsAnotherTrip(ctx: Context, hours: Reservation): Promise<boolean> {
+  const trips = await tripsDuring(ctx, [hours.vehicleId], hours);
+  return trips.some(({ id }) => id !== hours.workId);
+}
+
 /** A trip that is already on the road may be published; one that has arrived may not. */
-async function requireFreeHours(
-  tx: Tx,
-  pairing: Pairing,
-  hours: Hours,
-  tripId: string,
-): Promise<void> {
+async function requireFreeHours(tx: Tx, hours: Reservation): Promise<void> {
   if (hours.to <= tx.clock.now()) throw new Refusal('time_in_past');
   requireNotTooFar(tx, hours.from);
-  const others = await tripsDuring(tx, [pairing.vehicleId], hours);
-  if (others.some(({ id }) => id !== tripId)) throw new Refusal('trip_overlap');
-  if ((await reservedAmong(tx, [pairing], hours)).length > 0) throw new Refusal('vehicle_busy');
+  if (await overlapsAnotherTrip(tx, hours)) throw new Refusal('trip_overlap');
+  await requireFree(tx, hours);
 }
 
 function tripColumns(
@@ -59,9 +60,21 @@ export async function publishTrip(tx: Tx, userId: string, input: NewTrip): Promi
   const offering = await makeOffering(tx, crew.vehicle, input);
   const { id = randomUUID() } = input;
   const columns = tripColumns(offering, crew.driver.user.id, new Date(input.departAt));
-  await requireFreeHours(tx, columns, hoursOfTrip(columns), id);
-  const [trip] = await insertTrips(tx.db, [{ id, ...columns }]);
-  return presentTrip(tx, found(trip));
+  await requireFreeHours(tx, hoursOfTrip({ id, ...columns }));
+  const trip = found((await insertTrips(tx.db, [{ id, ...columns }]))[0]);
+  tellOfTrip(tx, 'trip_published', trip);
+  return presentTrip(tx, trip);
+}
+
+async function changeByHand(
+  tx: Tx,
+  trip: TripRow,
+  change: TripUpdate,
+  event: EventOf<'trip'>,
+): Promise<TripRow> {
+  const saved = found((await saveTrips(tx, [trip], { ...change, changedByHand: true }))[0]);
+  tellOfTrip(tx, event, saved);
+  return saved;
 }
 
 export async function changeTrip(
@@ -82,20 +95,34 @@ export async function changeTrip(
   if (offering.capacityGrams < trip.bookedGrams) {
     throw new Refusal('capacity_below_booked', { params: { bookedKg: toKg(trip.bookedGrams) } });
   }
-  if (moved) await requireFreeHours(tx, trip, hoursOfTrip(columns), id);
-  const [saved] = await saveTrips(tx, [trip], columns);
-  return presentTrip(tx, found(saved));
+  if (moved) await requireFreeHours(tx, hoursOfTrip({ id, ...columns }));
+  return presentTrip(
+    tx,
+    await changeByHand(tx, trip, columns, moved ? 'trip_moved' : 'trip_changed'),
+  );
 }
 
 export async function closeTrip(tx: Tx, userId: string, id: string): Promise<Trip> {
   const trip = requireOwnTrip((await lockTrip(tx, id)).trip, userId);
-  const [closed] = await saveTrips(tx, trip.state === 'open' ? [trip] : [], { state: 'closed' });
-  return presentTrip(tx, closed ?? trip);
+  if (trip.state !== 'open') return presentTrip(tx, trip);
+  return presentTrip(tx, await changeByHand(tx, trip, { state: 'closed' }, 'trip_stopped'));
 }
 
-/** The dates on which a schedule already has a trip, or had one cancelled by hand. */
-export async function datesTaken(ctx: Context, scheduleId: string): Promise<Set<string | null>> {
-  return new Set(await selectScheduledDates(ctx.db, scheduleId, indiaDate(ctx.clock.now())));
+/** The caller holds the lock of the trip's driver. */
+export async function pauseForBreakdown(tx: Tx, trip: TripRow): Promise<void> {
+  if (isOpenOrFull(tx, trip)) await changeByHand(tx, trip, { brokeDown: true }, 'trip_broke_down');
+  else await saveTrips(tx, [trip], { brokeDown: true });
+}
+
+/** Puts a closed trip, or one that broke down, back on sale. Only the owner says that it is mended. */
+export async function resumeTrip(tx: Tx, userId: string, id: string): Promise<Trip> {
+  const trip = requireOwnTrip((await lockTrip(tx, id)).trip, userId);
+  if (!isOpenOrFull(tx, trip)) throw new Refusal('trip_closed');
+  if (trip.brokeDown && trip.ownerId !== userId) throw new Refusal('not_allowed');
+  if (trip.state === 'open' && !trip.brokeDown) return presentTrip(tx, trip);
+  if (await overlapsAnotherTrip(tx, hoursOfTrip(trip))) throw new Refusal('trip_overlap');
+  const change = { state: 'open', brokeDown: false } as const;
+  return presentTrip(tx, await changeByHand(tx, trip, change, 'trip_resumed'));
 }
 
 /** False if the vehicle has another trip in those hours. The caller holds the vehicle's lock. */
@@ -105,10 +132,23 @@ export async function addScheduledTrip(
   driverId: string,
   departAt: Date,
 ): Promise<boolean> {
-  const columns = tripColumns(schedule, driverId, departAt);
-  const others = await tripsDuring(tx, [schedule.vehicleId], hoursOfTrip(columns));
-  if (others.length > 0) return false;
-  const origin = { scheduleId: schedule.id, scheduleDate: indiaDate(departAt) };
-  await insertTrips(tx.db, [{ id: randomUUID(), ...columns, ...origin }]);
+  const trip = { id: randomUUID(), ...tripColumns(schedule, driverId, departAt) };
+  if (await overlapsAnotherTrip(tx, hoursOfTrip(trip))) return false;
+  await insertTrips(tx.db, [
+    { ...trip, scheduleId: schedule.id, scheduleDate: indiaDate(departAt) },
+  ]);
+  return true;
+}
+
+/** The same, for a date whose trip was changed by hand before its schedule took it down. */
+export async function restoreScheduledTrip(
+  tx: Tx,
+  trip: TripRow,
+  driverId: string,
+  vehicleGrams: number,
+): Promise<boolean> {
+  if (await overlapsAnotherTrip(tx, hoursOfTrip(trip))) return false;
+  const capacityGrams = Math.min(trip.capacityGrams, vehicleGrams);
+  await saveTrips(tx, [trip], { state: 'open', driverId, capacityGrams });
   return true;
 }

@@ -3,6 +3,7 @@ import type { Page, Trip, TripListQuery } from '@rural-cargo/shared/wire';
 import { usersById } from '../auth/users.service';
 import { obstacleTo } from '../fleet/crew.service';
 import { driversById } from '../fleet/drivers.service';
+import { areBusy } from '../fleet/reservations.service';
 import { vehiclesById } from '../fleet/vehicles.service';
 import type { Context } from '../platform/context';
 import { found } from '../platform/errors';
@@ -10,11 +11,13 @@ import { mapPage } from '../platform/paging';
 import { follow } from '../platform/rows';
 import { polylineOf } from '../roads/roads.service';
 import { presentOffering } from './offering';
-import { freeGrams, tripStatus } from './trips.service';
+import { freeGrams, hoursOfTrip, isOpenOrFull, tripStatus } from './trips.service';
 import { pageTrips, type TripRow } from './trips.sql';
 
 export async function presentTrips(ctx: Context, rows: TripRow[]): Promise<Trip[]> {
-  const [vehicles, drivers, users] = await Promise.all([
+  const unfinished = rows.filter((row) => isOpenOrFull(ctx, row));
+  const [busy, vehicles, drivers, users] = await Promise.all([
+    areBusy(ctx, unfinished.map(hoursOfTrip)),
     vehiclesById(
       ctx,
       rows.map(({ vehicleId }) => vehicleId),
@@ -29,14 +32,16 @@ export async function presentTrips(ctx: Context, rows: TripRow[]): Promise<Trip[
     ),
   ]);
   const pausedBy = (row: TripRow): Trip['pausedBy'] => {
-    if (tripStatus(ctx, row) !== 'open') return undefined;
+    if (!unfinished.includes(row)) return undefined;
+    if (row.brokeDown) return 'breakdown';
+    if (row.state === 'closed') return 'loads_stopped';
     const driver = { user: follow(users, row.driverId), profile: follow(drivers, row.driverId) };
     const crew = {
       vehicle: follow(vehicles, row.vehicleId),
       owner: follow(users, row.ownerId),
       driver,
     };
-    return obstacleTo(ctx, crew) ?? undefined;
+    return obstacleTo(ctx, crew) ?? (busy[unfinished.indexOf(row)] ? 'vehicle_busy' : undefined);
   };
   return rows.map((row) => ({
     id: row.id,

@@ -1,29 +1,48 @@
-import type { TripStatus } from '@rural-cargo/shared';
+import { dayAndMonth, indiaDate, indiaTime, type TripStatus } from '@rural-cargo/shared';
 import { lockCrew, type Crew } from '../fleet/crew.service';
-import { reservedAmong, type Pairing } from '../fleet/reservations.service';
+import { freeReservation, reserve, type Reservation } from '../fleet/reservations.service';
+import { tell, type EventOf } from '../notifications/telling.service';
 import type { Context, Tx } from '../platform/context';
 import { found } from '../platform/errors';
 import type { Hours } from '../platform/sql';
 import * as trips from './trips.sql';
 import type { TripRow, TripUpdate } from './trips.sql';
 
-export const hoursOfTrip = (trip: Pick<TripRow, 'departAt' | 'arriveAt'>): Hours => ({
-  from: trip.departAt,
-  to: trip.arriveAt,
-});
+export type { TripRow };
+
+export function hoursOfTrip(
+  trip: Pick<TripRow, 'id' | 'vehicleId' | 'driverId' | 'departAt' | 'arriveAt'>,
+): Reservation {
+  const { id: workId, vehicleId, driverId, departAt: from, arriveAt: to } = trip;
+  return { workId, vehicleId, driverId, from, to };
+}
 
 export const freeGrams = (trip: TripRow): number => trip.capacityGrams - trip.bookedGrams;
 
+/** Closing a trip says that it has left only once its time has come, or its loads are delivered. */
+function hasLeft(ctx: Context, trip: TripRow): boolean {
+  if (trip.state !== 'closed') return ctx.clock.now() >= trip.arriveAt;
+  return ctx.clock.now() >= trip.departAt || (trip.bookedGrams > 0 && trip.liveBookings === 0);
+}
+
 export function tripStatus(ctx: Context, trip: TripRow): TripStatus {
   if (trip.state === 'cancelled' || trip.state === 'withdrawn') return 'cancelled';
-  if (trip.state === 'closed' || ctx.clock.now() >= trip.arriveAt) {
-    return trip.liveBookings > 0 ? 'departed' : 'completed';
-  }
+  if (hasLeft(ctx, trip)) return trip.liveBookings > 0 ? 'departed' : 'completed';
   return freeGrams(trip) > 0 ? 'open' : 'full';
 }
 
-export function isTakingLoads(ctx: Context, trip: TripRow): boolean {
+/** It may still be paused. */
+export function isOpenOrFull(ctx: Context, trip: TripRow): boolean {
   return ['open', 'full'].includes(tripStatus(ctx, trip));
+}
+
+export function isTakingLoads(ctx: Context, trip: TripRow): boolean {
+  return trip.state === 'open' && isOpenOrFull(ctx, trip);
+}
+
+export function tellOfTrip(tx: Tx, event: EventOf<'trip'>, trip: TripRow): void {
+  const subject = `${dayAndMonth(indiaDate(trip.departAt))} ${indiaTime(trip.departAt)}`;
+  tell(tx, event, { driver: trip.driverId, owner: trip.ownerId }, { subject, tripId: trip.id });
 }
 
 export async function getTrip(ctx: Context, id: string): Promise<TripRow> {
@@ -55,20 +74,26 @@ export function saveTrips(tx: Tx, rows: TripRow[], change: TripUpdate): Promise<
   );
 }
 
-export function changeLoad(tx: Tx, tripId: string, grams: number, bookings: 1 | -1): Promise<void> {
-  return trips.addToLoad(tx.db, tripId, grams, bookings);
+export function scheduledTrips(ctx: Context, scheduleId: string): Promise<TripRow[]> {
+  return trips.selectScheduled(ctx.db, scheduleId, ctx.clock.now());
 }
 
-/** Gives a test of whether a fixed hire or a booked trip holds a vehicle or its driver then. */
-export async function busyTest(
-  ctx: Context,
-  among: Pairing[],
-  hours: Hours,
-): Promise<(pairing: Pairing) => boolean> {
-  const held = [
-    ...(await reservedAmong(ctx, among, hours)),
-    ...(await trips.selectLoaded(ctx.db, among, hours)),
-  ];
-  const ids = new Set(held.flatMap(({ vehicleId, driverId }) => [vehicleId, driverId]));
-  return ({ vehicleId, driverId }) => ids.has(vehicleId) || ids.has(driverId);
+/** Reserves the hours, which takes the vehicle's and the driver's other trips off sale for them. */
+export async function holdHours(tx: Tx, work: Reservation): Promise<void> {
+  await reserve(tx, work);
+  for (const trip of await trips.selectOpenDuring(tx.db, work, tx.clock.now())) {
+    if (trip.id !== work.workId) tellOfTrip(tx, 'trip_blocked', trip);
+  }
+}
+
+export async function addLoad(tx: Tx, tripId: string, grams: number): Promise<TripRow> {
+  const trip = found((await trips.addToLoad(tx.db, tripId, grams, 1))[0]);
+  if (trip.liveBookings === 1) await holdHours(tx, hoursOfTrip(trip));
+  return trip;
+}
+
+export async function endLoad(tx: Tx, tripId: string, freedGrams: number): Promise<TripRow> {
+  const trip = found((await trips.addToLoad(tx.db, tripId, -freedGrams, -1))[0]);
+  if (trip.liveBookings === 0) await freeReservation(tx, tripId);
+  return trip;
 }

@@ -1,3 +1,4 @@
+import { indiaDate } from '@rural-cargo/shared';
 import type { Page, TripListQuery } from '@rural-cargo/shared/wire';
 import {
   sql,
@@ -24,8 +25,13 @@ interface TripsTable extends OfferingColumns {
   liveBookings: Generated<number>;
   /** A `withdrawn` trip was empty and taken back by its schedule, which may make that date again. */
   state: Generated<'open' | 'closed' | 'cancelled' | 'withdrawn'>;
+  /** Off sale until its owner resumes it. */
+  brokeDown: Generated<boolean>;
   scheduleId: string | null;
+  /** Stays when the schedule is deleted. */
   scheduleDate: string | null;
+  /** An edit of its schedule leaves it as it is. */
+  changedByHand: Generated<boolean>;
 }
 
 declare module '../platform/database' {
@@ -38,11 +44,12 @@ export type TripRow = Selectable<TripsTable>;
 export type NewTripRow = Insertable<TripsTable>;
 export type TripUpdate = UpdateObject<Tables, 'trips'>;
 
-/** A trip that was closed while empty has ended, so its hours are free again. */
+/** A trip that was closed while empty leaves its hours free. */
 const RUNS = sql<boolean>`(state in ('open', 'closed') and (state = 'open' or booked_grams > 0))`;
 
 function isUpcoming(now: Date): RawBuilder<boolean> {
-  return sql`(live_bookings > 0 or (state = 'open' and arrive_at > ${now}))`;
+  return sql`(live_bookings > 0 or (state = 'open' and arrive_at > ${now})
+    or (state = 'closed' and booked_grams = 0 and depart_at > ${now}))`;
 }
 
 function overlaps({ from, to }: Hours): RawBuilder<boolean> {
@@ -72,13 +79,8 @@ export async function updateTrips(db: Db, ids: string[], change: TripUpdate): Pr
   return db.updateTable('trips').set(change).where('id', '=', anyOf(ids)).returningAll().execute();
 }
 
-export async function addToLoad(
-  db: Db,
-  id: string,
-  grams: number,
-  bookings: number,
-): Promise<void> {
-  await updateTrips(db, [id], {
+export function addToLoad(db: Db, id: string, grams: number, bookings: number): Promise<TripRow[]> {
+  return updateTrips(db, [id], {
     bookedGrams: sql`booked_grams + ${grams}`,
     liveBookings: sql`live_bookings + ${bookings}`,
   });
@@ -104,32 +106,27 @@ export function selectUpcoming(db: Db, vehicleId: string, now: Date): Promise<Tr
     .execute();
 }
 
-export function selectLoaded(db: Db, among: Pairing[], hours: Hours): Promise<Pairing[]> {
-  const vehicleIds = anyOf(among.map(({ vehicleId }) => vehicleId));
-  const driverIds = anyOf(among.map(({ driverId }) => driverId));
+/** The open trips of this vehicle, or of this driver, in those hours. */
+export function selectOpenDuring(db: Db, work: Pairing & Hours, now: Date): Promise<TripRow[]> {
+  const { vehicleId, driverId } = work;
   return db
     .selectFrom('trips')
-    .select(['vehicleId', 'driverId'])
-    .where(
-      sql<boolean>`live_bookings > 0 and (vehicle_id = ${vehicleIds} or driver_id = ${driverIds})`,
-    )
-    .where(overlaps(hours))
+    .selectAll()
+    .where((where) => where.or({ vehicleId, driverId }))
+    .where(sql<boolean>`state = 'open' and arrive_at > ${now}`)
+    .where(overlaps(work))
     .execute();
 }
 
-export async function selectScheduledDates(
-  db: Db,
-  scheduleId: string,
-  from: string,
-): Promise<(string | null)[]> {
-  const rows = await db
+/** Of the withdrawn ones, only those that were changed by hand are ever needed again. */
+export function selectScheduled(db: Db, scheduleId: string, now: Date): Promise<TripRow[]> {
+  return db
     .selectFrom('trips')
-    .select('scheduleDate')
+    .selectAll()
     .where('scheduleId', '=', scheduleId)
-    .where('scheduleDate', '>=', from)
-    .where(sql<boolean>`state <> 'withdrawn'`)
+    .where((where) => where('scheduleDate', '>=', indiaDate(now)).or('departAt', '>', now))
+    .where(sql<boolean>`(state <> 'withdrawn' or changed_by_hand)`)
     .execute();
-  return rows.map(({ scheduleDate }) => scheduleDate);
 }
 
 export function pageTrips(

@@ -11,6 +11,7 @@ import type { Db } from '../../src/platform/database';
 interface Facts {
   id: string;
   state: string;
+  brokeDown: boolean;
   departAt: Date;
   arriveAt: Date;
   freeGrams: number;
@@ -34,12 +35,12 @@ const dateInIndia = (instant: Date | number) =>
 /** Every trip, or all that are on the road near a date, from the tables and not from the view. */
 export async function readTrips(db: Db, near?: string) {
   const { rows } = await sql<Facts>`
-    select t.id, state, depart_at, arrive_at, t.capacity_grams - booked_grams as free_grams,
+    select t.id, state, broke_down, depart_at, arrive_at, t.capacity_grams - booked_grams as free_grams,
       t.paise_per_kg, route_id, polyline, length_metres, type, active, t.driver_id, v.driver_id as assigned_id,
       free_bookings_used, subscription_until,
       num_nonnulls(a.suspended_at, a.deletion_requested_at, b.suspended_at, b.deletion_requested_at) as bars,
       (select json_agg(array[lower(hours), upper(hours)]) from reservations
-        where vehicle_id = t.vehicle_id or driver_id = t.driver_id) as held
+        where work_id <> t.id and (vehicle_id = t.vehicle_id or driver_id = t.driver_id)) as held
     from trips t, routes r, vehicles v, drivers d, users a, users b
     where (r.id, v.id, d.id, a.id, b.id) = (route_id, vehicle_id, t.driver_id, t.driver_id, t.owner_id)
       and ${near ? sql`(depart_at, arrive_at) overlaps (${near}::date - interval '6 hours', interval '25 hours')` : sql`true`}
@@ -53,7 +54,14 @@ function takesLoads(trip: Facts, now: Date) {
     ([from, until]) => new Date(from) < trip.arriveAt && trip.departAt < new Date(until),
   );
   const crewed = trip.active && trip.assignedId === trip.driverId && trip.bars === 0;
-  return trip.state === 'open' && now < trip.arriveAt && crewed && !blocked && !reserved;
+  return (
+    trip.state === 'open' &&
+    !trip.brokeDown &&
+    now < trip.arriveAt &&
+    crewed &&
+    !blocked &&
+    !reserved
+  );
 }
 
 /** Every match, with no paging. */

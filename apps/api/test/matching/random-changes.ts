@@ -51,6 +51,7 @@ export function randomDistrict(seed: number) {
     (ctx, { id }) => update(ctx, 'trips', id, { bookedGrams: below(6) * 100_000 }),
     (ctx, { id }) => update(ctx, 'trips', id, { paisePerKg: 100 + below(300) }),
     (ctx, { id }) => update(ctx, 'trips', id, { state: rarely('cancelled', 'open') }),
+    (ctx, { id }) => update(ctx, 'trips', id, { brokeDown: rarely(true, false) }),
     async (ctx, { id }) =>
       update(ctx, 'trips', id, await journeyColumns(ctx, pick(roads), departure())),
     (ctx, { id }) => sql`delete from trips where id = ${id}`.execute(ctx.db),

@@ -95,17 +95,17 @@ export async function reserve(
   from: Date,
   until: Date,
 ) {
-  const bookingId = randomUUID();
+  const workId = randomUUID();
   const hours = `[${from.toISOString()},${until.toISOString()})`;
   await insert(ctx, 'reservations', {
-    bookingId,
+    workId,
     vehicleId: who.vehicleId,
     driverId: who.driverId,
     hours,
   });
-  return bookingId;
+  return workId;
 }
 
-export async function unreserve({ db }: Context, bookingId: string) {
-  await sql`delete from reservations where booking_id = ${bookingId}`.execute(db);
+export async function unreserve({ db }: Context, workId: string) {
+  await sql`delete from reservations where work_id = ${workId}`.execute(db);
 }

@@ -54,7 +54,7 @@ export async function write<Result>(
   request: WriteRequest,
   work: (tx: Tx) => Promise<Result>,
 ): Promise<Result> {
-  const { ctx } = request.server;
+  const ctx = { ...request.server.ctx, actorId: request.userId };
   const key = request.headers[HEADERS.idempotencyKey];
   if (typeof key !== 'string') return transact(ctx, work);
   const fingerprint = createHash('sha256')

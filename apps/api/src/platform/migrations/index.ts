@@ -10,6 +10,8 @@ import { invoices } from './08-invoices';
 import { notifications } from './09-notifications';
 import { matching } from './06-matching';
 import { places } from './07-places';
+import { heldHours } from './10-held-hours';
+import { outcomes } from './11-outcomes';
 
 /** Each is a list of single statements in PostgreSQL 15's SQL. A released one never changes. */
 const MIGRATIONS: Record<string, string[]> = {
@@ -22,6 +24,8 @@ const MIGRATIONS: Record<string, string[]> = {
   '07-places': places,
   '08-invoices': invoices,
   '09-notifications': notifications,
+  '10-held-hours': heldHours,
+  '11-outcomes': outcomes,
 };
 
 export async function migrate(db: Db): Promise<void> {

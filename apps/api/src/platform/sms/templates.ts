@@ -3,7 +3,7 @@ import type { Sms } from './gateway';
 
 /**
  * Every text that can go by SMS. Carriers pass only what was registered with them word for word, so
- * an operator must register a changed text again. `{}` is the booking's reference, or the code.
+ * an operator must register a changed text again. `{}` is a reference, a code, a plate or a date.
  */
 export const SMS_TEXTS = {
   sign_in_code: {
@@ -90,6 +90,76 @@ export const SMS_TEXTS = {
     en: 'Booking {} is now your job.',
     hi: 'बुकिंग {} अब आपके पास है।',
     mr: 'बुकिंग {} आता तुमच्याकडे आहे.',
+  },
+  job_handed_away: {
+    en: 'Booking {} has gone to another driver.',
+    hi: 'बुकिंग {} अब दूसरे ड्राइवर के पास है।',
+    mr: 'बुकिंग {} आता दुसऱ्या ड्रायव्हरकडे आहे.',
+  },
+  vehicle_changed: {
+    en: 'Booking {}: the vehicle or its number has changed. Check it in the app.',
+    hi: 'बुकिंग {}: गाड़ी या नंबर बदला। ऐप में देखें।',
+    mr: 'बुकिंग {}: गाडी किंवा नंबर बदलला. ॲप पहा.',
+  },
+  vehicle_broke_down: {
+    en: 'Booking {}: the vehicle has broken down. Call the driver.',
+    hi: 'बुकिंग {}: गाड़ी खराब। ड्राइवर को फ़ोन करें।',
+    mr: 'बुकिंग {}: गाडी बिघडली. ड्रायव्हरला फोन करा.',
+  },
+  offers_gone: {
+    en: 'Request {} has no offer left. Ask the drivers again.',
+    hi: 'बुकिंग {}: कोई भाव नहीं बचा। फिर से पूछें।',
+    mr: 'बुकिंग {}: एकही भाव उरला नाही. पुन्हा विचारा.',
+  },
+  direct_unanswered: {
+    en: 'Request {}: no answer yet. The driver can still accept. Ask others, or cancel it.',
+    hi: 'बुकिंग {}: जवाब नहीं आया। ड्राइवर अब भी हाँ कह सकता है। औरों से पूछें या रद्द करें।',
+    mr: 'बुकिंग {}: उत्तर आले नाही. ड्रायव्हर अजूनही होकार देऊ शकतो. इतरांना विचारा किंवा रद्द करा.',
+  },
+  request_expired: {
+    en: 'Request {} has expired with no vehicle confirmed.',
+    hi: 'बुकिंग {}: समय निकल गया। गाड़ी नहीं मिली।',
+    mr: 'बुकिंग {}: वेळ संपली. गाडी मिळाली नाही.',
+  },
+  trip_awaits_resuming: {
+    en: 'Your trip of {} is paused after a breakdown. Resume it in the app.',
+    hi: '{} का फेरा गाड़ी खराब होने से रुका है। ऐप में फिर चालू करें।',
+    mr: '{} ची फेरी गाडी बिघडल्याने थांबली आहे. ॲपमध्ये पुन्हा सुरू करा.',
+  },
+  vehicle_invitation: {
+    en: 'An owner has asked you to drive vehicle {}. Answer in the app.',
+    hi: 'एक मालिक ने आपको गाड़ी {} चलाने को बुलाया है। ऐप में जवाब दें।',
+    mr: 'एका मालकाने तुम्हाला गाडी {} चालवायला बोलावले आहे. ॲपमध्ये उत्तर द्या.',
+  },
+  invitation_declined: {
+    en: 'The driver said no to driving your vehicle {}. Choose another driver.',
+    hi: 'ड्राइवर ने आपकी गाड़ी {} चलाने से मना किया। दूसरा ड्राइवर चुनें।',
+    mr: 'ड्रायव्हरने तुमची गाडी {} चालवायला नकार दिला. दुसरा ड्रायव्हर निवडा.',
+  },
+  driver_left: {
+    en: 'The driver has left your vehicle {}. Choose another driver.',
+    hi: 'ड्राइवर ने आपकी गाड़ी {} छोड़ दी। दूसरा ड्राइवर चुनें।',
+    mr: 'ड्रायव्हरने तुमची गाडी {} सोडली. दुसरा ड्रायव्हर निवडा.',
+  },
+  allowance_used_up: {
+    en: 'Your 100 free bookings are used up. Choose a plan to take new work.',
+    hi: 'आपकी 100 मुफ़्त बुकिंग पूरी हो गईं। नया काम लेने के लिए प्लान चुनें।',
+    mr: 'तुमच्या 100 मोफत बुकिंग संपल्या. नवे काम घेण्यासाठी प्लॅन निवडा.',
+  },
+  plan_activated: {
+    en: 'Your plan is active. You can take new work.',
+    hi: 'आपका प्लान चालू हो गया। आप नया काम ले सकते हैं।',
+    mr: 'तुमचा प्लॅन सुरू झाला. तुम्ही नवे काम घेऊ शकता.',
+  },
+  plan_ending: {
+    en: 'Your plan ends on {}. Ask for a new one in the app.',
+    hi: 'आपका प्लान {} तक है। ऐप में नया प्लान मांगें।',
+    mr: 'तुमचा प्लॅन {} पर्यंत आहे. ॲपमध्ये नवा मागा.',
+  },
+  plan_ended: {
+    en: 'Your plan has ended. Ask for a new one in the app.',
+    hi: 'आपका प्लान खत्म हो गया। ऐप में नया प्लान मांगें।',
+    mr: 'तुमचा प्लॅन संपला. ॲपमध्ये नवा प्लॅन मागा.',
   },
 } satisfies Record<string, Record<Language, string>>;
 
