@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, expect, test, vi } from 'vitest';
-import { queueMessages, type Messages } from '../src/notifications/notifications.service';
+import { tell, type EventOf } from '../src/notifications/telling.service';
 import { transact } from '../src/platform/context';
 import { SmsRefused, type Sms } from '../src/platform/sms/gateway';
 import { connect, type Person } from './support/client';
@@ -20,9 +20,11 @@ const server = await serverForFile({
 });
 beforeEach(() => void (answer = async () => undefined));
 
-const booking = { id: randomUUID(), ref: 100042 };
-const queue = (messages: Messages) =>
-  transact(server.ctx, async (tx) => queueMessages(tx, { booking, ...messages }));
+const about = { bookingId: randomUUID(), subject: '100042' };
+const queue = (event: EventOf<'booking'>, to: string[], smsTo?: string[]) =>
+  transact(server.ctx, async (tx) =>
+    tell(tx, event, { customer: to, driver: to }, { ...about, smsTo }),
+  );
 const textsTo = (person: Person) =>
   taken.filter(({ to }) => to === person.phone).map(({ text }) => text);
 const inbox = async (person: Person, channel?: string) =>
@@ -34,7 +36,7 @@ const smsIs = (person: Person, status: string) =>
 test("a stage goes by push and SMS in the reader's language", async () => {
   const farmer = await server.signIn({ language: 'mr' });
   const { events, socket } = await connect(farmer);
-  await queue({ kind: 'picked_up', to: [farmer.id, farmer.id] });
+  await queue('picked_up', [farmer.id, farmer.id]);
   await smsIs(farmer, 'sent');
   const text = 'बुकिंग 100042: माल गाडीत भरला.';
   expect(taken).toContainEqual({
@@ -43,7 +45,7 @@ test("a stage goes by push and SMS in the reader's language", async () => {
     text: `${text} -Rural Cargo`,
   });
   const pushes = await inbox(farmer, 'push');
-  expect(pushes).toMatchObject([{ text, bookingId: booking.id, status: 'sent', read: false }]);
+  expect(pushes).toMatchObject([{ text, bookingId: about.bookingId, status: 'sent', read: false }]);
   await soon(() => expect(events('notification:new')).toEqual(pushes));
   socket.close();
 });
@@ -53,7 +55,7 @@ test("one write's messages reach a person in the order that they were queued", a
   const refs = [100005, 100001, 100004, 100002, 100003];
   await transact(server.ctx, async (tx) => {
     for (const ref of refs)
-      queueMessages(tx, { kind: 'arrived', to: [farmer.id], booking: { ...booking, ref } });
+      tell(tx, 'arrived', { customer: farmer.id }, { ...about, subject: String(ref) });
   });
   const inOrder = refs.map((ref) => expect.stringContaining(String(ref)));
   await soon(() => expect(textsTo(farmer)).toEqual(inOrder));
@@ -64,11 +66,11 @@ test("one write's messages reach a person in the order that they were queued", a
 test('a change that is rolled back sends nothing', async () => {
   const farmer = await server.signIn();
   const failing = transact(server.ctx, async (tx) => {
-    queueMessages(tx, { kind: 'confirmed', to: [farmer.id], booking });
+    tell(tx, 'load_booked', { customer: farmer.id }, about);
     throw new Error('rolled back');
   });
   await expect(failing).rejects.toThrow('rolled back');
-  await queue({ kind: 'cancelled', to: [farmer.id] });
+  await queue('cancelled', [farmer.id]);
   await smsIs(farmer, 'sent');
   expect(textsTo(farmer)).toEqual(['Booking 100042 is cancelled. -Rural Cargo']);
   expect(await inbox(farmer, 'push')).toHaveLength(1);
@@ -79,9 +81,9 @@ test('preferences and smsTo hold back extra SMS, but never a push or a stage', a
   await muted.patch('/me', {
     preferences: { requestSms: false, bookingSms: false, offerSms: false },
   });
-  await queue({ kind: 'new_request', to: [near.id, far.id, muted.id], smsTo: [near.id, muted.id] });
-  await queue({ kind: 'offer_lost', to: [near.id] });
-  await queue({ kind: 'arrived', to: [muted.id] });
+  await queue('request_broadcast', [near.id, far.id, muted.id], [near.id, muted.id]);
+  await queue('offer_lost', [near.id]);
+  await queue('arrived', [muted.id]);
   await smsIs(near, 'sent');
   await smsIs(muted, 'sent');
   expect(textsTo(near)).toEqual([expect.stringContaining('New request')]);
@@ -96,9 +98,9 @@ test('a gateway that hangs holds up no push', async () => {
   let release!: () => void;
   const hang = new Promise<void>((resolve) => (release = resolve));
   answer = vi.fn(() => hang);
-  await queue({ kind: 'confirmed', to: [farmer.id] });
+  await queue('load_booked', [farmer.id]);
   await soon(() => expect(answer).toHaveBeenCalled());
-  await queue({ kind: 'picked_up', to: [farmer.id] });
+  await queue('picked_up', [farmer.id]);
   await soon(() => expect(events('notification:new')).toHaveLength(2));
   expect(await inbox(farmer, 'sms')).toEqual([]);
   release();
@@ -110,7 +112,7 @@ test('an SMS that fails is marked so, and only it is sent again, after a restart
   const [first, second] = [await server.signIn(), await server.signIn()];
   let calls = 0;
   answer = async () => void (calls++ > 0 && (await Promise.reject(new Error('No signal'))));
-  await queue({ kind: 'new_request', to: [first.id, second.id] });
+  await queue('request_broadcast', [first.id, second.id]);
   const statuses = async () =>
     [...(await inbox(first, 'sms')), ...(await inbox(second, 'sms'))].map((row) => row.status);
   await soon(async () => expect((await statuses()).sort()).toEqual(['failed', 'sent']));
@@ -125,7 +127,7 @@ test('an SMS that fails is marked so, and only it is sent again, after a restart
 test('an SMS that the gateway refuses for good is not tried again', async () => {
   const farmer = await server.signIn();
   answer = () => Promise.reject(new SmsRefused('Barred number'));
-  await queue({ kind: 'delivered', to: [farmer.id] });
+  await queue('delivered', [farmer.id]);
   await smsIs(farmer, 'failed');
   const [{ id }] = await inbox(farmer, 'sms');
   const jobs = () => server.ctx.jobs.findJobs('send-sms', { data: { ids: [id] } });
@@ -136,11 +138,11 @@ test('an SMS that the gateway refuses for good is not tried again', async () => 
 test('messages keep their order when the clock stands still or steps back', async () => {
   const farmer = await server.signIn();
   server.clock.set(new Date());
-  for (const kind of ['confirmed', 'picked_up', 'in_transit', 'arrived'] as const) {
-    await queue({ kind, to: [farmer.id] });
+  for (const event of ['load_booked', 'picked_up', 'in_transit', 'arrived'] as const) {
+    await queue(event, [farmer.id]);
   }
   server.clock.advance(-5000);
-  await queue({ kind: 'delivered', to: [farmer.id] });
+  await queue('delivered', [farmer.id]);
   const order = ['confirmed', 'picked up', 'on the way', 'arrived', 'delivered'].map((words) =>
     expect.stringContaining(words),
   );
@@ -151,12 +153,12 @@ test('messages keep their order when the clock stands still or steps back', asyn
 
 test('the inbox pages, and marks as read only what its reader has seen', async () => {
   const [driver, other] = [await server.signIn(), await server.signIn()];
-  for (let n = 0; n < 23; n++) await queue({ kind: 'offer_lost', to: [driver.id, other.id] });
+  for (let n = 0; n < 23; n++) await queue('offer_lost', [driver.id, other.id]);
   const first = await driver.get('/notifications');
   expect(first.unread).toBe(23);
   const second = await driver.get('/notifications', { cursor: first.nextCursor });
   expect([first.items.length, second.items.length, second.nextCursor]).toEqual([20, 3, null]);
-  await queue({ kind: 'offer_lost', to: [driver.id] });
+  await queue('offer_lost', [driver.id]);
   await driver.post('/notifications/read', { upTo: first.items[0].sentAt });
   expect((await driver.get('/notifications')).unread).toBe(1);
   expect((await other.get('/notifications')).unread).toBe(23);

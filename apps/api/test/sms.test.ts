@@ -37,9 +37,16 @@ function dltSettings(idOf: (index: number) => string) {
   return { DLT_ENTITY_ID: '1101', DLT_TEMPLATES_FILE };
 }
 
+/** These name a plate or a departure, which is longer than a reference, a code or a date. */
+const LONG_VARIABLE =
+  /^(vehicle_invitation|invitation_declined|driver_left|trip_awaits_resuming)\./;
+
 test.each(dltTemplates())('$template fits one part', ({ template, text }) => {
   expect(text.split('{#var#}')).toHaveLength(2);
-  const filled = text.replace('{#var#}', '12345678');
+  const filled = text.replace(
+    '{#var#}',
+    LONG_VARIABLE.test(template) ? 'MH 15 ABC 1234' : '12345678',
+  );
   if (template.endsWith('.en')) expect(filled).toMatch(/^[\w .:,-]{1,160}$/);
   else expect(filled.length).toBeLessThanOrEqual(70);
 });

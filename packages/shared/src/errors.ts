@@ -51,6 +51,7 @@ export const ERRORS = {
   wrong_direction: [409, 'The vehicle is travelling the other way.'],
   vehicle_passed: [409, 'The vehicle has already passed the pickup.'],
   price_changed: [409, 'The price has changed.'],
+  time_changed: [409, 'The vehicle now passes at another time.'],
 
   too_many_open_requests: [409, 'You have too many open requests.'],
   too_many_direct_requests: [409, 'You have sent too many direct requests today.'],

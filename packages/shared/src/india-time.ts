@@ -36,7 +36,7 @@ export function addIndiaDays(date: string, days: number): string {
   return indiaDate(indiaInstant(date).getTime() + days * DAY_MS);
 }
 
-/** A YYYY-MM-DD date as DD/MM, which reads the same in every language. */
-export function dayAndMonth(date: string): string {
-  return `${date.slice(8)}/${date.slice(5, 7)}`;
+/** A YYYY-MM-DD date as DD/MM/YY, which reads the same in every language. */
+export function shortDate(date: string): string {
+  return date.slice(2).split('-').reverse().join('/');
 }

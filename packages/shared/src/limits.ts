@@ -44,6 +44,8 @@ export const SHARED_HIRE = {
   corridorKm: 10,
   backtrackKm: 2,
   lateGraceMs: 30 * MINUTE_MS,
+  /** A pickup time that has moved by more since it was seen must be agreed to again. */
+  pickupShiftMs: 15 * MINUTE_MS,
   scheduleAheadMs: 14 * DAY_MS,
 } as const;
 

@@ -1,5 +1,11 @@
 import { BOOKING_STATUSES, isLive, toKg, toRupees } from '@rural-cargo/shared';
-import type { Booking, Position, StageEvent } from '@rural-cargo/shared/wire';
+import type {
+  Booking,
+  BookingListQuery,
+  BookingPage,
+  Position,
+  StageEvent,
+} from '@rural-cargo/shared/wire';
 import { invoicesOf } from '../billing/billing.service';
 import { loadDirectory } from '../fleet/directory.service';
 import { positionsOf, type PositionRow } from '../fleet/drivers.service';
@@ -8,6 +14,7 @@ import type { Context } from '../platform/context';
 import { found } from '../platform/errors';
 import { groupBy, present } from '../platform/rows';
 import { bookingStatus, directDriverOf, isParty } from './booking-rules';
+import { bookingsOf } from './bookings.service';
 import type { BookingRow } from './bookings.sql';
 import { loadRequestView } from './request-view';
 import { selectStageEvents, type StageEventRow } from './stage-events.sql';
@@ -115,4 +122,17 @@ export async function presentBooking(
   readerId: string,
 ): Promise<Booking> {
   return found((await presentBookings(ctx, [row], readerId))[0]);
+}
+
+export async function listBookings(
+  ctx: Context,
+  userId: string,
+  query: BookingListQuery,
+): Promise<BookingPage> {
+  const { items, nextCursor } = await bookingsOf(ctx, userId, query);
+  if (items.length > 0 || query.cursor) {
+    return { items: await presentBookings(ctx, items, userId), nextCursor };
+  }
+  const unfiltered = await bookingsOf(ctx, userId, { as: query.as });
+  return { items: [], nextCursor, neverBooked: unfiltered.items.length === 0 };
 }

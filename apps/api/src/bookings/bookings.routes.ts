@@ -1,21 +1,18 @@
 import {
   bookingListQuery,
+  bookingPageSchema,
   bookingPollQuery,
   bookingPollSchema,
-  bookingSchema,
   idParams,
   newRatingSchema,
-  pageOf,
   releaseSchema,
   stageChangeSchema,
 } from '@rural-cargo/shared/wire';
 import type { Feature } from '../platform/feature';
 import { tappedAt } from '../platform/http/api';
-import { mapPage } from '../platform/paging';
 import { getReadableBooking } from './access.service';
 import { oneBooking, writeBooking } from './booking-reply';
-import { presentBooking, presentBookings } from './booking-view';
-import { bookingsOf } from './bookings.service';
+import { listBookings, presentBooking } from './booking-view';
 import { cancelBooking, releaseBooking } from './cancellation.service';
 import { recordExpiries } from './expiry.service';
 import { rateBooking } from './rating.service';
@@ -30,11 +27,10 @@ export const bookingsFeature: Feature = {
         schema: {
           summary: "One's bookings and jobs",
           querystring: bookingListQuery,
-          response: { 200: pageOf(bookingSchema) },
+          response: { 200: bookingPageSchema },
         },
       },
-      ({ userId, query }) =>
-        mapPage(bookingsOf(ctx, userId, query), (rows) => presentBookings(ctx, rows, userId)),
+      ({ userId, query }) => listBookings(ctx, userId, query),
     );
 
     api.get(

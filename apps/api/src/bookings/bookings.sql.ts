@@ -232,13 +232,14 @@ export function pageBookings(
   query: BookingListQuery,
   cutoff: Date,
 ): Promise<Page<BookingRow>> {
-  const { as, when, hireType, cursor } = query;
+  const { as, when, hireType, vehicleId, cursor } = query;
   const sides = as ? [as] : (['customer', 'driver', 'owner'] as const);
   let bookings = db
     .selectFrom('bookings')
     .selectAll()
     .where((where) => where.or(sides.map((side) => where(`${side}Id`, '=', userId))));
   if (hireType) bookings = bookings.where('hireType', '=', hireType);
+  if (vehicleId) bookings = bookings.where('vehicleId', '=', vehicleId);
   if (when) bookings = bookings.where(isUpcoming(cutoff), '=', when === 'upcoming');
   return pageBy(bookings, 'pickupAt', when === 'upcoming' ? 'asc' : 'desc', cursor);
 }

@@ -3,6 +3,7 @@ import { roundKm } from '@rural-cargo/shared/geo';
 import type { DirectRequest, FixedRequest } from '@rural-cargo/shared/wire';
 import type { Directory } from '../fleet/directory.service';
 import { driversById, kmFromBase } from '../fleet/drivers.service';
+import { areBusy } from '../fleet/reservations.service';
 import {
   presetPaise,
   presetRatesOf,
@@ -13,9 +14,9 @@ import {
 import { placesLeft, type OfferRow } from '../offers/offers.service';
 import { shifted } from '../platform/clock';
 import type { Context } from '../platform/context';
-import { byId } from '../platform/rows';
+import { byId, groupBy } from '../platform/rows';
 import { isOfTypeAsked } from './access.service';
-import { directDriverOf, isOpen, requestExpiry, typesAsked } from './booking-rules';
+import { directDriverOf, hoursOfHire, isOpen, requestExpiry, typesAsked } from './booking-rules';
 import type { BookingRow } from './bookings.sql';
 import { selectRecipients, selectTallies } from './recipients.sql';
 
@@ -46,15 +47,29 @@ async function loadDriverView(
   requests: BookingRow[],
   readerId: string,
 ): Promise<DriverView> {
-  const ids = requests
-    .filter((row) => row.customerId !== readerId && isOpen(ctx, row))
-    .map(({ id }) => id);
+  const open = requests.filter((row) => row.customerId !== readerId && isOpen(ctx, row));
+  const ids = open.map(({ id }) => id);
   if (ids.length === 0) return () => null;
   const [drivers, driven, answers] = await Promise.all([
     driversById(ctx, [readerId]),
     vehiclesDrivenBy(ctx, [readerId]),
     selectRecipients(ctx.db, ids, readerId),
   ]);
+  const options = open.flatMap((request) =>
+    vehiclesFor(request, driven).map((vehicle) => ({ request, vehicle })),
+  );
+  const clashes = await areBusy(
+    ctx,
+    options.map(({ request, vehicle }) => ({
+      vehicleId: vehicle.id,
+      driverId: readerId,
+      ...hoursOfHire(request),
+    })),
+  );
+  const optionsByRequest = groupBy(
+    options.map((option, index) => ({ ...option, busy: clashes[index] })),
+    ({ request }) => request.id,
+  );
   return (booking) => {
     const driver = drivers.get(readerId);
     if (!driver || !ids.includes(booking.id)) return null;
@@ -62,13 +77,14 @@ async function loadDriverView(
     return {
       distanceKm: km === null ? null : roundKm(km),
       declined: answers.some(({ bookingId, declined }) => declined && bookingId === booking.id),
-      vehicles: vehiclesFor(booking, driven).map((vehicle) => {
+      vehicles: (optionsByRequest.get(booking.id) ?? []).map(({ vehicle, busy }) => {
         const paise = presetFor(booking, vehicle);
         return {
           ...toVehicleBrief(vehicle),
           ...presetRatesOf(vehicle),
           presetAmount: paise === null ? null : toRupees(paise),
           fits: vehicle.capacityGrams >= booking.weightGrams,
+          busy,
         };
       }),
     };

@@ -1,4 +1,4 @@
-import { sharedFarePaise, toKg, toRupees, totalGrams } from '@rural-cargo/shared';
+import { SHARED_HIRE, sharedFarePaise, toKg, toRupees, totalGrams } from '@rural-cargo/shared';
 import type { NewSharedBooking } from '@rural-cargo/shared/wire';
 import { holdUser, requireGoodStanding } from '../auth/users.service';
 import { requireReady } from '../fleet/crew.service';
@@ -14,6 +14,11 @@ import {
   type BookingRow,
 } from './bookings.service';
 import { confirmBooking } from './confirmation.service';
+
+function requireTimeSeen(seen: string | undefined, pickupAt: Date): void {
+  if (!seen || Math.abs(Date.parse(seen) - +pickupAt) <= SHARED_HIRE.pickupShiftMs) return;
+  throw new Refusal('time_changed', { params: { pickupAt: pickupAt.toISOString() } });
+}
 
 /** Checks the whole match again under the trip's lock: the search may be hours old. */
 export async function bookShared(
@@ -34,6 +39,7 @@ export async function bookShared(
   if (grams > freeGrams(trip)) throw new Refusal('capacity_exceeded', { params: today });
   const farePaise = sharedFarePaise(trip.paisePerKg, grams);
   requirePriceSeen(input.expectedAmount, farePaise, today);
+  requireTimeSeen(input.expectedPickupAt, pickupAt);
   const booking = await addBooking(tx, customerId, input, { tripId: trip.id, pickupAt, farePaise });
   return confirmBooking(tx, booking, crew, farePaise);
 }

@@ -1,4 +1,4 @@
-import { addIndiaDays, ALLOWANCE, dayAndMonth, indiaDate } from '@rural-cargo/shared';
+import { addIndiaDays, ALLOWANCE, indiaDate, shortDate } from '@rural-cargo/shared';
 import type { Allowance, Plan } from '@rural-cargo/shared/wire';
 import { tell } from '../notifications/telling.service';
 import { transact, type Context, type Tx } from '../platform/context';
@@ -38,7 +38,8 @@ async function tellOwners(
 export async function countBooking(tx: Tx, driverId: string): Promise<DriverRow> {
   const driver = await addToCounts(tx.db, driverId, { bookings: 1 });
   const warning = WARNINGS.get(driver.freeBookingsUsed);
-  if (warning && !hasPlan(tx, driver)) tell(tx, warning, { driver: driverId });
+  if (warning && !hasPlan(tx, driver))
+    tell(tx, warning, { driver: driverId }, { subject: String(driver.freeBookingsUsed) });
   if (isBlocked(tx, driver)) await tellOwners(tx, 'driver_needs_plan', driverId);
   announceFleetChange(tx, [driverId]);
   return driver;
@@ -72,7 +73,7 @@ export async function activatePlan(tx: Tx, driverId: string, planId: string): Pr
     requestedPlanId: null,
     planNotice: null,
   });
-  tell(tx, 'plan_activated', { driver: driverId });
+  tell(tx, 'plan_activated', { driver: driverId }, { subject: shortDate(subscriptionUntil) });
   if (isBlocked(tx, driver)) await tellOwners(tx, 'driver_has_plan', driverId);
   return subscriptionUntil;
 }
@@ -87,7 +88,7 @@ async function givePlanNotice(tx: Tx, driverId: string): Promise<void> {
   const planNotice = hasPlan(tx, driver) ? 'ending' : 'ended';
   if (!lastDay || lastDay > lastDayToWarnOf(tx) || planNotice === driver.planNotice) return;
   await updateDriver(tx.db, driverId, { planNotice });
-  tell(tx, `plan_${planNotice}`, { driver: driverId }, { subject: dayAndMonth(lastDay) });
+  tell(tx, `plan_${planNotice}`, { driver: driverId }, { subject: shortDate(lastDay) });
   if (isBlocked(tx, driver)) await tellOwners(tx, 'driver_needs_plan', driverId);
 }
 

@@ -1,4 +1,4 @@
-import type { Channel, Language } from '@rural-cargo/shared';
+import type { Channel, Language, Role } from '@rural-cargo/shared';
 import type { Notification, NotificationListQuery, Page } from '@rural-cargo/shared/wire';
 import { sql } from 'kysely';
 import type { Db } from '../platform/database';
@@ -14,6 +14,7 @@ export interface NotificationRow {
   /** That number, kept only until the SMS is sent. */
   phone: string | null;
   senderId: string | null;
+  role: Role | null;
   bookingId: string | null;
   tripId: string | null;
   kind: MessageKind;
@@ -34,7 +35,7 @@ declare module '../platform/database' {
 }
 
 export type Draft = Pick<NotificationRow, 'kind' | 'language' | 'channel' | 'text'> &
-  Partial<Pick<NotificationRow, 'userId' | 'phone' | 'bookingId' | 'tripId'>>;
+  Partial<Pick<NotificationRow, 'userId' | 'phone' | 'role' | 'bookingId' | 'tripId'>>;
 
 export function toNotification(row: NotificationRow, userId: string): Notification {
   const { id, bookingId, channel, text, status } = row;
@@ -42,6 +43,7 @@ export function toNotification(row: NotificationRow, userId: string): Notificati
     ...{ id, userId, bookingId, channel, text },
     tripId: row.tripId ?? undefined,
     topic: TOPIC_OF_KIND.get(row.kind),
+    role: row.role ?? undefined,
     sentAt: row.sentAt.toISOString(),
     status: status === 'failed' ? 'failed' : 'sent',
     read: row.read || channel === 'sms',
@@ -57,15 +59,17 @@ export async function insertNotifications(
 ): Promise<Pick<NotificationRow, 'id' | 'channel'>[]> {
   const { rows } = await sql<Pick<NotificationRow, 'id' | 'channel'>>`
     insert into notifications
-      (user_id, phone, sender_id, booking_id, trip_id, kind, language, channel, text, status, sent_at)
-    select "userId", phone, ${senderId}::uuid, "bookingId", "tripId", kind, language, channel, text,
+      (user_id, phone, role, sender_id, booking_id, trip_id,
+        kind, language, channel, text, status, sent_at)
+    select "userId", phone, role, ${senderId}::uuid, "bookingId", "tripId",
+      kind, language, channel, text,
       case channel when 'push' then 'sent' else 'queued' end,
       greatest(
         ${now}::timestamptz,
         (select max(sent_at) + interval '1 ms' from notifications where user_id = "userId"))
       + interval '1 ms' * (row_number() over (partition by "userId", channel order by ordinality) - 1)
     from rows from (json_to_recordset(${JSON.stringify(drafts)}::text::json)
-      as ("userId" uuid, phone text, "bookingId" uuid, "tripId" uuid,
+      as ("userId" uuid, phone text, role text, "bookingId" uuid, "tripId" uuid,
         kind text, language text, channel text, text text))
       with ordinality
     returning id, channel`.execute(db);

@@ -22,7 +22,7 @@ interface About {
   smsTo?: string[];
 }
 
-type Message = About & { kind: MessageKind; userId: string };
+type Message = About & { kind: MessageKind; userId: string; role: Role };
 
 /** A person with two parts in an event hears once, as the first of these. */
 const PARTS: Role[] = ['customer', 'driver', 'owner'];
@@ -36,18 +36,19 @@ function messagesOf(tx: Tx, event: EventName, parties: Parties, about: About): M
     const kind = hears[part];
     for (const userId of present([parties[part]].flat())) {
       const knows = userId === tx.actorId && !hears.evenIfActor?.includes(part);
-      if (kind && !knows && !messages.has(userId)) messages.set(userId, { ...about, kind, userId });
+      if (kind && !knows && !messages.has(userId))
+        messages.set(userId, { ...about, kind, userId, role: part });
     }
   }
   return [...messages.values()];
 }
 
 function draftsOf(message: Message, readers: Map<string, UserRow>): Draft[] {
-  const { kind, userId, subject = '', bookingId, tripId, smsTo } = message;
+  const { kind, userId, role, subject = '', bookingId, tripId, smsTo } = message;
   const { language, muted, erasedAt } = follow(readers, userId);
   if (erasedAt) return [];
   const text = messageText(kind, language, subject);
-  const push: Draft = { userId, bookingId, tripId, kind, language, channel: 'push', text };
+  const push: Draft = { userId, role, bookingId, tripId, kind, language, channel: 'push', text };
   const texted = goesBySms(kind, muted) && (smsTo?.includes(userId) ?? true);
   return texted ? [push, { ...push, channel: 'sms', text: signed(text) }] : [push];
 }

@@ -47,6 +47,7 @@ export async function presentTrips(ctx: Context, rows: TripRow[]): Promise<Trip[
     id: row.id,
     ...presentOffering(row, follow(vehicles, row.vehicleId)),
     driverId: row.driverId,
+    ownerId: row.ownerId,
     departAt: row.departAt.toISOString(),
     arriveAt: row.arriveAt.toISOString(),
     bookedKg: toKg(row.bookedGrams),

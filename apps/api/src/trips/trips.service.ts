@@ -1,4 +1,4 @@
-import { dayAndMonth, indiaDate, indiaTime, type TripStatus } from '@rural-cargo/shared';
+import { indiaDate, indiaTime, shortDate, type TripStatus } from '@rural-cargo/shared';
 import { lockCrew, type Crew } from '../fleet/crew.service';
 import { freeReservation, reserve, type Reservation } from '../fleet/reservations.service';
 import { tell, type EventOf } from '../notifications/telling.service';
@@ -41,7 +41,7 @@ export function isTakingLoads(ctx: Context, trip: TripRow): boolean {
 }
 
 export function tellOfTrip(tx: Tx, event: EventOf<'trip'>, trip: TripRow): void {
-  const subject = `${dayAndMonth(indiaDate(trip.departAt))} ${indiaTime(trip.departAt)}`;
+  const subject = `${shortDate(indiaDate(trip.departAt))} ${indiaTime(trip.departAt)}`;
   tell(tx, event, { driver: trip.driverId, owner: trip.ownerId }, { subject, tripId: trip.id });
 }
 

@@ -19,6 +19,7 @@ import {
   instantInput,
   latitude,
   longitude,
+  pageOf,
   pageQuery,
   placeInput,
   placeSchema,
@@ -78,6 +79,7 @@ const vehicleOptionSchema = vehicleBriefSchema.extend({
   presetRatePerKg: z.number(),
   presetAmount: z.number().nullable().describe('Null if too small, or with no preset rates'),
   fits: z.boolean(),
+  busy: z.boolean().optional().describe('Other work holds it or its driver in those hours'),
 });
 export type VehicleOption = z.infer<typeof vehicleOptionSchema>;
 
@@ -162,6 +164,7 @@ const bookingFields = z.object({
 const newSharedBookingSchema = bookingFields.extend({
   hireType: z.literal('shared'),
   tripId: id,
+  expectedPickupAt: instantInput.optional().describe('The pickup time that the customer saw'),
 });
 export type NewSharedBooking = z.infer<typeof newSharedBookingSchema>;
 
@@ -194,8 +197,14 @@ export const bookingListQuery = pageQuery.extend({
   as: z.enum(ROLES).optional(),
   when: whenFilter.optional(),
   hireType: z.enum(HIRE_TYPES).optional(),
+  vehicleId: id.optional(),
 });
 export type BookingListQuery = z.infer<typeof bookingListQuery>;
+
+export const bookingPageSchema = pageOf(bookingSchema).extend({
+  neverBooked: z.boolean().optional().describe('On an empty first page: no filter would find one'),
+});
+export type BookingPage = z.infer<typeof bookingPageSchema>;
 
 export const stageChangeSchema = z.object({
   stage: z.enum(STAGES),

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { CHANNELS, MESSAGE_TOPICS } from '../vocabulary';
+import { CHANNELS, MESSAGE_TOPICS, ROLES } from '../vocabulary';
 import { instant, instantInput, pageOf, pageQuery } from './common';
 
 const notificationSchema = z.object({
@@ -8,6 +8,7 @@ const notificationSchema = z.object({
   bookingId: z.string().nullable(),
   tripId: z.string().optional().describe('Set where the topic is `trip`'),
   topic: z.enum(MESSAGE_TOPICS).optional(),
+  role: z.enum(ROLES).optional().describe("The reader's part in what happened"),
   channel: z.enum(CHANNELS),
   text: z.string().describe("In the reader's language at the time"),
   sentAt: instant,

@@ -28,6 +28,7 @@ const offeringSchema = z.object({
 
 export const tripSchema = offeringSchema.extend({
   driverId: z.string(),
+  ownerId: z.string().optional(),
   routePolyline: z.string().optional().describe('Left out of lists'),
   departAt: instant,
   arriveAt: instant,

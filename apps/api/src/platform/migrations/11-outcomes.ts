@@ -33,6 +33,7 @@ export const outcomes = [
     alter column user_id drop not null,
     add column phone text,
     add column sender_id uuid,
+    add column role text,
     add column trip_id uuid`,
   `create index on notifications (sender_id, sent_at) where kind = 'vehicle_invitation'`,
   `create index on notifications (phone) where phone is not null`,

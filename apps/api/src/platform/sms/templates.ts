@@ -113,8 +113,8 @@ export const SMS_TEXTS = {
   },
   direct_unanswered: {
     en: 'Request {}: no answer yet. The driver can still accept. Ask others, or cancel it.',
-    hi: 'बुकिंग {}: जवाब नहीं आया। ड्राइवर अब भी हाँ कह सकता है। औरों से पूछें या रद्द करें।',
-    mr: 'बुकिंग {}: उत्तर आले नाही. ड्रायव्हर अजूनही होकार देऊ शकतो. इतरांना विचारा किंवा रद्द करा.',
+    hi: 'बुकिंग {}: जवाब नहीं, पर अब भी हाँ आ सकती है।',
+    mr: 'बुकिंग {}: उत्तर नाही, पण अजून होकार येऊ शकतो.',
   },
   request_expired: {
     en: 'Request {} has expired with no vehicle confirmed.',
@@ -123,33 +123,33 @@ export const SMS_TEXTS = {
   },
   trip_awaits_resuming: {
     en: 'Your trip of {} is paused after a breakdown. Resume it in the app.',
-    hi: '{} का फेरा गाड़ी खराब होने से रुका है। ऐप में फिर चालू करें।',
-    mr: '{} ची फेरी गाडी बिघडल्याने थांबली आहे. ॲपमध्ये पुन्हा सुरू करा.',
+    hi: '{} का फेरा खराबी से रुका। ऐप में चालू करें।',
+    mr: '{} ची फेरी बिघाडाने थांबली. पुन्हा सुरू करा.',
   },
   vehicle_invitation: {
     en: 'An owner has asked you to drive vehicle {}. Answer in the app.',
-    hi: 'एक मालिक ने आपको गाड़ी {} चलाने को बुलाया है। ऐप में जवाब दें।',
-    mr: 'एका मालकाने तुम्हाला गाडी {} चालवायला बोलावले आहे. ॲपमध्ये उत्तर द्या.',
+    hi: 'गाड़ी {} चलाएंगे? ऐप में जवाब दें।',
+    mr: 'गाडी {} चालवाल का? ॲपमध्ये उत्तर द्या.',
   },
   invitation_declined: {
     en: 'The driver said no to driving your vehicle {}. Choose another driver.',
-    hi: 'ड्राइवर ने आपकी गाड़ी {} चलाने से मना किया। दूसरा ड्राइवर चुनें।',
-    mr: 'ड्रायव्हरने तुमची गाडी {} चालवायला नकार दिला. दुसरा ड्रायव्हर निवडा.',
+    hi: 'ड्राइवर ने गाड़ी {} चलाने से मना किया।',
+    mr: 'ड्रायव्हरचा गाडी {} चालवायला नकार.',
   },
   driver_left: {
     en: 'The driver has left your vehicle {}. Choose another driver.',
-    hi: 'ड्राइवर ने आपकी गाड़ी {} छोड़ दी। दूसरा ड्राइवर चुनें।',
-    mr: 'ड्रायव्हरने तुमची गाडी {} सोडली. दुसरा ड्रायव्हर निवडा.',
+    hi: 'ड्राइवर ने गाड़ी {} छोड़ी। दूसरा चुनें।',
+    mr: 'ड्रायव्हरने गाडी {} सोडली. दुसरा निवडा.',
   },
   allowance_used_up: {
-    en: 'Your 100 free bookings are used up. Choose a plan to take new work.',
-    hi: 'आपकी 100 मुफ़्त बुकिंग पूरी हो गईं। नया काम लेने के लिए प्लान चुनें।',
-    mr: 'तुमच्या 100 मोफत बुकिंग संपल्या. नवे काम घेण्यासाठी प्लॅन निवडा.',
+    en: 'Your {} free bookings are used up. Choose a plan to take new work.',
+    hi: '{} मुफ़्त बुकिंग पूरी। काम के लिए प्लान चुनें।',
+    mr: '{} मोफत बुकिंग संपल्या. कामासाठी प्लॅन निवडा.',
   },
   plan_activated: {
-    en: 'Your plan is active. You can take new work.',
-    hi: 'आपका प्लान चालू हो गया। आप नया काम ले सकते हैं।',
-    mr: 'तुमचा प्लॅन सुरू झाला. तुम्ही नवे काम घेऊ शकता.',
+    en: 'Your plan is active until {}. You can take new work.',
+    hi: 'आपका प्लान {} तक चालू है। नया काम लें।',
+    mr: 'तुमचा प्लॅन {} पर्यंत सुरू आहे. नवे काम घ्या.',
   },
   plan_ending: {
     en: 'Your plan ends on {}. Ask for a new one in the app.',
@@ -157,9 +157,9 @@ export const SMS_TEXTS = {
     mr: 'तुमचा प्लॅन {} पर्यंत आहे. ॲपमध्ये नवा मागा.',
   },
   plan_ended: {
-    en: 'Your plan has ended. Ask for a new one in the app.',
-    hi: 'आपका प्लान खत्म हो गया। ऐप में नया प्लान मांगें।',
-    mr: 'तुमचा प्लॅन संपला. ॲपमध्ये नवा प्लॅन मागा.',
+    en: 'Your plan ended on {}. Ask for a new one in the app.',
+    hi: 'आपका प्लान {} को खत्म हुआ। ऐप में नया मांगें।',
+    mr: 'तुमचा प्लॅन {} ला संपला. ॲपमध्ये नवा मागा.',
   },
 } satisfies Record<string, Record<Language, string>>;
 

@@ -64,6 +64,8 @@ export const en = {
   too_many_direct_requests:
     'You have sent too many direct requests today. Send this one to all nearby vehicles.',
   ask_too_soon: 'Drivers were asked a moment ago. Give them 15 minutes to answer.',
+  time_changed:
+    'The vehicle now passes at another time. Check the new time, and book again if it suits you.',
   nobody_to_ask:
     'No other vehicle of that type can take this load now. Choose another type, or change the time.',
   request_closed: 'This request is no longer open. Go back to see the current ones.',
