@@ -19,6 +19,7 @@ test('acceptance check 12: a deletion request is confirmed, and blocks new booki
   await phone.menu('Settings');
   await phone.tap('Request account deletion');
   await phone.see('Delete your account?');
+  await phone.see('Your open requests are cancelled');
   await phone.tap('Request deletion');
   await phone.see('Account deletion requested');
   await auditScreen(phone, 'deletion-requested');

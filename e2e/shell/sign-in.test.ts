@@ -61,3 +61,21 @@ test('the next person starts at their own home, in their own language', async ()
   expect(phone.page.url()).toBe(`${server.url}/app/`);
   expect(await phone.text('First').count()).toBe(0);
 });
+
+test('a restart on the code step keeps the number, the step and the time already waited', async () => {
+  const phone = await openPhone();
+  const sentAt = Date.now();
+  await phone.page.clock.setFixedTime(sentAt);
+  await askForCode(phone, '9000000012');
+  await phone.see('Ask again in 60 s');
+
+  await phone.page.clock.setFixedTime(sentAt + 45_000);
+  await phone.page.reload();
+  await phone.see('Sent by SMS to +91 90000 00012');
+  await phone.see('Ask again in 15 s');
+  await phone.field('6-digit code').fill('123456');
+  await phone.see('Welcome');
+
+  await phone.tap('Use another number');
+  expect(await phone.field('Mobile number').inputValue()).toBe('');
+});

@@ -17,6 +17,8 @@ export interface PhoneOptions {
   /** Lets the app keep its files for offline use. Needed to reload with no network. */
   serviceWorker?: boolean;
   timezone?: string;
+  /** Blocks WebSockets, as some networks do. `nextPoll` then skips the wait for a poll. */
+  noSocket?: boolean;
 }
 
 const SCREEN = { width: 360, height: 740 };
@@ -88,6 +90,10 @@ export async function openPhone(browser: Browser, url: string, options: PhoneOpt
       }),
     ),
   );
+  if (options.noSocket) {
+    await page.routeWebSocket(/socket\.io/, (socket) => socket.close());
+    await page.clock.install();
+  }
   if (textScale !== 1) {
     const devTools = await context.newCDPSession(page);
     await devTools.send('Page.setFontSizes', {
@@ -124,6 +130,7 @@ export async function openPhone(browser: Browser, url: string, options: PhoneOpt
     },
     /** Resolves once a pushed message would reach the app. */
     listening,
+    nextPoll: () => page.clock.fastForward(30_000),
     setOffline: (offline: boolean) => context.setOffline(offline),
     /** Resolves once a reload would work with no network. */
     keptForOffline: () => expectWorker(page),

@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useActiveRole } from '../hooks/useActiveRole';
+import { forgetErasedPeople } from '../offline/erased-people';
 import { FirstSignInScreen } from '../screens/sign-in/FirstSignInScreen';
 import { SignInScreen } from '../screens/sign-in/SignInScreen';
 import { useSession } from '../store/session.store';
@@ -11,5 +12,7 @@ function SignedIn(): ReactElement {
 }
 
 export function AppNavigator(): ReactElement {
-  return useSession((state) => state.session !== null) ? <SignedIn /> : <SignInScreen />;
+  const token = useSession(({ session }) => session?.token);
+  useEffect(forgetErasedPeople, [token]);
+  return token ? <SignedIn /> : <SignInScreen />;
 }

@@ -1,16 +1,31 @@
+import { useRoute } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { Role } from '@rural-cargo/shared';
 import type { ComponentType, ReactElement } from 'react';
 import { OfflineBanner } from '../components/offline/OfflineBanner';
 import { Bell } from '../components/shell/Bell';
 import { ErrorBoundary } from '../components/shell/ErrorBoundary';
+import { HomeInvitations } from '../components/shell/HomeInvitations';
 import { ScreenChrome } from '../components/ui/screen-chrome';
 import { useReducedMotion } from '../theme/reduced-motion';
 import { ALL_SCREENS, ROLE_SCREENS } from './screen-tables';
 
 const Stack = createNativeStackNavigator();
 
-const CHROME = { bell: <Bell />, banner: <OfflineBanner /> };
+/** The driver's own home shows invitations among his vehicles. */
+const INVITED_ON: string[] = [ROLE_SCREENS.customer.home, ROLE_SCREENS.owner.home];
+
+function Banners(): ReactElement {
+  const { name } = useRoute();
+  return (
+    <>
+      <OfflineBanner />
+      {INVITED_ON.includes(name) && <HomeInvitations />}
+    </>
+  );
+}
+
+const CHROME = { bell: <Bell />, banner: <Banners /> };
 
 /** One flat stack under the drawer, so that any screen can open any other by name. */
 export function MainStack({ role }: { role: Role }): ReactElement {

@@ -10,6 +10,7 @@ import { useLastBooking } from '../store/last-booking.store';
 import { useKeptPlaces } from '../store/places.store';
 import { EMPTY_QUEUE, useQueue } from '../store/queue.store';
 import { rememberUser } from '../store/session.store';
+import { followAccountLanguage } from './account-language';
 import { declarationOf, linksOf } from './actions';
 import { recordName } from './actions/declaration';
 import { announce } from './announcements';
@@ -113,6 +114,7 @@ async function openUserData(session: Session): Promise<UserData> {
         void refresher.catchUp();
       }
     }),
+    followAccountLanguage(queue),
     openSocket(token, (socket) => events.listen(socket)),
   ];
 

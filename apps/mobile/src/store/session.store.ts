@@ -1,6 +1,8 @@
 import type { Session, User } from '@rural-cargo/shared/wire';
 import { create } from 'zustand';
+import { useQueue } from './queue.store';
 import { readSecret, writeSecret } from './secret';
+import { restoreSignIn, startSignInAfresh } from './sign-in.store';
 
 export const useSession = create<{ session: Session | null }>(() => ({ session: null }));
 
@@ -10,7 +12,9 @@ export async function setSession(session: Session | null): Promise<void> {
   await writeSecret(session && JSON.stringify(session)).catch(() => undefined);
 }
 
+/** Or the sign-in that was under way. */
 export async function restoreSession(): Promise<void> {
+  await restoreSignIn();
   try {
     const stored = await readSecret();
     useSession.setState({ session: stored ? (JSON.parse(stored) as Session) : null });
@@ -20,9 +24,18 @@ export async function restoreSession(): Promise<void> {
   }
 }
 
-/** Does nothing if another sign-in has replaced that token. */
+/** For a token that the server has refused. Does nothing if another sign-in has replaced it. */
 export async function endSession(token: string): Promise<void> {
-  if (useSession.getState().session?.token === token) await setSession(null);
+  const { session } = useSession.getState();
+  if (session?.token !== token) return;
+  const { id: userId, phone } = session.user;
+  startSignInAfresh({
+    reason: 'expired',
+    userId,
+    phone,
+    unsent: useQueue.getState().actions.length,
+  });
+  await setSession(null);
 }
 
 export async function rememberUser(user: User): Promise<void> {

@@ -5,7 +5,7 @@ import { persistedAs } from './persisted';
 
 interface Settings {
   language: Language;
-  /** The language was chosen while signed out, so it outranks the account's at the next sign-in. */
+  /** The language was chosen while signed out, so the next account to sign in takes it. */
   languageJustChosen: boolean;
   /** The role on screen. Null until one is chosen. */
   role: Role | null;

@@ -1,4 +1,7 @@
-import { expect, test } from 'vitest';
+import { ERASURE_DELAY_MS, SIGN_IN } from '@rural-cargo/shared';
+import { randomUUID } from 'node:crypto';
+import { expect, test, vi } from 'vitest';
+import { eraseDueAccounts } from '../../../api/src/erasure/erasure.service';
 import { createClient } from '../../../api/test/support/client';
 import { serverForFile } from '../../../api/test/support/file-server';
 import { confirmedLoad } from '../../../api/test/support/fixtures';
@@ -64,12 +67,12 @@ test('a wrong code is an error for the form, and is never queued', async () => {
 test('a language chosen before signing in, or offline, reaches the account', async () => {
   const person = await server.signIn();
   const language = async () => (await person.get('/me')).language;
-  phone.app.account.changeLanguage('mr');
+  await phone.app.account.changeLanguage('mr');
   await phone.signIn(person);
   await expect.poll(language).toBe('mr');
 
   await phone.goOffline();
-  phone.app.account.changeLanguage('hi');
+  await phone.app.account.changeLanguage('hi');
   phone.link.up = true;
   await expect.poll(language).toBe('hi');
 });
@@ -81,4 +84,107 @@ test('a draft survives a restart, and a sign-out wipes it', async () => {
   expect(phone.app.drafts.findDraft('request')?.values).toEqual({ note: 'कांदा' });
   await phone.app.account.signOut();
   expect([...device.storage.values()].join()).not.toContain('कांदा');
+});
+
+test('a language chosen offline, before a sign-out, ends up on both the phone and the account', async () => {
+  const person = await server.signIn();
+  await phone.signIn(person);
+  await phone.goOffline();
+  await phone.app.account.changeLanguage('mr');
+  expect(phone.app.language()).toBe('mr');
+  await phone.app.account.signOut();
+
+  phone.link.up = true;
+  await phone.signIn(person);
+  await phone.reconnectAndSend();
+  expect([phone.app.language(), (await person.get('/me')).language]).toEqual(['mr', 'mr']);
+});
+
+test("the phone goes back to the account's language when a change is discarded, and follows another phone's", async () => {
+  const person = await server.signIn({ language: 'hi' });
+  await phone.signIn(person);
+  await phone.goOffline();
+  await phone.app.account.changeLanguage('mr');
+  await phone.app.queue.discard(phone.app.waiting()[0]!.id);
+  expect(phone.app.language()).toBe('hi');
+
+  phone.link.up = true;
+  await person.patch('/me', { language: 'en' });
+  await phone.signIn(person);
+  expect(phone.app.language()).toBe('en');
+  expect(phone.app.waiting()).toEqual([]);
+});
+
+test('settings changed offline leave alone what another phone changed meanwhile', async () => {
+  const person = await server.signIn();
+  await phone.signIn(person);
+  await phone.goOffline();
+  await phone.app.queue.submit({ type: 'updateMe', input: { addRoles: ['owner'] } });
+  await phone.app.queue.submit({ type: 'updateMe', input: { preferences: { offerSms: false } } });
+  await person.patch('/me', { addRoles: ['driver'], preferences: { requestSms: false } });
+
+  await phone.reconnectAndSend();
+  const account = await person.get('/me');
+  expect(account).toMatchObject({
+    roles: ['customer', 'driver', 'owner'],
+    preferences: { offerSms: false, requestSms: false, bookingSms: true },
+  });
+  expect(phone.app.session()?.user).toEqual(account);
+  expect((await person.patch('/me', { roles: ['owner'] })).roles).toEqual(['owner']);
+});
+
+test('a deletion is never queued, but one that is already stored is sent', async () => {
+  const person = await server.signIn();
+  await phone.signIn(person);
+  await phone.goOffline();
+  await expect(phone.app.account.requestDeletion()).rejects.toMatchObject({ code: 'offline' });
+  expect(phone.app.waiting()).toEqual([]);
+
+  await phone.app.quit();
+  const action = { type: 'requestDeletion', input: {}, id: randomUUID(), queuedAt: Date.now() };
+  const actions = [{ ...action, attempted: false, setAside: false }];
+  device.storage.set(`queue:${person.id}`, JSON.stringify({ format: 1, actions, refusals: [] }));
+  await phone.restart();
+  expect(phone.app.waiting()).toHaveLength(1);
+  await phone.reconnectAndSend();
+  expect(phone.app.session()?.user.deletionRequestedAt).toEqual(expect.any(String));
+});
+
+test('of two people who signed out, the erased one loses the queue and the other keeps it', async () => {
+  const [erased, other] = [await server.signIn(), await server.signIn()];
+  await erased.post('/me/deletion');
+  for (const person of [erased, other]) {
+    phone.link.up = true;
+    await phone.signIn(person);
+    await phone.goOffline();
+    await phone.app.queue.submit({ type: 'updateMe', input: { name: 'Unsent name' } });
+    await phone.app.account.signOut();
+  }
+  server.clock.advance(ERASURE_DELAY_MS);
+  await eraseDueAccounts(server.ctx);
+
+  await phone.restart();
+  await expect.poll(() => phone.app.connection().online).toBe(false);
+  phone.link.up = true;
+  await expect
+    .poll(() => [...device.storage.keys()].filter((key) => /^(queue|user):/.test(key)))
+    .toEqual([`queue:${other.id}`]);
+  expect(phone.app.signInState().ending).toBeNull();
+});
+
+test('the code step outlasts a restart for as long as its code does', async () => {
+  const person = await server.signIn();
+  await phone.app.account.requestCode(person.phone);
+  const { codeSentAt } = phone.app.signInState();
+  await phone.restart();
+  expect(phone.app.signInState()).toMatchObject({ phone: person.phone, codeSentAt });
+
+  const now = vi.spyOn(Date, 'now').mockReturnValue(codeSentAt! + SIGN_IN.codeLifeMs + 1);
+  await phone.restart();
+  now.mockRestore();
+  expect(phone.app.signInState()).toMatchObject({ phone: person.phone, codeSentAt: null });
+
+  await phone.signIn(person);
+  await phone.app.account.signOut();
+  expect([...device.storage.values()].join()).not.toContain(person.phone);
 });

@@ -1,17 +1,22 @@
 import { DAY_MS, ERASURE_DELAY_MS } from '@rural-cargo/shared';
+import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/useAction';
 import { useUser } from '../../hooks/useUser';
+import { errorMessage } from '../../i18n/error-message';
 import { useFormat } from '../../i18n/useFormat';
+import { ApiError } from '../../services/api-error';
+import { requestDeletion } from '../../store/account';
 import { Banner, Button, confirm, toast } from '../ui';
 
-export function AccountDeletion(): ReactElement {
+function RequestButton({ disabled }: { disabled: boolean }): ReactElement {
   const { t } = useTranslation();
-  const format = useFormat();
-  const { deletionRequestedAt } = useUser();
-  const request = useAction('requestDeletion');
-  const callOff = useAction('cancelDeletion');
+  const { mutate, isPending, error } = useMutation({
+    mutationFn: requestDeletion,
+    networkMode: 'always',
+  });
+  const unanswered = error instanceof ApiError && error.code === 'offline';
 
   const ask = async (): Promise<void> => {
     const sure = await confirm({
@@ -21,23 +26,43 @@ export function AccountDeletion(): ReactElement {
       message: t('account.deletion.message', { days: ERASURE_DELAY_MS / DAY_MS }),
       confirmLabel: t('account.deletion.confirm'),
     });
-    if (sure) await request.run({});
+    if (sure) mutate();
   };
-  const keep = async (): Promise<void> => {
-    if ((await callOff.run({})).status === 'applied') toast.success(t('account.deletion.kept'));
-  };
-
-  if (!deletionRequestedAt) {
-    return (
+  return (
+    <>
+      {error && (
+        <Banner
+          tone="error"
+          message={unanswered ? t('account.deletion.unanswered') : errorMessage(error)}
+        />
+      )}
       <Button
         variant="danger"
         icon="person-remove"
         label={t('account.deletion.request')}
-        loading={request.busy}
+        loading={isPending}
+        disabled={disabled}
         onPress={() => void ask()}
       />
-    );
-  }
+    </>
+  );
+}
+
+/** The date is only ever the server's: it neither comes nor goes with an unsent action. */
+export function AccountDeletion(): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { deletionRequestedAt, pending } = useUser();
+  const callOff = useAction('cancelDeletion');
+  const waiting = pending.some(
+    ({ type }) => type === 'requestDeletion' || type === 'cancelDeletion',
+  );
+
+  const keep = async (): Promise<void> => {
+    if ((await callOff.run({})).status === 'applied') toast.success(t('account.deletion.kept'));
+  };
+
+  if (!deletionRequestedAt) return <RequestButton disabled={waiting} />;
   const date = format.date(Date.parse(deletionRequestedAt) + ERASURE_DELAY_MS);
   return (
     <Banner
@@ -50,6 +75,7 @@ export function AccountDeletion(): ReactElement {
         icon="undo"
         label={t('account.deletion.callOff')}
         loading={callOff.busy}
+        disabled={waiting}
         onPress={() => void keep()}
       />
     </Banner>

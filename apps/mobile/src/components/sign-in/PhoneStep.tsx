@@ -9,14 +9,10 @@ import { maskPhone } from '../form/phone-mask';
 import { LanguageChips } from '../shell/LanguageChips';
 import { ROLE_ICONS } from '../shell/roles';
 import { Card, ListRow, Text } from '../ui';
+import { EndingNotice } from './EndingNotice';
 import { SignInFrame } from './SignInFrame';
 
 const schema = object({ phone: phoneRule });
-
-interface Props {
-  initialPhone: string;
-  onSent: (phone: string) => void;
-}
 
 function DemoAccounts({ onPick }: { onPick: (phone: string) => void }): ReactElement | null {
   const { t } = useTranslation();
@@ -40,19 +36,24 @@ function DemoAccounts({ onPick }: { onPick: (phone: string) => void }): ReactEle
   );
 }
 
-export function PhoneStep({ initialPhone, onSent }: Props): ReactElement {
+export function PhoneStep({ initialPhone }: { initialPhone: string }): ReactElement {
   const { t } = useTranslation();
-  const send = async ({ phone }: { phone: string }): Promise<void> => {
-    await requestCode(phone);
-    onSent(phone);
-  };
   return (
-    <Form initialValues={{ phone: maskPhone(initialPhone) }} schema={schema} onSubmit={send}>
+    <Form
+      initialValues={{ phone: maskPhone(initialPhone) }}
+      schema={schema}
+      onSubmit={({ phone }) => requestCode(phone)}
+    >
       {({ submitForm, setFieldValue }) => (
         <SignInFrame
           title={t('account.signIn.title')}
           subtitle={t('account.signIn.subtitle')}
-          above={<LanguageChips />}
+          above={
+            <>
+              <LanguageChips />
+              <EndingNotice />
+            </>
+          }
           below={
             <DemoAccounts
               onPick={(phone) => void setFieldValue('phone', maskPhone(phone)).then(submitForm)}

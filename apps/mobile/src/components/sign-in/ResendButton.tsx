@@ -5,10 +5,9 @@ import { errorMessage } from '../../i18n/error-message';
 import { requestCode } from '../../store/account';
 import { Button, Text, toast } from '../ui';
 
-export function ResendButton({ phone }: { phone: string }): ReactElement {
+export function ResendButton({ phone, sentAt }: { phone: string; sentAt: number }): ReactElement {
   const { t } = useTranslation();
-  const [sentAt, setSentAt] = useState(Date.now);
-  const [now, setNow] = useState(sentAt);
+  const [now, setNow] = useState(Date.now);
   const [sending, setSending] = useState(false);
   // Read from the clock and not counted, since timers stop while the person is in the SMS app.
   useEffect(() => {
@@ -20,7 +19,7 @@ export function ResendButton({ phone }: { phone: string }): ReactElement {
     setSending(true);
     try {
       await requestCode(phone);
-      setSentAt(Date.now());
+      setNow(Date.now());
       toast.success(t('account.code.resent'));
     } catch (failure) {
       toast.error(errorMessage(failure));
@@ -28,7 +27,8 @@ export function ResendButton({ phone }: { phone: string }): ReactElement {
     setSending(false);
   };
 
-  const seconds = Math.ceil((SIGN_IN.resendAfterMs - Math.max(0, now - sentAt)) / 1000);
+  // A clock that was put back must not keep the button away until it has caught up.
+  const seconds = Math.ceil((SIGN_IN.resendAfterMs - Math.abs(now - sentAt)) / 1000);
   return seconds > 0 ? (
     <Text variant="caption" color="secondary" align="center">
       {t('account.code.resendIn', { seconds })}

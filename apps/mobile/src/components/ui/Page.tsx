@@ -1,13 +1,33 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useOnScreen } from '../../hooks/useOnScreen';
 import { colors, size, space } from '../../theme';
 import { Glow } from './Glow';
+import { useToastRoom } from './toast-room';
 
 interface Props {
   children: ReactNode;
   footer?: ReactNode;
   backdrop?: ReactNode;
+}
+
+/** Gives up its foot to a toast, which therefore covers nothing. */
+function Body({ children }: Pick<Props, 'children'>): ReactElement {
+  const onScreen = useOnScreen();
+  const [floor, setFloor] = useState(0);
+  const paddingBottom = useToastRoom(({ height }) => (onScreen ? height : 0));
+  useEffect(() => {
+    if (onScreen && floor > 0) useToastRoom.setState({ floor });
+  }, [onScreen, floor]);
+  return (
+    <View
+      style={[styles.body, { paddingBottom }]}
+      onLayout={({ nativeEvent: { layout } }) => setFloor(layout.y + layout.height)}
+    >
+      {children}
+    </View>
+  );
 }
 
 /** Keeps its content clear of the status bar, the home bar and the keyboard. */
@@ -18,8 +38,12 @@ export function Page({ children, footer, backdrop }: Props): ReactElement {
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
       {backdrop ?? <Glow color={colors.accent} opacity={0.08} x={1} y={0} reach={0.7} />}
       <View style={[styles.column, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
-        {children}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        <Body>{children}</Body>
+        {footer ? (
+          <View testID="page-footer" style={styles.footer}>
+            {footer}
+          </View>
+        ) : null}
       </View>
     </KeyboardAvoidingView>
   );
@@ -28,6 +52,7 @@ export function Page({ children, footer, backdrop }: Props): ReactElement {
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: colors.page },
   column: { flex: 1, width: '100%', maxWidth: size.page, alignSelf: 'center' },
+  body: { flex: 1 },
   footer: {
     gap: space.sm,
     paddingHorizontal: space.lg,

@@ -8,7 +8,7 @@ import { ConfirmHost } from './ConfirmHost';
 import { FadeIn } from './FadeIn';
 import { Row, Stack } from './Layout';
 import { Text } from './Text';
-import { ToastHost } from './ToastHost';
+import { SheetToastHost } from './ToastHost';
 
 interface Props {
   visible: boolean;
@@ -64,11 +64,11 @@ export function Sheet({
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             {children}
           </ScrollView>
+          <SheetToastHost />
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </FadeIn>
       </KeyboardAvoidingView>
       <ConfirmHost />
-      <ToastHost />
     </Modal>
   );
 }

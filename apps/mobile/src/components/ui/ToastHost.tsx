@@ -1,31 +1,31 @@
-import type { ReactElement } from 'react';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { colors, radius, size, space, tint } from '../../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import type { ToastDetails } from './toast';
+import { useToastRoom } from './toast-room';
 import { Touchable } from './Touchable';
 
 const ICONS = { success: 'success', info: 'bell', error: 'error' } as const;
 
-/** Clears the header's buttons, which would be out of reach while a toast shows. */
-const BESIDE_BUTTON = space.lg + size.touch + space.sm;
+type OnHeight = (height: number) => void;
 
-function message({
-  text1 = '',
-  props,
-  isVisible,
-  hide,
-}: ToastConfigParams<ToastDetails>): ReactElement | null {
-  if (!isVisible) return null;
+function Message(toast: ToastConfigParams<ToastDetails> & { onHeight: OnHeight }): ReactElement {
+  const { text1 = '', props, hide, onHeight } = toast;
+  useEffect(() => () => onHeight(0), [onHeight]);
   const press = (): void => {
     hide();
     props.onPress?.();
   };
   return (
-    <View role="alert" testID="toast" style={styles.place}>
+    <View
+      role="alert"
+      testID="toast"
+      style={styles.place}
+      onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height)}
+    >
       <Touchable
         label={text1}
         onPress={press}
@@ -38,18 +38,48 @@ function message({
   );
 }
 
-const CONFIG: ToastConfig = { message, success: () => null };
+/** Draws toasts at the foot of its parent, which keeps that much room free for them. */
+function Toasts({ onHeight }: { onHeight: OnHeight }): ReactElement {
+  const config = useMemo(
+    (): ToastConfig => ({
+      message: (toast) => toast.isVisible && <Message {...toast} onHeight={onHeight} />,
+      success: () => null,
+    }),
+    [onHeight],
+  );
+  return <Toast config={config} position="bottom" bottomOffset={0} avoidKeyboard={false} />;
+}
 
+const askPageForRoom: OnHeight = (height) => useToastRoom.setState({ height });
+
+/** It lies outside the pages, so that a toast outlasts the screen that raised it. */
 export function ToastHost(): ReactElement {
-  return <Toast config={CONFIG} topOffset={useSafeAreaInsets().top + space.md} />;
+  const floor = useToastRoom((room) => room.floor);
+  return (
+    <View style={[styles.room, styles.overPage, { height: floor }]}>
+      <Toasts onHeight={askPageForRoom} />
+    </View>
+  );
+}
+
+export function SheetToastHost(): ReactElement {
+  const [height, setHeight] = useState(0);
+  return (
+    <View style={[styles.room, { height }]}>
+      <Toasts onHeight={setHeight} />
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
+  // A toast slides in from below, and must not pass over the footer.
+  room: { overflow: 'hidden', pointerEvents: 'box-none' },
+  overPage: { position: 'absolute', top: 0, left: 0, right: 0 },
   place: {
     width: '100%',
     maxWidth: size.page,
-    paddingLeft: BESIDE_BUTTON,
-    paddingRight: space.lg,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
     pointerEvents: 'box-none',
   },
   toast: {
@@ -61,6 +91,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.tile,
     borderWidth: 1,
     backgroundColor: colors.card,
-    boxShadow: `0 8px 24px ${colors.scrim}`,
   },
 });

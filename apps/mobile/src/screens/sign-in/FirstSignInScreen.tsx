@@ -14,8 +14,9 @@ import {
 import { LanguageChips } from '../../components/shell/LanguageChips';
 import { ROLE_ICONS } from '../../components/shell/roles';
 import { SignInFrame } from '../../components/sign-in/SignInFrame';
-import { Button, ListRow, Stack } from '../../components/ui';
+import { Banner, Button, ListRow, Stack } from '../../components/ui';
 import { useAction } from '../../hooks/useAction';
+import { useDriverProfile } from '../../hooks/useDriverProfile';
 import { useUser } from '../../hooks/useUser';
 import { signOut } from '../../store/account';
 import { setRole } from '../../store/settings.store';
@@ -48,6 +49,7 @@ function RoleField(): ReactElement {
 export function FirstSignInScreen(): ReactElement {
   const { t } = useTranslation();
   const user = useUser();
+  const [invitation] = useDriverProfile().data?.invitations ?? [];
   const update = useAction('updateMe');
 
   const save = async ({ name, role }: { name: string; role: Role }): Promise<void> => {
@@ -78,6 +80,12 @@ export function FirstSignInScreen(): ReactElement {
         <Field label={t('account.language')}>
           <LanguageChips />
         </Field>
+        {invitation && (
+          <Banner
+            icon="truck"
+            message={t('account.first.invited', { name: invitation.owner.name })}
+          />
+        )}
         <RoleField />
         <SubmitButton label={t('common.continue')} />
       </SignInFrame>

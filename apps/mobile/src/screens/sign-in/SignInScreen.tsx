@@ -1,12 +1,14 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { CodeStep } from '../../components/sign-in/CodeStep';
 import { PhoneStep } from '../../components/sign-in/PhoneStep';
+import { backToNumber, useSignIn } from '../../store/sign-in.store';
 
 export function SignInScreen(): ReactElement {
-  const [{ phone, sent }, setStep] = useState({ phone: '', sent: false });
-  return sent ? (
-    <CodeStep phone={phone} onBack={() => setStep({ phone, sent: false })} />
+  const { phone, codeSentAt, ending } = useSignIn();
+  return codeSentAt === null ? (
+    // An erased person's number leaves the box too.
+    <PhoneStep key={ending?.reason} initialPhone={phone} />
   ) : (
-    <PhoneStep initialPhone={phone} onSent={(to) => setStep({ phone: to, sent: true })} />
+    <CodeStep phone={phone} sentAt={codeSentAt} onBack={backToNumber} />
   );
 }

@@ -14,18 +14,32 @@ export async function launchApp() {
   const { watchBooking } = await import('../../../src/services/socket.service');
 
   const follow = () => userDataFor(useSession.getState().session);
-  await restoreSession();
+  const clock = await import('../../../src/store/clock.store');
+  const { useSettings } = await import('../../../src/store/settings.store');
+  const { useSignIn } = await import('../../../src/store/sign-in.store');
+  const { forgetErasedPeople } = await import('../../../src/offline/erased-people');
+  const { announcements } = await import('../../../src/offline/announcements');
+  const announced: unknown[] = [];
+  announcements.subscribe(({ latest }) => announced.push(latest));
+  await Promise.all([
+    restoreSession(),
+    useSettings.persist.rehydrate(),
+    clock.useClock.persist.rehydrate(),
+  ]);
   await follow();
-  const stops = [watchReachability(), useSession.subscribe(follow)];
+  const stops = [watchReachability(), useSession.subscribe(follow), forgetErasedPeople()];
 
   return {
     account,
     queries,
+    announced,
     client: await import('../../../src/services/client'),
-    clock: await import('../../../src/store/clock.store'),
+    clock,
     drafts: await import('../../../src/store/draft.store'),
     position: await import('../../../src/services/position.service'),
     session: () => useSession.getState().session,
+    language: () => useSettings.getState().language,
+    signInState: () => useSignIn.getState(),
     connection: () => useConnection.getState(),
     waiting: () => useQueue.getState().actions,
     refusals: () => useQueue.getState().refusals,

@@ -36,12 +36,23 @@ export const en = {
     subtitle: 'Tell us a little about yourself.',
     role: 'Your role',
     roleHint: 'You can add another role later, in Settings.',
+    invited:
+      '{{name}} has invited you to drive. You can answer on the next screen, whichever role you choose.',
   },
   signOut: {
     label: 'Sign out',
     question: 'Sign out?',
-    message:
-      'You will need a new code by SMS to come back. Anything still waiting to send goes when you do.',
+    message: 'You will need a new code by SMS to come back. Half-written forms are not kept.',
+    unsent: 'Not sent yet:',
+    unsentNext:
+      'This stays on the phone and does not count. It is sent only when you sign in here again with this number.',
+  },
+  ended: {
+    expired: 'You were signed out',
+    expiredNext: 'The server no longer accepts this phone’s sign-in. Sign in again to carry on.',
+    kept: 'What was not sent ({{total}}) is kept on this phone. It is sent when you sign in with {{phone}}.',
+    erased: 'Your account has been erased',
+    erasedNext: 'Its details have left this phone too. Signing in starts a new account.',
   },
   settings: {
     title: 'Settings',
@@ -62,8 +73,10 @@ export const en = {
     request: 'Request account deletion',
     question: 'Delete your account?',
     message:
-      'New bookings, offers and trips stop at once. After {{days}} days, or when your last job ends, your name and number are erased. Invoices are kept without them.',
+      'Your open requests are cancelled and your offers withdrawn at once, for good. Confirmed bookings carry on, but new bookings, offers and trips stop.\n\nAfter {{days}} days, or when your last job ends, your name and number are erased. Invoices are kept without them.',
     confirm: 'Request deletion',
+    unanswered:
+      'No answer came from the server. Deleting an account needs a network, and is not sent later by itself. Try again where there is a signal.',
     requested: 'Account deletion requested',
     requestedMessage:
       'New bookings are blocked. Your account will be erased on {{date}}, or when your last job ends if that is later.',
