@@ -2,8 +2,8 @@ import { useEffect, useRef, useState } from 'react';
 import type { ActionResult } from '../offline/actions';
 import type { ActionInputs, ActionRequest, ActionType } from '../offline/actions/inputs';
 import { announce } from '../offline/announcements';
+import { DOUBLE_TAP_MS } from '../offline/queue/double-tap';
 import type { Outcome } from '../offline/queue/types';
-import { DOUBLE_TAP_MS } from '../offline/queue/write-queue';
 import type { Failure } from '../services/api-error';
 import type { FormDraft } from './useDraft';
 import { useUserData } from './useUserData';
@@ -50,6 +50,7 @@ export function useAction<Type extends ActionType>(type: Type): ActionRunner<Typ
     if ('error' in outcome) setError(outcome.error);
     else draft?.clear();
     if (outcome.status === 'not_saved' && !showsRefusal()) announce({ failure: outcome.error });
+    if (outcome.status === 'called_off') announce({ calledOff: true });
     return outcome as Outcome<ActionResult<Type>>;
   };
   return { run, busy: running > 0, error };

@@ -3,7 +3,11 @@ import { createStore } from 'zustand';
 import type { Failure } from '../services/api-error';
 import type { Refusal } from './queue/types';
 
-type Announcement = { refusal: Refusal } | { notification: Notification } | { failure: Failure };
+type Announcement =
+  | { refusal: Refusal }
+  | { notification: Notification }
+  | { failure: Failure }
+  | { calledOff: true };
 
 /** The latest thing that deserves a toast. Subscribers draw it. */
 export const announcements = createStore<{ latest: Announcement | null }>(() => ({ latest: null }));

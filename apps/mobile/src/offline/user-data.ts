@@ -4,6 +4,7 @@ import pLimit from 'p-limit';
 import { send } from '../services/client';
 import { sendUnsentPosition } from '../services/position.service';
 import { openSocket, reconnectSocket } from '../services/socket.service';
+import { hasRecentReply } from '../store/clock.store';
 import { useConnection } from '../store/connection.store';
 import { openDrafts } from '../store/draft.store';
 import { useLastBooking } from '../store/last-booking.store';
@@ -20,10 +21,11 @@ import { createQueryClient } from './cache/query-client';
 import { RecordCache } from './cache/record-cache';
 import { Refresher } from './cache/refresher';
 import { StoredCache } from './cache/stored-cache';
+import { dismissEndedRefusals } from './ended-refusals';
 import { httpTransport } from './queue/http-transport';
+import { phoneClock } from './queue/phone-clock';
 import { nextToSend } from './queue/queue-state';
 import { queueStorage } from './queue/queue-storage';
-import type { Clock } from './queue/types';
 import { WriteQueue } from './queue/write-queue';
 import { isOnline, probe } from './reachability';
 import { wipeUserStorage } from './user-storage';
@@ -35,14 +37,6 @@ export interface UserData {
   queue: WriteQueue;
   close: () => void;
 }
-
-const clock: Clock = {
-  now: () => Date.now(),
-  after(ms, call) {
-    const timer = setTimeout(call, ms);
-    return () => clearTimeout(timer);
-  },
-};
 
 function isBeingWritten(bookingId: string): boolean {
   const { actions, stalled } = useQueue.getState();
@@ -56,11 +50,12 @@ function createQueue(
   stored: StoredCache,
 ): WriteQueue {
   return new WriteQueue({
-    clock,
+    clock: phoneClock,
     newId: randomUUID,
     storage: queueStorage(user.id, () => stored.evict()),
     transport: httpTransport((call, headers) => send(call, { token, headers }), {
       isOnline,
+      hasRecentReply,
       probe,
     }),
     onChange: (snapshot) => useQueue.setState(snapshot),
@@ -116,6 +111,7 @@ async function openUserData(session: Session): Promise<UserData> {
     }),
     followAccountLanguage(queue),
     openSocket(token, (socket) => events.listen(socket)),
+    dismissEndedRefusals(cache, queue),
   ];
 
   const close = (): void => {

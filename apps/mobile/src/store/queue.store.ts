@@ -1,10 +1,11 @@
 import { create } from 'zustand';
+import { EMPTY_STATE } from '../offline/queue/queue-state';
 import type { QueueSnapshot } from '../offline/queue/types';
 
 export const EMPTY_QUEUE: QueueSnapshot = {
-  actions: [],
-  refusals: [],
+  ...EMPTY_STATE,
   stalled: false,
+  outOfReach: false,
   awaited: [],
 };
 

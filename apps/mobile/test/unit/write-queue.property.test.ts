@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { settle } from './support/manual-clock';
-import { queueWorld, type Fault } from './support/queue-world';
+import { idsOf, queueWorld, type Fault } from './support/queue-world';
 import { book, cancel } from './support/requests';
 
 const FAULTS: (Fault | null)[] = [null, null, 'lose_request', 'lose_reply', 'failing', 'busy'];
@@ -25,7 +25,7 @@ const story = fc.record({
   refused: fc.uniqueArray(fc.nat(20).map((n) => `key-${n}`)),
 });
 
-test('whatever happens, each saved action is applied once, shown as refused, or discarded unapplied', async () => {
+test('whatever happens, each saved action is applied once, in order, or else refused, discarded or called off unapplied', async () => {
   const property = fc.asyncProperty(story, async ({ steps, faults, refused }) => {
     const world = await queueWorld();
     world.faults = [...faults];
@@ -62,8 +62,12 @@ test('whatever happens, each saved action is applied once, shown as refused, or 
     const applied = world.applied.map(({ id }) => id);
     const shown = world.snapshot.refusals.map(({ action }) => action.id);
     expect(world.snapshot.actions).toEqual([]);
-    expect(applied.filter((id) => shown.includes(id) || discarded.includes(id))).toEqual([]);
-    expect(saved.filter((id) => ![...applied, ...shown, ...discarded].includes(id))).toEqual([]);
+    const calledOff = [...order].filter(([, booking]) => !applied.includes(booking)).flat();
+    const unapplied = [...shown, ...discarded, ...calledOff];
+    expect(applied.filter((id) => unapplied.includes(id))).toEqual([]);
+    expect(saved.filter((id) => ![...applied, ...unapplied].includes(id))).toEqual([]);
+    const bookings = idsOf(world.applied.filter(({ type }) => type === 'bookShared'));
+    expect(bookings).toEqual(saved.filter((id) => bookings.includes(id)));
     expect(applied.filter((id) => !saved.includes(id))).toEqual([]);
     for (const [cancellation, booking] of order) {
       if (applied.includes(cancellation))

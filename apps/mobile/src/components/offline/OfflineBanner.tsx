@@ -9,6 +9,7 @@ import { useConnection } from '../../store/connection.store';
 import { useQueue } from '../../store/queue.store';
 import { radius, size, space, tint } from '../../theme';
 import { Icon, Row, Stack, Text, Touchable } from '../ui';
+import { ClockWarning } from './ClockWarning';
 import { useDelayedActions } from './useDelayedActions';
 import { useShownSince } from './useShownSince';
 
@@ -26,14 +27,13 @@ function DataAge(): ReactElement {
   );
 }
 
-/** Says that the phone is offline and how old the screen is, and leads to what is unsent. */
-export function OfflineBanner(): ReactElement | null {
+function StatusStrip(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const listIsOpen = useRoute().name === 'WaitingToSend';
   const online = useConnection((connection) => connection.online);
   const waiting = useDelayedActions().length;
-  const refused = useQueue(({ refusals }) => refusals.length);
+  const refused = useQueue(({ refusals, unreadable }) => refusals.length + unreadable.length);
 
   const counts = [
     refused > 0 && t('offline.banner.refused', { total: refused }),
@@ -65,6 +65,17 @@ export function OfflineBanner(): ReactElement | null {
     <Touchable namedByContent label={summary} onPress={() => navigation.navigate('WaitingToSend')}>
       {strip}
     </Touchable>
+  );
+}
+
+/** Says that the phone is offline and how old the screen is, and leads to what is unsent. */
+export function OfflineBanner(): ReactElement {
+  const online = useConnection((connection) => connection.online);
+  return (
+    <>
+      <StatusStrip />
+      {!online && <ClockWarning />}
+    </>
   );
 }
 

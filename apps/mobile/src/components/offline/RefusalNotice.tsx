@@ -1,4 +1,4 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation, useRoute } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUserData } from '../../hooks/useUserData';
@@ -20,6 +20,7 @@ export function RefusalNotice({
 }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { params: shown = {} } = useRoute();
   const { queue } = useUserData();
   const { line, contact } = useActionSubject(refusal.action);
   const { id, form } = refusal.action;
@@ -27,7 +28,9 @@ export function RefusalNotice({
   const dismiss = (): void => void queue.dismiss([id]);
   const reopen = async ({ route, params, draft }: FormLink): Promise<void> => {
     if (!(await replaceDraft({ ...draft, reopened: true }))) return;
-    navigation.dispatch(StackActions.push(route, params));
+    // The screen of a record that never came to be is nothing to go back to.
+    const open = Object.values(shown).includes(id) ? StackActions.replace : StackActions.push;
+    navigation.dispatch(open(route, params));
     dismiss();
   };
 

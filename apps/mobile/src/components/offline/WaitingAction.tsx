@@ -2,9 +2,10 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUserData } from '../../hooks/useUserData';
 import { useFormat } from '../../i18n/useFormat';
-import { givesWay } from '../../offline/queue/queue-state';
+import { tappedAt } from '../../offline/queue/tap-time';
 import type { Action } from '../../offline/queue/types';
-import { toServerTime } from '../../store/clock.store';
+import { useClock } from '../../store/clock.store';
+import { useQueue } from '../../store/queue.store';
 import { Button, Card, confirm, Pill, Row, Stack, Text, toast } from '../ui';
 import { actionTitle } from './action-text';
 import { useActionSubject } from './useActionSubject';
@@ -20,6 +21,8 @@ export function WaitingAction({ action, held }: Props): ReactElement {
   const format = useFormat();
   const { queue } = useUserData();
   const { line } = useActionSubject(action);
+  const stalled = useQueue((snapshot) => snapshot.stalled);
+  const offsetMs = useClock((clock) => clock.offsetMs);
   const [discarding, setDiscarding] = useState(false);
   const title = actionTitle(action);
 
@@ -43,7 +46,7 @@ export function WaitingAction({ action, held }: Props): ReactElement {
         <Text variant="label">{title}</Text>
         {line ? <Text color="secondary">{line}</Text> : null}
         <Text variant="caption" color="secondary">
-          {format.dayTime(toServerTime(action.queuedAt))}
+          {format.dayTime(tappedAt(action, offsetMs))}
         </Text>
       </Stack>
       {held && (
@@ -51,7 +54,9 @@ export function WaitingAction({ action, held }: Props): ReactElement {
           {t(action.setAside ? 'offline.stuckMessage' : 'offline.heldMessage')}
         </Text>
       )}
-      {!held && givesWay(action) && <Text color="warning">{t('offline.unansweredMessage')}</Text>}
+      {!held && action.attempted && stalled && (
+        <Text color="warning">{t('offline.unansweredMessage')}</Text>
+      )}
       <Row wrap justify="between">
         <Stack>
           {action.setAside ? (

@@ -1,5 +1,6 @@
 import type { Notification } from '@rural-cargo/shared/wire';
 import { useEffect } from 'react';
+import { i18n } from '../../i18n';
 import { errorMessage } from '../../i18n/error-message';
 import { announcements } from '../../offline/announcements';
 import { toast } from '../ui';
@@ -15,6 +16,8 @@ export function useAnnouncements(openNotification: (notification: Notification) 
           toast.info(latest.notification.text, () => openNotification(latest.notification));
         } else if ('refusal' in latest) {
           toast.error(`${refusalTitle(latest.refusal)}\n${refusalReason(latest.refusal)}`);
+        } else if ('calledOff' in latest) {
+          toast.success(i18n.t('offline.calledOff'));
         } else {
           toast.error(errorMessage(latest.failure));
         }

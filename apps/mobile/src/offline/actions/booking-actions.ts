@@ -1,10 +1,17 @@
-import { hasEnded, nextStage, sharedFare, totalGrams, type Stage } from '@rural-cargo/shared';
+import {
+  hasEnded,
+  isOpenRequest,
+  nextStage,
+  sharedFare,
+  totalGrams,
+  type Stage,
+} from '@rural-cargo/shared';
 import type { Booking } from '@rural-cargo/shared/wire';
 import { bookingService } from '../../services/booking.service';
 import type { RecordCache } from '../cache/record-cache';
 import type { ExpectedBooking } from '../views/types';
 import { unsentBooking } from '../views/unsent-records';
-import { changing, creating, declare } from './declaration';
+import { changing, creating, declare, recordName } from './declaration';
 import type { ActionInputs } from './inputs';
 
 /** Each stage needs the ones before it. */
@@ -63,7 +70,11 @@ export const bookingActions = {
   ...declare('requestFixed', {
     offline: 'pending',
     call: (input, id) => bookingService.create({ ...input, id, hireType: 'fixed' }),
-    links: (_, id) => creating('booking', id),
+    links: ({ replaces }, id) => {
+      const links = creating('booking', id);
+      const replaced = replaces ? [recordName('booking', replaces)] : [];
+      return { ...links, touches: [...links.touches, ...replaced] };
+    },
     creates: {
       booking: (input, context) => ({
         ...unsentBooking(input, context),
@@ -72,7 +83,14 @@ export const bookingActions = {
         fareEstimate: input.expectedAmount ?? 0,
       }),
     },
-    applied: storeBooking,
+    expects: {
+      booking: ({ replaces }, { id, expectedStatus }) =>
+        id === replaces && isOpenRequest(expectedStatus) ? { expectedStatus: 'cancelled' } : {},
+    },
+    applied: (cache, booking, { replaces }) => {
+      storeBooking(cache, booking);
+      if (replaces) cache.refresh(['booking', replaces], ['bookings']);
+    },
   }),
 
   ...declare('cancelBooking', {

@@ -12,7 +12,7 @@ export function recordName(kind: RecordKind, id?: string): string {
 }
 
 export interface Links {
-  /** The records that show the action. Actions on one record never overtake one another. */
+  /** The records that show the action, its own first. */
   touches: string[];
   /** An action is dropped when an earlier one that provides what it needs is dropped. */
   needs: string[];
@@ -39,8 +39,8 @@ export interface EffectContext {
 
 export interface Declaration<Input, Result> {
   /**
-   * Until the server answers, a `pending` action is marked on its records and counted as waiting.
-   * An `assumed` one concerns only the person, cannot lose a race, and is shown as done.
+   * Until the server answers, a `pending` action is marked on its records. An `assumed` one
+   * concerns only the person and cannot lose a race, so its records show it as done.
    */
   offline: 'pending' | 'assumed';
   call: (input: Input, id: string) => ApiCall<Result>;

@@ -22,7 +22,7 @@ export type ActionResult<Type extends ActionType> = NonNullable<
 >;
 
 export function isActionType(type: string): type is ActionType {
-  return type in ACTIONS;
+  return Object.hasOwn(ACTIONS, type);
 }
 
 export function declarationOf({ type }: Action): Declaration<unknown, unknown> {

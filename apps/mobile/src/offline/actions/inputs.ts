@@ -31,7 +31,7 @@ type OnVehicle = { vehicleId: string };
 type WithVehicle<Fields> = Omit<Fields, 'id' | 'vehicleId'> & { vehicle: VehicleBrief };
 type Nothing = Record<string, never>;
 
-/** What each action is given. These shapes are stored on phones: see FORMAT in stored-queue.ts. */
+/** What each action is given. These shapes are stored on phones: see FORMAT in queue-format.ts. */
 export interface ActionInputs {
   bookShared: Pick<NewSharedBooking, 'pickup' | 'drop' | 'items' | 'note'> & { match: TripMatch };
   requestFixed: Omit<NewFixedBooking, 'id' | 'hireType'>;

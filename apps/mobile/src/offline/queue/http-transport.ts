@@ -13,7 +13,7 @@ export type OwnSend = <Result>(
 
 export function httpTransport(
   send: OwnSend,
-  reachability: Pick<Transport, 'isOnline' | 'probe'>,
+  reachability: Pick<Transport, 'isOnline' | 'hasRecentReply' | 'probe'>,
 ): Transport {
   return {
     ...reachability,

@@ -1,20 +1,11 @@
-import type { Failure } from '../../services/api-error';
-import { linksOf } from '../actions';
+import { declarationOf } from '../actions';
+import { dependsOn, idEndedBy, mustFollow, shareRecord } from '../actions/relations';
 import type { Action, QueueState, Refusal } from './types';
 
-const MISSES_BEFORE_GIVING_WAY = 3;
+/** Enough for the screens that can still be open on such a record. */
+const NEVER_MADE_KEPT = 20;
 
-function overlap(some: string[], others: string[]): boolean {
-  return some.some((name) => others.includes(name));
-}
-
-function dependsOn(later: Action, earlier: Action): boolean {
-  return overlap(linksOf(later).needs, linksOf(earlier).provides);
-}
-
-function mustFollow(later: Action, earlier: Action): boolean {
-  return dependsOn(later, earlier) || overlap(linksOf(later).touches, linksOf(earlier).touches);
-}
+export const EMPTY_STATE: QueueState = { actions: [], refusals: [], neverMade: [], unreadable: [] };
 
 /** The actions that are set aside, and those that have to wait behind them. */
 export function heldActions(actions: Action[]): Action[] {
@@ -25,33 +16,29 @@ export function heldActions(actions: Action[]): Action[] {
   return held;
 }
 
-/**
- * It is not set aside, because a weak signal loses calls too, and it may have been applied. It is
- * sent again whenever nothing else can be.
- */
-export function givesWay({ misses }: Action): boolean {
-  return !!misses && misses.count >= MISSES_BEFORE_GIVING_WAY;
+/** The oldest action that is not held. One that gets no answer keeps its place. */
+export function nextToSend(actions: Action[]): Action | undefined {
+  const held = heldActions(actions);
+  return actions.find((action) => !held.includes(action));
 }
 
-/** The oldest action that waits for no other. Those that give way come last, and take turns. */
-export function nextToSend(actions: Action[]): Action | undefined {
-  const isFree = (action: Action, index: number): boolean =>
-    !action.setAside && !actions.slice(0, index).some((earlier) => mustFollow(action, earlier));
-  const missedAt = ({ misses }: Action): number => misses?.lastAt ?? 0;
-  return (
-    actions.find((action, index) => !givesWay(action) && isFree(action, index)) ??
-    actions.filter(isFree).sort((a, b) => missedAt(a) - missedAt(b))[0]
-  );
+export function wasNeverMade({ neverMade, refusals }: QueueState, id: string): boolean {
+  return neverMade.includes(id) || refusals.some(({ action }) => action.id === id);
 }
 
 export function withAction(state: QueueState, action: Action): QueueState {
-  return { ...state, actions: [...state.actions, action] };
+  // A record's refusals stand on the screen from which the person has just acted on it.
+  const seen = state.refusals.filter((refusal) => shareRecord(refusal.action, action));
+  const ids = seen.map((refusal) => refusal.action.id);
+  // An action that was stuck no longer needs to succeed once its record is ended.
+  const { actions } = withFlags(state, idEndedBy(action), { setAside: false });
+  return withSeen({ ...state, actions: [...actions, action] }, ids);
 }
 
 export function withFlags(
   state: QueueState,
-  id: string,
-  flags: Partial<Pick<Action, 'attempted' | 'setAside' | 'misses'>>,
+  id: string | undefined,
+  flags: Partial<Pick<Action, 'attempted' | 'setAside'>>,
 ): QueueState {
   const actions = state.actions.map((action) =>
     action.id === id ? { ...action, ...flags } : action,
@@ -59,26 +46,59 @@ export function withFlags(
   return { ...state, actions };
 }
 
-export function withoutAction(state: QueueState, id: string): QueueState {
-  return { ...state, actions: state.actions.filter((action) => action.id !== id) };
+/** An earlier refusal of the same step on the same record is no longer true. */
+export function withApplied(state: QueueState, applied: Action): QueueState {
+  const isMadeGood = ({ action, seen }: Refusal): boolean =>
+    !!seen && action.type === applied.type && shareRecord(action, applied);
+  return {
+    ...state,
+    actions: state.actions.filter(({ id }) => id !== applied.id),
+    refusals: state.refusals.filter((refusal) => !isMadeGood(refusal)),
+  };
+}
+
+/** An action, and all that depends on it. */
+export function chainFrom(actions: Action[], id: string): Action[] {
+  const chain: Action[] = [];
+  for (const action of actions) {
+    if (action.id === id || chain.some((earlier) => dependsOn(action, earlier))) chain.push(action);
+  }
+  return chain;
+}
+
+export function withoutUnapplied(state: QueueState, dropped: Action[]): QueueState {
+  const makers = dropped.filter((action) => declarationOf(action).creates);
+  return {
+    ...state,
+    actions: state.actions.filter((action) => !dropped.includes(action)),
+    neverMade: [...state.neverMade, ...makers.map(({ id }) => id)].slice(-NEVER_MADE_KEPT),
+  };
 }
 
 /** Drops an action with all that depends on it. A null failure means that it was discarded. */
-export function withDropped(state: QueueState, id: string, failure: Failure | null): QueueState {
-  const dropped: Action[] = [];
-  for (const action of state.actions) {
-    if (action.id === id || dropped.some((earlier) => dependsOn(action, earlier)))
-      dropped.push(action);
-  }
+export function withDropped(
+  state: QueueState,
+  id: string,
+  cause: Pick<Refusal, 'failure' | 'at'>,
+): QueueState {
+  const dropped = chainFrom(state.actions, id);
   const refusals = dropped
-    .map((action): Refusal => ({ action, failure, followed: action.id !== id }))
-    .filter(({ followed }) => followed || failure);
-  return {
-    actions: state.actions.filter((action) => !dropped.includes(action)),
-    refusals: [...state.refusals, ...refusals],
-  };
+    .map((action): Refusal => ({ action, ...cause, followed: action.id !== id }))
+    .filter(({ followed, failure }) => followed || failure);
+  return { ...withoutUnapplied(state, dropped), refusals: [...state.refusals, ...refusals] };
+}
+
+export function withSeen(state: QueueState, ids: string[]): QueueState {
+  const refusals = state.refusals.map((refusal) =>
+    ids.includes(refusal.action.id) ? { ...refusal, seen: true } : refusal,
+  );
+  return { ...state, refusals };
 }
 
 export function withoutRefusals(state: QueueState, ids: string[]): QueueState {
   return { ...state, refusals: state.refusals.filter(({ action }) => !ids.includes(action.id)) };
+}
+
+export function withoutUnreadable(state: QueueState, text: string): QueueState {
+  return { ...state, unreadable: state.unreadable.filter((kept) => kept !== text) };
 }

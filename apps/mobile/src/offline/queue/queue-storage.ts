@@ -18,6 +18,5 @@ export function queueStorage(userId: string, makeRoom: () => Promise<void>): Que
         await AsyncStorage.setItem(key, text);
       }
     },
-    keepUnreadable: (text) => AsyncStorage.setItem(`${key}:unreadable`, text),
   };
 }

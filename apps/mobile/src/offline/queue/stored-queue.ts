@@ -1,32 +1,19 @@
 import pLimit from 'p-limit';
-import { isActionType } from '../actions';
+import { parseQueue, printQueue } from './queue-format';
+import { EMPTY_STATE } from './queue-state';
 import type { QueueState, QueueStorage } from './types';
 
-/** Raise it, and convert the older form in `parse`, whenever a stored action changes shape. */
-const FORMAT = 1;
-
-const EMPTY: QueueState = { actions: [], refusals: [] };
-
-type Change = (state: QueueState) => QueueState;
-
-function parse(text: string): QueueState | null {
-  try {
-    const { format, actions, refusals } = JSON.parse(text) as QueueState & { format: number };
-    const all = [...actions, ...refusals.map(({ action }) => action)];
-    const readable = format === FORMAT && all.every(({ type }) => isActionType(type));
-    return readable ? { actions, refusals } : null;
-  } catch {
-    return null;
-  }
-}
+export type Change = (state: QueueState) => QueueState;
 
 /**
  * The queue's state and its stored copy. Changes run one at a time, each on what storage holds at
  * that moment, because two browser tabs can share one queue.
  */
 export class StoredQueue {
-  state = EMPTY;
-  private stored: { text: string | null; state: QueueState } = { text: null, state: EMPTY };
+  state = EMPTY_STATE;
+  /** The last load found storage unreadable. */
+  outOfReach = false;
+  private stored: { text: string | null; state: QueueState } = { text: null, state: EMPTY_STATE };
   /** Facts that storage refused to take. They are written with the next change that it does take. */
   private unsaved: Change[] = [];
   private readonly inTurn = pLimit(1);
@@ -54,6 +41,7 @@ export class StoredQueue {
   load(): Promise<boolean> {
     return this.inTurn(async () => {
       const state = await this.read().catch(() => null);
+      this.outOfReach = state === null;
       if (state) this.show(state);
       return state !== null;
     });
@@ -61,18 +49,14 @@ export class StoredQueue {
 
   private async read(): Promise<QueueState> {
     const text = await this.storage.read();
-    if (text !== this.stored.text) {
-      const state = text === null ? EMPTY : parse(text);
-      if (text !== null && !state) await this.storage.keepUnreadable(text);
-      this.stored = { text, state: state ?? EMPTY };
-    }
+    if (text !== this.stored.text) this.stored = { text, state: parseQueue(text) };
     return this.unsaved.reduce((state, change) => change(state), this.stored.state);
   }
 
   private async save(change: Change): Promise<boolean> {
     try {
       const state = change(await this.read());
-      const text = JSON.stringify({ format: FORMAT, ...state });
+      const text = printQueue(state);
       await this.storage.write(text);
       this.stored = { text, state };
     } catch {

@@ -1,6 +1,7 @@
 import type { Failure } from '../../services/api-error';
 import type { Reply } from '../../services/exchange';
 import type { ActionRequest } from '../actions/inputs';
+import type { ClockReading } from './clock-reading';
 
 /** The filled form that a refusal reopens. */
 export interface FormLink {
@@ -14,12 +15,12 @@ export type Action = ActionRequest & {
   id: string;
   /** By the phone's clock. */
   queuedAt: number;
+  /** What else the phone knew of the time then. */
+  clock?: Omit<ClockReading, 'phoneMs'>;
   /** Stored before the first attempt. While false, the server cannot have applied the action. */
   attempted: boolean;
   /** It kept failing while the API was otherwise up, and now waits for the person. */
   setAside: boolean;
-  /** The attempts that got no answer, or a 429, although the API had answered just before. */
-  misses?: { count: number; lastAt: number };
   form?: FormLink;
 };
 
@@ -29,16 +30,26 @@ export interface Refusal {
   failure: Failure | null;
   /** It was never sent, because an action that it depends on was dropped. */
   followed: boolean;
+  /** When the server refused it, by the server's clock. */
+  at?: number;
+  /** The person has had its notice in front of them. */
+  seen?: boolean;
 }
 
 export interface QueueState {
   actions: Action[];
   refusals: Refusal[];
+  /** The ids of the latest records that were begun here and then refused, discarded or called off. */
+  neverMade: string[];
+  /** What was stored but cannot be read. It is never sent, and stays until the person removes it. */
+  unreadable: string[];
 }
 
 export interface QueueSnapshot extends QueueState {
   /** The last attempt failed, and the queue waits to try again. */
   stalled: boolean;
+  /** Storage cannot be read, so nobody knows what waits in it. */
+  outOfReach: boolean;
   /** The actions whose callers still wait for the answer. */
   awaited: string[];
 }
@@ -46,6 +57,8 @@ export interface QueueSnapshot extends QueueState {
 export type Outcome<Result = unknown> =
   | { status: 'applied'; id: string; result: Result }
   | { status: 'pending'; id: string }
+  /** The record was made and ended on this phone, and the server never hears of it. */
+  | { status: 'called_off'; id: string }
   | { status: 'refused' | 'not_saved'; error: Failure };
 
 export type DiscardOutcome = 'discarded' | 'already_applied' | 'unreachable';
@@ -53,13 +66,13 @@ export type DiscardOutcome = 'discarded' | 'already_applied' | 'unreachable';
 export interface QueueStorage {
   read: () => Promise<string | null>;
   write: (text: string) => Promise<void>;
-  /** Keeps text that this version cannot read, rather than writing over it. */
-  keepUnreadable: (text: string) => Promise<void>;
 }
 
 export interface Transport {
-  /** Whether the API answered the last call. */
+  /** False if the last call got no answer. */
   isOnline: () => boolean;
+  /** Whether the API has answered since the app started or the phone woke. */
+  hasRecentReply: () => boolean;
   /** Asks the API whether it is up. */
   probe: () => Promise<boolean>;
   send: (action: Action, waitedMs: number) => Promise<Reply>;
@@ -67,7 +80,7 @@ export interface Transport {
 }
 
 export interface Clock {
-  now: () => number;
+  read: () => ClockReading;
   /** Returns a function that cancels the call. */
   after: (ms: number, call: () => void) => () => void;
 }

@@ -2,22 +2,29 @@ import type { Failure } from '../../services/api-error';
 import { isLostRace } from '../actions';
 import type { ActionRequest } from '../actions/inputs';
 import { backoffMs } from './backoff';
+import { isCalledOff, withCalledOff, withoutTakenBack } from './call-off';
+import { DoubleTap } from './double-tap';
 import {
   heldActions,
   nextToSend,
+  wasNeverMade,
   withAction,
+  withApplied,
   withDropped,
   withFlags,
-  withoutAction,
   withoutRefusals,
+  withoutUnreadable,
+  withSeen,
 } from './queue-state';
-import { StoredQueue } from './stored-queue';
+import { StoredQueue, type Change } from './stored-queue';
+import { stamp, waitedMs } from './tap-time';
 import type { Action, DiscardOutcome, FormLink, Outcome, QueueDependencies } from './types';
 import { Waiters } from './waiters';
 
 const SERVER_ERRORS_BEFORE_SET_ASIDE = 4;
-export const DOUBLE_TAP_MS = 500;
 const NOT_SAVED: Outcome = { status: 'not_saved', error: { code: 'not_saved' } };
+const DISCARDED: Outcome = { status: 'refused', error: { code: 'write_discarded' } };
+const calledOff = (id: string): Outcome => ({ status: 'called_off', id });
 
 export interface SubmitOptions {
   form?: FormLink;
@@ -30,7 +37,7 @@ export class WriteQueue {
   private readonly stored: StoredQueue;
   private readonly waiters: Waiters;
   private readonly serverErrors = new Map<string, number>();
-  private lastTap: { request: string; outcome: Promise<Outcome> } | null = null;
+  private readonly doubleTap: DoubleTap;
   private draining = false;
   private wokenWhileDraining = false;
   private failuresInARow = 0;
@@ -40,10 +47,13 @@ export class WriteQueue {
   constructor(private readonly deps: QueueDependencies) {
     this.stored = new StoredQueue(deps.storage, () => this.publish());
     this.waiters = new Waiters(deps.clock, () => this.publish());
+    this.doubleTap = new DoubleTap(deps.clock);
   }
 
   async open(): Promise<void> {
     await this.stored.load();
+    const { state } = this.stored;
+    if (withoutTakenBack(state) !== state) await this.stored.attempt(withoutTakenBack);
     this.wake();
   }
 
@@ -55,19 +65,18 @@ export class WriteQueue {
   }
 
   /** Stores an action, then waits for its answer for as long as one can be expected soon. */
-  submit(request: ActionRequest, options: SubmitOptions = {}): Promise<Outcome> {
-    const text = JSON.stringify(request);
-    if (this.lastTap?.request === text) return this.lastTap.outcome;
-
-    const tap = { request: text, outcome: this.enqueue(request, options) };
-    const forget = (): void => {
-      if (this.lastTap === tap) this.lastTap = null;
-    };
-    this.lastTap = tap;
-    void tap.outcome.then((outcome) =>
-      'error' in outcome ? forget() : this.deps.clock.after(DOUBLE_TAP_MS, forget),
-    );
-    return tap.outcome;
+  submit(
+    request: ActionRequest,
+    { form, showsRefusal = () => false }: SubmitOptions = {},
+  ): Promise<Outcome> {
+    const repeated = this.doubleTap.outcomeOf(request);
+    if (repeated) return repeated;
+    const id = this.deps.newId();
+    const outcome = this.waiters.add(id, showsRefusal);
+    this.doubleTap.remember(id, request, outcome);
+    const when = stamp(this.deps.clock.read());
+    void this.enqueue({ ...request, id, form, ...when, attempted: false, setAside: false });
+    return outcome;
   }
 
   /** Tries now, without waiting for the backoff. */
@@ -88,33 +97,37 @@ export class WriteQueue {
 
   /** Drops an action only when it is certain that it was not applied, and never will be. */
   async discard(id: string): Promise<DiscardOutcome> {
-    let untried = false;
-    const saved = await this.stored.attempt((state) => {
-      untried = state.actions.some((action) => action.id === id && !action.attempted);
-      return untried ? withDropped(state, id, null) : state;
-    });
-    if (saved && untried) return 'discarded';
-    const action = this.find(id);
-    if (!action) {
-      return this.stored.state.refusals.some((refusal) => refusal.action.id === id)
-        ? 'discarded'
-        : 'already_applied';
+    const discarded: Change = (state) => withDropped(state, id, { failure: null });
+    const ifUntried: Change = (state) =>
+      state.actions.some((action) => action.id === id && !action.attempted)
+        ? discarded(state)
+        : state;
+    if ((await this.drop('attempt', ifUntried, () => DISCARDED))?.includes(id)) {
+      this.wake();
+      return 'discarded';
     }
+    const action = this.find(id);
+    if (!action) return wasNeverMade(this.stored.state, id) ? 'discarded' : 'already_applied';
 
     const outcome = await this.deps.transport.discard(action);
     if (outcome === 'unreachable') return outcome;
+    if (outcome === 'discarded') await this.drop('record', discarded, () => DISCARDED);
     // An applied action is sent once more, which fetches its stored result.
-    await this.stored.record((state) =>
-      outcome === 'discarded'
-        ? withDropped(state, id, null)
-        : withFlags(state, id, { setAside: false }),
-    );
+    else await this.stored.record((state) => withFlags(state, id, { setAside: false }));
     this.wake();
     return outcome;
   }
 
   dismiss(ids: string[]): Promise<void> {
     return this.stored.record((state) => withoutRefusals(state, ids));
+  }
+
+  markSeen(ids: string[]): Promise<void> {
+    return this.stored.record((state) => withSeen(state, ids));
+  }
+
+  removeUnreadable(text: string): Promise<void> {
+    return this.stored.record((state) => withoutUnreadable(state, text));
   }
 
   private find(id: string): Action | undefined {
@@ -126,35 +139,43 @@ export class WriteQueue {
       this.deps.onChange({
         ...this.stored.state,
         stalled: this.failuresInARow > 0,
+        outOfReach: this.stored.outOfReach,
         awaited: this.waiters.ids(),
       });
   }
 
-  private async enqueue(
-    request: ActionRequest,
-    { form, showsRefusal = () => false }: SubmitOptions,
-  ): Promise<Outcome> {
-    const { clock, newId, transport } = this.deps;
-    const id = newId();
-    const action = {
-      ...request,
-      id,
-      form,
-      queuedAt: clock.now(),
-      attempted: false,
-      setAside: false,
-    };
-    const outcome = this.waiters.add(id, showsRefusal);
-    if (!(await this.stored.attempt((state) => withAction(state, action)))) {
-      this.waiters.answer(id, NOT_SAVED);
-      return outcome;
-    }
+  private async enqueue(action: Action): Promise<void> {
+    const { id } = action;
+    const add: Change = (state) => withoutTakenBack(withAction(state, action));
+    if (!(await this.drop('attempt', add, calledOff))) return this.waiters.answer(id, NOT_SAVED);
+    const queued = this.find(id);
+    if (!queued) return this.waiters.answer(id, calledOff(id));
 
     this.waiters.startWait(id);
-    const held = heldActions(this.stored.state.actions).includes(action);
-    if (this.closed || held || !transport.isOnline()) this.waiters.release(id);
+    const held = heldActions(this.stored.state.actions).includes(queued);
+    if (this.closed || held || !this.deps.transport.isOnline()) this.waiters.release(id);
     this.wake();
-    return outcome;
+  }
+
+  /** Makes a change, and answers for the actions that it drops. Gives their ids, or null if unmade. */
+  private async drop(
+    how: 'attempt' | 'record',
+    change: Change,
+    outcome: (id: string) => Outcome,
+  ): Promise<string[] | null> {
+    let dropped: string[] = [];
+    const made = await this.stored[how]((before) => {
+      const after = change(before);
+      const kept = new Set(after.actions.map(({ id }) => id));
+      dropped = before.actions.map(({ id }) => id).filter((id) => !kept.has(id));
+      return after;
+    });
+    if (made === false) return null;
+    for (const id of dropped) {
+      this.doubleTap.forget(id);
+      this.waiters.answer(id, outcome(id));
+    }
+    return dropped;
   }
 
   private async drain(): Promise<void> {
@@ -181,13 +202,27 @@ export class WriteQueue {
     const { transport } = this.deps;
     if (!(await this.stored.load())) return false;
     for (;;) {
+      if (!nextToSend(this.stored.state.actions) || this.closed) return true;
+      // A probe rather than the write itself, which could then no longer be dropped offline.
+      // Its reply also gives the time by which the write is dated.
+      const inTouch = transport.isOnline() && transport.hasRecentReply();
+      if (!inTouch && !(await transport.probe())) return false;
+      // The queue can have changed during the probe.
       const action = nextToSend(this.stored.state.actions);
       if (!action || this.closed) return true;
-      // A probe rather than the write itself, so that the write can still be discarded offline.
-      if (!transport.isOnline() && !(await transport.probe())) return false;
-      if (!(await this.send(action))) return false;
+      const ended = isCalledOff(this.stored.state.actions, action);
+      if (!(await (ended ? this.callOff(action) : this.send(action)))) return false;
       this.failuresInARow = 0;
     }
+  }
+
+  /** An attempt may have got through. If it did, the record is made and then ended as usual. */
+  private async callOff(action: Action): Promise<boolean> {
+    const outcome = await this.deps.transport.discard(action);
+    if (outcome === 'unreachable') return false;
+    if (outcome === 'already_applied') return this.send(action);
+    await this.drop('record', (state) => withCalledOff(state, action.id), calledOff);
+    return true;
   }
 
   private async send({ id, attempted }: Action): Promise<boolean> {
@@ -201,42 +236,37 @@ export class WriteQueue {
     const action = this.find(id);
     if (!action || this.closed) return true;
 
-    const reply = await transport.send(action, Math.max(0, clock.now() - action.queuedAt));
+    const reply = await transport.send(action, waitedMs(action, clock.read()));
     // The answer is stored with the key, so the next sign-in gets it again.
     if (this.closed) return true;
     switch (reply.kind) {
       case 'ok':
         await onApplied(action, reply.data);
-        await this.stored.record((state) => withoutAction(state, id));
+        await this.stored.record((state) => withApplied(state, action));
         this.waiters.answer(id, { status: 'applied', id, result: reply.data });
         return true;
       case 'refused':
-        await this.refuse(action, reply.failure);
+        await this.refuse(action, reply.failure, reply.serverTime);
         return true;
       case 'failing':
         return this.countServerError(id);
       case 'unreachable':
-      case 'busy': {
-        const misses = { count: (action.misses?.count ?? 0) + 1, lastAt: clock.now() };
-        await this.stored.attempt((state) => withFlags(state, id, { misses }));
-        return false;
-      }
+      case 'busy':
       case 'unauthorized':
         return false;
     }
   }
 
-  private async refuse(action: Action, failure: Failure): Promise<void> {
+  private async refuse(action: Action, failure: Failure, at: number): Promise<void> {
     const { id } = action;
     const refusal = { action, failure, followed: false };
     const inPlace = this.waiters.showsRefusal(id) && !isLostRace(refusal);
-    await this.stored.record((state) =>
-      withoutRefusals(withDropped(state, id, failure), inPlace ? [id] : []),
+    await this.drop(
+      'record',
+      (state) => withoutRefusals(withDropped(state, id, { failure, at }), inPlace ? [id] : []),
+      () => ({ status: 'refused', error: failure }),
     );
     this.deps.onRefused(refusal, inPlace);
-    for (const dropped of [refusal, ...this.stored.state.refusals]) {
-      this.waiters.answer(dropped.action.id, { status: 'refused', error: failure });
-    }
   }
 
   /** True once the action is set aside, so that the rest can carry on. */

@@ -1,6 +1,7 @@
 import type { Booking, Trip, User } from '@rural-cargo/shared/wire';
 import { declarationOf, isShownAsPending, linksOf } from '../actions';
 import { recordName, type EffectContext, type RecordKind } from '../actions/declaration';
+import { tappedAt } from '../queue/tap-time';
 import type { Action, QueueState } from '../queue/types';
 import type { BookingView, Expected, Tracking, TripView } from './types';
 import { withNothingExpected } from './unsent-records';
@@ -8,7 +9,7 @@ import { withNothingExpected } from './unsent-records';
 /** Lays the queue over cached records. Nothing that it works out is ever written to the cache. */
 export class Viewer {
   constructor(
-    private readonly queue: QueueState,
+    private readonly queue: Pick<QueueState, 'actions' | 'refusals'>,
     readonly user: User,
     private readonly clockOffsetMs: number,
   ) {}
@@ -50,7 +51,8 @@ export class Viewer {
     });
   }
 
-  private contextOf({ id, queuedAt }: Action): EffectContext {
-    return { id, user: this.user, at: new Date(queuedAt + this.clockOffsetMs).toISOString() };
+  private contextOf(action: Action): EffectContext {
+    const at = new Date(tappedAt(action, this.clockOffsetMs)).toISOString();
+    return { id: action.id, user: this.user, at };
   }
 }

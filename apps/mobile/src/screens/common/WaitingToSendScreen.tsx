@@ -1,10 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefusalNotice } from '../../components/offline/RefusalNotice';
+import { UnreadableNotice } from '../../components/offline/UnreadableNotice';
+import { useSeenOnLeaving } from '../../components/offline/useSeenOnLeaving';
 import { WaitingAction } from '../../components/offline/WaitingAction';
-import { Button, EmptyState, Screen, Section, toast } from '../../components/ui';
+import { Banner, Button, EmptyState, Screen, Section, toast } from '../../components/ui';
 import { useUserData } from '../../hooks/useUserData';
-import { isShownAsPending } from '../../offline/actions';
 import { heldActions } from '../../offline/queue/queue-state';
 import { probe } from '../../offline/reachability';
 import { useQueue } from '../../store/queue.store';
@@ -31,12 +32,21 @@ function RetryButton(): ReactElement {
 
 export function WaitingToSendScreen(): ReactElement {
   const { t } = useTranslation();
-  const { actions, refusals } = useQueue();
-  const waiting = actions.filter(isShownAsPending);
+  const { actions, refusals, unreadable, outOfReach } = useQueue();
   const held = heldActions(actions);
+  const canRetry = actions.length > 0 || outOfReach;
+  useSeenOnLeaving(refusals);
 
   return (
-    <Screen title={t('offline.title')} footer={waiting.length > 0 ? <RetryButton /> : undefined}>
+    <Screen title={t('offline.title')} footer={canRetry ? <RetryButton /> : undefined}>
+      {outOfReach && <Banner tone="error" message={t('offline.outOfReach')} />}
+      {unreadable.length > 0 && (
+        <Section title={t('offline.unreadable.section')}>
+          {unreadable.map((text) => (
+            <UnreadableNotice key={text} text={text} />
+          ))}
+        </Section>
+      )}
       {refusals.length > 0 && (
         <Section title={t('offline.refusedSection')}>
           {refusals.map((refusal) => (
@@ -44,14 +54,14 @@ export function WaitingToSendScreen(): ReactElement {
           ))}
         </Section>
       )}
-      {waiting.length > 0 && (
+      {actions.length > 0 && (
         <Section title={t('offline.waitingSection')}>
-          {waiting.map((action) => (
+          {actions.map((action) => (
             <WaitingAction key={action.id} action={action} held={held.includes(action)} />
           ))}
         </Section>
       )}
-      {refusals.length + waiting.length === 0 && (
+      {!canRetry && refusals.length + unreadable.length === 0 && (
         <EmptyState
           icon="check-all"
           tone="success"

@@ -2,6 +2,7 @@ import { FIXED_HIRE, STAGES, toGrams } from '@rural-cargo/shared';
 import type { Booking, Trip } from '@rural-cargo/shared/wire';
 import assert from 'node:assert/strict';
 import type { Person } from '../../../../api/test/support/client';
+import type { ActionRequest } from '../../../src/offline/actions/inputs';
 import type { SimulatedPhone } from './phone';
 
 async function everyPage(person: Person, path: string, query = {}): Promise<Booking[]> {
@@ -15,18 +16,27 @@ async function everyPage(person: Person, path: string, query = {}): Promise<Book
   return items;
 }
 
+function idEndedBy({ type, input }: ActionRequest) {
+  if (type === 'withdrawOffer') return input.offerId;
+  return type === 'cancelBooking' ? input.bookingId : undefined;
+}
+
+/** It is one half of a pair that the person did and then undid, whose first half was never applied. */
+function wasTakenBack({ saved, applied }: SimulatedPhone, id: string) {
+  const request = saved.get(id)!;
+  const ended = idEndedBy(request);
+  if (ended) return saved.has(ended) && !applied.has(ended);
+  const record = request.type === 'acceptOffer' ? request.input.bookingId : id;
+  return [...saved.values()].some((later) => idEndedBy(later) === record);
+}
+
 /** The server's record of each key has to agree with what the phone told its person. */
-async function auditKeys(
-  { person, saved, applied, dropped, state }: SimulatedPhone,
-  passTime: () => void,
-) {
+async function auditKeys(phone: SimulatedPhone, passTime: () => void) {
+  const { person, saved, applied, dropped, state } = phone;
   assert.deepEqual(state.actions, [], 'An action never left the queue');
   for (const id of new Set([...saved.keys(), ...applied.keys(), ...dropped])) {
-    assert.notEqual(
-      applied.has(id),
-      dropped.has(id),
-      `${id} must be either applied or visibly dropped`,
-    );
+    assert.ok(!(applied.has(id) && dropped.has(id)), `${id} was applied and shown as dropped`);
+    assert.ok(applied.has(id) || dropped.has(id) || wasTakenBack(phone, id), `${id} vanished`);
     passTime();
     const onServer = await person.post(`/writes/${id}/discard`);
     assert.equal(onServer.applied, applied.has(id), `Phone and server disagree about ${id}`);

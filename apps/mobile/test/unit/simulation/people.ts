@@ -50,6 +50,15 @@ export function farmerChoice(phone: SimulatedPhone, dice: Dice, trips: Trip[], p
   ]);
 }
 
+/** On a trip with room for one such load, each booking fits only once the last is cancelled. */
+export function rebooking(phone: SimulatedPhone, dice: Dice, trip: Trip): ActionRequest[] {
+  const held = onScreen(phone).filter(
+    ({ tripId, expectedStatus }) => tripId === trip.id && canCancel(expectedStatus),
+  );
+  const load = book(dice.between(trip.capacityKg / 2 + 1, trip.capacityKg), trip);
+  return [...held.map(({ id }) => cancel(id)), load];
+}
+
 export function driverChoice(phone: SimulatedPhone, dice: Dice) {
   const shown = onScreen(phone);
   const jobs = shown.filter(

@@ -1,5 +1,6 @@
 import type { Booking, User } from '@rural-cargo/shared/wire';
 import { create } from 'axios';
+import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import type { Person } from '../../../../api/test/support/client';
 import type { ActionRequest } from '../../../src/offline/actions/inputs';
@@ -27,11 +28,13 @@ export class SimulatedPhone {
   readonly applied = new Map<string, Action>();
   /** Shown as refused, or discarded by the person. */
   readonly dropped = new Set<string>();
+  /** The code of each refusal by the server. */
+  readonly refused = new Map<string, string | undefined>();
   /** What the phone last saw. It goes stale while the phone has no signal. */
   readonly bookings = new Map<string, Booking>();
   /** Copies of requests that the network still holds, to deliver later. */
   readonly lateCopies: (() => Promise<unknown>)[] = [];
-  state: QueueState = { actions: [], refusals: [] };
+  state: Pick<QueueState, 'actions' | 'refusals'> = { actions: [], refusals: [] };
   signal = true;
   faulty = true;
   tokenRefused = false;
@@ -42,6 +45,7 @@ export class SimulatedPhone {
   private readonly calls = new Set<Promise<unknown>>();
   private stored: string | null = null;
   private online = true;
+  private hasReply = false;
   private alive = false;
 
   constructor(
@@ -59,6 +63,7 @@ export class SimulatedPhone {
   async restart() {
     this.queue?.close();
     this.alive = this.online = true;
+    this.hasReply = false;
     const send: OwnSend = async (call, headers) => {
       const sending = this.overBadNetwork(() =>
         exchange(this.http, call, { token: this.person.token, headers }),
@@ -67,6 +72,7 @@ export class SimulatedPhone {
       const reply = await sending;
       this.calls.delete(sending);
       this.online = reply.kind !== 'unreachable';
+      this.hasReply ||= this.online;
       if (reply.kind === 'unauthorized') this.tokenRefused = true;
       return reply;
     };
@@ -79,13 +85,14 @@ export class SimulatedPhone {
           if (this.fails('storage failures', 1)) throw new Error('Storage is full');
           this.stored = text;
         },
-        keepUnreadable: () => Promise.reject(new Error('The queue could not read its own storage')),
       },
       transport: httpTransport(send, {
         isOnline: () => this.online,
+        hasRecentReply: () => this.hasReply,
         probe: async () => (await send(serverService.health())).kind === 'ok',
       }),
       onChange: (state) => {
+        assert.deepEqual(state.unreadable, [], 'The queue could not read its own storage');
         this.state = state;
         for (const { action } of state.refusals) this.dropped.add(action.id);
       },
@@ -93,10 +100,22 @@ export class SimulatedPhone {
         this.applied.set(action.id, action);
         if ((result as Booking).ref) this.bookings.set((result as Booking).id, result as Booking);
       },
-      onRefused: ({ failure }) => count(this.tally, `refused: ${failure?.code}`),
+      onRefused: ({ action, failure }) => {
+        this.refused.set(action.id, failure?.code);
+        count(this.tally, `refused: ${failure?.code}`);
+      },
     });
     await this.queue.open();
     await this.idle();
+  }
+
+  async startWithNoNetwork() {
+    const attempted = () => this.state.actions.filter((action) => action.attempted).length;
+    const before = attempted();
+    this.signal = false;
+    await this.restart();
+    count(this.tally, 'starts with no network');
+    assert.ok(attempted() <= before, 'A start with no network counted as an attempt');
   }
 
   async submit(request: ActionRequest) {

@@ -8,8 +8,9 @@ import {
 } from '../../../../api/test/support/fixtures';
 import type { TestServer } from '../../../../api/test/support/server';
 import { audit } from './audit';
+import { auditOrder, auditSpace } from './audit-order';
 import { createDice, type Dice } from './dice';
-import { driverChoice, farmerChoice } from './people';
+import { driverChoice, farmerChoice, rebooking } from './people';
 import { count, SimulatedPhone, type Tally } from './phone';
 
 const FARMERS = 5;
@@ -54,6 +55,12 @@ async function runVillage(server: TestServer, dice: Dice, actions: number, tally
     );
     drivers.push(new SimulatedPhone(driver, dice, tally));
   }
+  /** A trip for each farmer that nobody else books or drives, so that its space is hers alone. */
+  const ownTrips = new Map<SimulatedPhone, Trip>();
+  for (const farmer of farmers) {
+    const fields = { departAt: daysFromNow(server, 2), capacityKg: 500 };
+    ownTrips.set(farmer, await publishTrip(server, await carrier(server), fields));
+  }
   const phones = [...farmers, ...drivers];
   const expired = new Set<SimulatedPhone>();
   const renew = async (phone: SimulatedPhone) =>
@@ -86,13 +93,18 @@ async function runVillage(server: TestServer, dice: Dice, actions: number, tally
     await phone.wait(dice.between(1, 40) * 1000);
 
     const pickupAt = daysFromNow(server, dice.between(3, 12));
-    const request = isDriver
-      ? driverChoice(phone, dice)
-      : farmerChoice(phone, dice, trips, pickupAt);
-    if (!request) continue;
-    const { status } = await phone.submit(request);
-    if (status === 'not_saved') count(tally, 'shown as not saved');
-    else done++;
+    const ownTrip = ownTrips.get(phone);
+    const requests =
+      ownTrip && happens('rebookings', 15)
+        ? rebooking(phone, dice, ownTrip)
+        : [isDriver ? driverChoice(phone, dice) : farmerChoice(phone, dice, trips, pickupAt)];
+    for (const request of requests.filter((chosen) => !!chosen).slice(0, actions - done)) {
+      const { status } = await phone.submit(request);
+      if (status === 'not_saved') count(tally, 'shown as not saved');
+      else done++;
+    }
+    const coldStarts = !phone.signal && dice.chance(30) ? dice.between(1, 4) : 0;
+    for (let start = 0; start < coldStarts; start++) await phone.startWithNoNetwork();
   }
 
   for (const phone of phones) {
@@ -103,9 +115,13 @@ async function runVillage(server: TestServer, dice: Dice, actions: number, tally
     await phone.wait(MINUTE_MS);
     for (const deliver of phone.lateCopies) await deliver();
   }
+  for (const [farmer, trip] of ownTrips) auditSpace(farmer, trip);
+  phones.forEach(auditOrder);
   await audit(farmers, drivers, trips, () => server.clock.advance(200));
 
-  for (const { applied, dropped } of phones) {
+  for (const { saved, applied, dropped } of phones) {
+    for (const id of saved.keys())
+      if (!applied.has(id) && !dropped.has(id)) count(tally, 'taken back unsent');
     applied.forEach(() => count(tally, 'applied'));
     dropped.forEach(() => count(tally, 'visibly dropped'));
   }

@@ -1,9 +1,11 @@
+import type { ClockReading } from '../../../src/offline/queue/clock-reading';
+
 /** A phone's clock whose timers fire only when it is moved. */
 export function manualClock(start = 0) {
   let now = start;
   const timers = new Set<{ at: number; call: () => void }>();
   return {
-    now: () => now,
+    read: (): ClockReading => ({ phoneMs: now, offsetMs: 0, notBefore: null, run: 1, runMs: now }),
     after(ms: number, call: () => void) {
       const timer = { at: now + ms, call };
       timers.add(timer);

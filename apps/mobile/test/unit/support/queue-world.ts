@@ -1,8 +1,9 @@
 import type { ErrorCode } from '@rural-cargo/shared';
 import type { ActionRequest } from '../../../src/offline/actions/inputs';
-import type { Action, QueueSnapshot } from '../../../src/offline/queue/types';
+import type { Action } from '../../../src/offline/queue/types';
 import { WriteQueue, type SubmitOptions } from '../../../src/offline/queue/write-queue';
 import type { Reply } from '../../../src/services/exchange';
+import { EMPTY_QUEUE } from '../../../src/store/queue.store';
 import { manualClock, settle } from './manual-clock';
 
 export type Fault = 'lose_request' | 'lose_reply' | 'hang' | 'failing' | 'busy' | 'unauthorized';
@@ -14,18 +15,21 @@ const ERROR_CODES = {
   unauthorized: 'unauthorized',
 } as const;
 
+export const idsOf = (actions: { id: string }[]) => actions.map(({ id }) => id);
+
 /** The real queue, with storage in memory and a model of the server's idempotency. */
-export async function queueWorld(stored: string | null = null) {
+export async function queueWorld(stored: string | null = null, connected = true) {
   const clock = manualClock();
   const answers = new Map<string, Reply>();
   let ids = 0;
   const world = {
     clock,
     stored,
-    unreadable: null as string | null,
+    storageLocked: false,
     storageFull: false,
-    connected: true,
+    connected,
     believesOnline: true,
+    hasRecentReply: connected,
     /** One is used up by each attempt. */
     faults: [] as (Fault | null)[],
     /** A fault that every attempt of an action meets. */
@@ -34,11 +38,14 @@ export async function queueWorld(stored: string | null = null) {
     attempts: [] as { action: Action; waitedMs: number }[],
     applied: [] as Action[],
     toasts: [] as string[],
-    snapshot: { actions: [], refusals: [], stalled: false, awaited: [] } as QueueSnapshot,
+    snapshot: EMPTY_QUEUE,
     queue: null as unknown as WriteQueue,
     open,
+    /** A new start believes that it is online until a call fails. */
     async restart() {
       world.queue.close();
+      world.believesOnline = true;
+      world.hasRecentReply = false;
       world.queue = await open();
     },
     async pass(ms: number) {
@@ -87,17 +94,20 @@ export async function queueWorld(stored: string | null = null) {
       clock,
       newId: () => `key-${++ids}`,
       storage: {
-        read: async () => world.stored,
+        async read() {
+          if (world.storageLocked) throw new Error('Storage cannot be read');
+          return world.stored;
+        },
         async write(text) {
           if (world.storageFull) throw new Error('Storage is full');
           world.stored = text;
         },
-        keepUnreadable: async (text) => void (world.unreadable = text),
       },
       transport: {
         send,
         isOnline: () => world.believesOnline,
-        probe: async () => (world.believesOnline = world.connected),
+        hasRecentReply: () => world.hasRecentReply,
+        probe: async () => (world.believesOnline = world.hasRecentReply = world.connected),
         async discard({ id }) {
           if (!world.connected) return 'unreachable';
           const closed: Reply = {

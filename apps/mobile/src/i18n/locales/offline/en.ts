@@ -16,10 +16,31 @@ export const en = {
   stuck: 'Stuck',
   stuckMessage: 'The server keeps failing on this one. Try again, or discard it.',
   heldMessage: 'It waits behind one that is stuck.',
-  unansweredMessage: 'No answer has come for this one. It will be sent again by itself.',
+  unansweredMessage:
+    'No answer has come for this one. It will be sent again by itself, and the rest after it.',
   andMore: 'and {{total}} more',
   refusedTitle: 'Not done: {{action}}',
   followed: 'It was not sent, because the step before it did not go through.',
+  calledOff: 'Called off before it was sent. Nobody was told.',
+  neverMade: {
+    title: 'This did not go ahead',
+    message: 'Nobody else was told of it, and there is nothing to undo.',
+    back: 'Go back',
+  },
+  unreadable: {
+    section: 'Cannot be read',
+    title: 'Something that you saved',
+    message:
+      'The app cannot read this, so it will not be sent. Check whether it was done, and do it again if not.',
+    discardMessage: 'It will be removed from this phone for good.',
+  },
+  outOfReach:
+    'This phone’s storage cannot be opened, so something may still be waiting. Try again, or restart the phone.',
+  clock: {
+    title: 'This phone’s date looks wrong',
+    message:
+      'The app takes today to be {{date}}. If it is not, correct the phone’s date before you choose a day.',
+  },
   retryNow: 'Retry now',
   stillOffline: 'There is still no network. It will be sent by itself.',
   reopen: 'Open the form again',

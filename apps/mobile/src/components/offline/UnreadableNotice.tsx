@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useUserData } from '../../hooks/useUserData';
+import { useFormat } from '../../i18n/useFormat';
+import { cluesIn } from '../../offline/queue/queue-format';
+import { toServerTime } from '../../store/clock.store';
+import { Banner, confirm, Text } from '../ui';
+
+/** Something stored that this version cannot read, with whatever can still be told of it. */
+export function UnreadableNotice({ text }: { text: string }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { queue } = useUserData();
+  const { type, queuedAt } = cluesIn(text);
+
+  const remove = async (): Promise<void> => {
+    const sure = await confirm({
+      title: t('offline.discardTitle'),
+      message: t('offline.unreadable.discardMessage'),
+      confirmLabel: t('offline.discard'),
+      danger: true,
+    });
+    if (sure) await queue.removeUnreadable(text);
+  };
+
+  return (
+    <Banner
+      tone="error"
+      title={type ? t(`offline.action.${type}`, { stage: '…' }) : t('offline.unreadable.title')}
+      message={t('offline.unreadable.message')}
+      action={{ icon: 'delete', label: t('offline.discard'), onPress: () => void remove() }}
+    >
+      {queuedAt ? <Text variant="caption">{format.dayTime(toServerTime(queuedAt))}</Text> : null}
+    </Banner>
+  );
+}
