@@ -27,7 +27,8 @@ export function RefusalNotice({
 
   const dismiss = (): void => void queue.dismiss([id]);
   const reopen = async ({ route, params, draft }: FormLink): Promise<void> => {
-    if (!(await replaceDraft({ ...draft, reopened: true }))) return;
+    const failure = refusal.failure ?? undefined;
+    if (!(await replaceDraft({ ...draft, reopened: true, failure }))) return;
     // The screen of a record that never came to be is nothing to go back to.
     const open = Object.values(shown).includes(id) ? StackActions.replace : StackActions.push;
     navigation.dispatch(open(route, params));

@@ -33,7 +33,9 @@ type Nothing = Record<string, never>;
 
 /** What each action is given. These shapes are stored on phones: see FORMAT in queue-format.ts. */
 export interface ActionInputs {
-  bookShared: Pick<NewSharedBooking, 'pickup' | 'drop' | 'items' | 'note'> & { match: TripMatch };
+  bookShared: Pick<NewSharedBooking, 'pickup' | 'drop' | 'items' | 'note' | 'expectedPickupAt'> & {
+    match: TripMatch;
+  };
   requestFixed: Omit<NewFixedBooking, 'id' | 'hireType'>;
   cancelBooking: OnBooking;
   releaseBooking: OnBooking & Release;
