@@ -42,7 +42,7 @@ test('with no network a driver quotes, and takes five loads through every stage'
     await phone.see(`${index + 2} waiting to send`);
   }
   await phone.tap('Mark all 5 in transit');
-  await phone.tap('Mark all 5 arrived');
+  await phone.tap(/^Mark all 5 arrived/);
   await phone.see('8 waiting to send');
   await phone.page.reload();
   await phone.see('8 waiting to send');

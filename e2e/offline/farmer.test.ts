@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { addOnions, openHire, pickPlace } from '../steps/customer';
+import { addOnions, openHire, pickPlace, pickTime } from '../steps/customer';
 import { cancelOpenBooking, loseNetwork, savedOnPhone } from '../steps/offline';
 import { signInOnScreen } from '../steps/sign-in';
 import {
@@ -61,6 +61,7 @@ test('with no network a farmer books from the last search, asks for a vehicle an
   await pickPlace(phone, 'pickup', 'Niphad');
   await pickPlace(phone, 'drop', 'Sinnar');
   await phone.choose(/^Tomorrow/);
+  await pickTime(phone);
   await addOnions(phone, '7');
   await phone.page.waitForFunction(() => /quantity\W+7\W/.test(JSON.stringify(localStorage)));
   await phone.page.reload();

@@ -17,3 +17,11 @@ export async function cancelOpenBooking(phone: Phone) {
   await phone.tap(phone.t('customer.detail.cancel'));
   await phone.tap(phone.t('customer.detail.cancelYes'));
 }
+
+/** Restarts the app with the phone's clock this far from the truth. */
+export async function restartWithClockOff(phone: Phone, errorMs: number) {
+  await phone.page.addInitScript((error) => {
+    Date.now = () => new Date().getTime() + error;
+  }, errorMs);
+  await phone.page.reload();
+}

@@ -243,6 +243,24 @@ test('with a wrong clock, the time is the server’s and a stage keeps the time 
   expect(Math.abs(Date.parse(pickup.at) - tapped)).toBeLessThan(HOUR_MS / 60);
 });
 
+test('a stage tapped on a slow clock keeps its time when the clock is corrected and the app restarts', async () => {
+  const { driver, booking } = await confirmedLoad(server);
+  server.clock.advance(5 * HOUR_MS);
+  await phone.signIn(driver);
+  await phone.goOffline();
+  const tapped = server.clock.now().getTime();
+  await phone.app.queue.submit(advance(booking.id, 'picked_up'));
+
+  // The server shares this process's clock, so its own is moved back by as much.
+  const [realNow, slowBy] = [Date.now, tapped - Date.now()];
+  vi.spyOn(Date, 'now').mockImplementation(() => realNow() + slowBy);
+  server.clock.advance(HOUR_MS - slowBy);
+  await phone.restart();
+  await phone.reconnectAndSend();
+  const pickup = (await driver.get(`/bookings/${booking.id}`)).events.at(-1);
+  expect(Math.abs(Date.parse(pickup.at) - tapped)).toBeLessThan(HOUR_MS / 60);
+});
+
 test('of the positions taken offline, only the newest is sent', async () => {
   const { farmer, driver, booking } = await confirmedLoad(server);
   await phone.signIn(driver);
