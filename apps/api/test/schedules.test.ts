@@ -158,3 +158,56 @@ test.each([
 ])('a schedule with %j is refused', async (fields, code) => {
   expect(await outcomeOf(weekly(fields))).toBe(code);
 });
+
+test.each([
+  ['paused', { active: false }, []],
+  ['moved to another hour', { departTime: '09:00' }, ['09:00', '09:00', '09:00', '09:00']],
+])('a booked trip follows a schedule that was %s once its booking goes', async (_, edit, times) => {
+  const { trips, change } = await weekly();
+  const farmer = await server.signIn();
+  const [kept] = await trips();
+  const booking = await bookShared(farmer, kept);
+  await change(edit);
+  await farmer.post(`/bookings/${booking.id}/cancel`);
+  expect((await trips()).map(({ departAt }) => indiaTime(Date.parse(departAt)))).toEqual(times);
+  expect(await outcomeOf(bookShared(farmer, kept))).toBe('trip_closed');
+});
+
+test('a date changed by hand keeps its change through an edit, a pause and a new driver', async () => {
+  const { owner, trips, change } = await weekly();
+  const [{ id }] = await trips();
+  await owner.patch(`/trips/${id}`, { ratePerKg: 3 });
+  const asChanged = [{ id, ratePerKg: 3 }, ...Array(3).fill({ ratePerKg: 5 })];
+  await change({ ratePerKg: 5 });
+  expect(await trips()).toMatchObject(asChanged);
+  await change({ active: false });
+  expect(await trips()).toEqual([]);
+  await change({ active: true });
+  expect(await trips()).toMatchObject(asChanged);
+  await owner.delete(`/vehicles/${owner.vehicle.id}/driver`);
+  await owner.post(`/vehicles/${owner.vehicle.id}/driver`, { phone: owner.phone });
+  expect(await trips()).toMatchObject(asChanged);
+});
+
+test('a booked trip of a paused schedule that is cancelled by hand stays cancelled', async () => {
+  const { owner, trips, days, change } = await weekly();
+  const [kept] = await trips();
+  await bookShared(await server.signIn(), kept);
+  await change({ active: false });
+  await owner.post(`/trips/${kept.id}/cancel`);
+  await change({ active: true });
+  expect(await days('upcoming')).toEqual([10, 13, 17]);
+});
+
+test('deleting a schedule takes down its trips, the booked ones when their bookings go', async () => {
+  const { owner, trips } = await weekly();
+  const farmer = await server.signIn();
+  const [kept] = await trips();
+  const booking = await bookShared(farmer, kept);
+  await owner.delete(`/schedules/${kept.scheduleId}`);
+  await server.runChore('generate-trips');
+  expect((await owner.get('/schedules')).items).toEqual([]);
+  expect((await owner.get('/trips')).items).toMatchObject([{ id: kept.id, scheduleId: null }]);
+  await farmer.post(`/bookings/${booking.id}/cancel`);
+  expect((await owner.get('/trips')).items).toEqual([]);
+});

@@ -1,7 +1,7 @@
 import { FIXED_HIRE } from '@rural-cargo/shared';
 import { sql, type RawBuilder } from 'kysely';
 
-export const AUDIT_AREAS = ['kg', 'offers', 'allowances', 'invoices', 'messages'] as const;
+export const AUDIT_AREAS = ['kg', 'hours', 'offers', 'allowances', 'invoices', 'messages'] as const;
 export type AuditArea = (typeof AUDIT_AREAS)[number];
 
 type Check = RawBuilder<{ finding: string }>;
@@ -19,6 +19,16 @@ export const auditChecks = (now: Date): Record<AuditArea, Check[]> => ({
     sql`select format('Booking %s is live on a cancelled trip or a deleted vehicle.', b.ref) as finding
       from bookings b join vehicles v on v.id = b.vehicle_id left join trips t on t.id = b.trip_id
       where not b.ended and (v.deleted_at is not null or t.state not in ('open', 'closed'))`,
+  ],
+  hours: [
+    sql`select format('Booking %s is live and holds no hours.', b.ref) as finding from bookings b
+      where not b.ended and b.status <> 'requested'
+        and not exists (select from reservations where booking_id = b.id)
+        and not exists (select from reservations where trip_id = b.trip_id)`,
+    sql`select format('Driver %s has other work during booking %s.', r.driver_id, b.ref) as finding
+      from reservations r join bookings b on b.trip_id = r.trip_id and not b.ended
+      where exists (select from reservations other where other.driver_id = r.driver_id
+        and other.hours && r.hours and other.trip_id is distinct from r.trip_id)`,
   ],
   offers: [
     sql`select format('Booking %s is %s and has %s live %s offers.', b.ref, b.status, count(*), o.kind)

@@ -33,7 +33,7 @@ async function takeVehicle(
     endReason: 'other_chosen',
     acceptedId: offerId,
   });
-  const work = { workId: booking.id, ...pairingOf(crew), ...hoursOfHire(booking) };
+  const work = { bookingId: booking.id, ...pairingOf(crew), ...hoursOfHire(booking) };
   await holdHours(tx, work);
   return work;
 }

@@ -29,7 +29,7 @@ async function letGo(tx: Tx, before: BookingRow, cancelled: boolean): Promise<vo
   if (!before.driverId) return;
   const freedGrams = cancelled ? before.weightGrams : 0;
   if (before.tripId) await rejoinSchedule(tx, await endLoad(tx, before.tripId, freedGrams));
-  else await freeReservation(tx, before.id);
+  else await freeReservation(tx, { bookingId: before.id });
   if (before.ownerId !== before.driverId) announceFleetChange(tx, [before.ownerId]);
   if (before.status === 'confirmed') await giveBookingBack(tx, before.driverId);
 }

@@ -10,15 +10,30 @@ import {
 import { openRequests } from '../bookings/bookings.service';
 import { cancelBooking } from '../bookings/cancellation.service';
 import { lockRequests, withdrawOffers } from '../bookings/offer-changes.service';
-import { tellOfVehicle, vehiclesDrivenBy, vehiclesOwnedBy } from '../fleet/vehicles.service';
+import {
+  tellOfVehicle,
+  vehiclesDrivenBy,
+  vehiclesOwnedBy,
+  type VehicleRow,
+} from '../fleet/vehicles.service';
+import { declineRequestsFor } from '../hiring/driver-requests.service';
 import type { Tx } from '../platform/context';
 import { Refusal } from '../platform/errors';
+
+async function vehiclesOf(tx: Tx, userId: string): Promise<VehicleRow[]> {
+  const driven = await vehiclesDrivenBy(tx, [userId]);
+  return [
+    ...(await vehiclesOwnedBy(tx, userId)),
+    ...driven.filter(({ ownerId }) => ownerId !== userId),
+  ];
+}
 
 /** Ends all that could still become a job. The caller holds the person's lock. */
 async function withdrawFromMarket(tx: Tx, userId: string): Promise<void> {
   const offers = { driverOrOwner: userId };
   const requestIds = (await openRequests(tx, { customerId: userId })).map(({ id }) => id);
   await lockRequests(tx, offers, requestIds);
+  for (const vehicle of await vehiclesOf(tx, userId)) await declineRequestsFor(tx, vehicle);
   await withdrawOffers(tx, offers, 'account_closed');
   for (const id of requestIds) await cancelBooking(tx, userId, id);
 }
@@ -32,11 +47,7 @@ async function changeStanding(
   const after = await saveStanding(tx, before.id, change);
   if (isInGoodStanding(after) === isInGoodStanding(before)) return toUser(after);
   const event = isInGoodStanding(after) ? 'account_reopened' : 'account_closing';
-  const vehicles = [
-    ...(await vehiclesOwnedBy(tx, after.id)),
-    ...(await vehiclesDrivenBy(tx, [after.id])),
-  ];
-  for (const vehicle of vehicles) {
+  for (const vehicle of await vehiclesOf(tx, after.id)) {
     if (vehicle.driverId && vehicle.driverId !== vehicle.ownerId) tellOfVehicle(tx, event, vehicle);
   }
   return toUser(after);

@@ -1,31 +1,32 @@
 import type { Context, Tx } from '../platform/context';
 import { Refusal } from '../platform/errors';
 import { groupBy } from '../platform/rows';
-import type { Hours } from '../platform/sql';
 import {
   deleteReservation,
   insertReservation,
   selectReserved,
   type Pairing,
   type Reservation,
+  type Work,
 } from './reservations.sql';
 
 export type { Pairing, Reservation };
-
-/** Hours that a vehicle and its driver are wanted for. Work that holds them already names itself. */
-export type Wanted = Pairing & Hours & { workId?: string };
 
 /** A fixed hire holds its hours until it ends, and a trip while it has live bookings. */
 export function reserve(tx: Tx, reservation: Reservation): Promise<void> {
   return insertReservation(tx.db, reservation);
 }
 
-export function freeReservation(tx: Tx, workId: string): Promise<void> {
-  return deleteReservation(tx.db, workId);
+export function freeReservation(tx: Tx, work: Work): Promise<void> {
+  return deleteReservation(tx.db, work);
+}
+
+function isSameWork(held: Work, wanted: Work): boolean {
+  return held.tripId ? held.tripId === wanted.tripId : held.bookingId === wanted.bookingId;
 }
 
 /** The one rule on hours: for each, whether other work holds its vehicle or its driver then. */
-export async function areBusy(ctx: Context, all: Wanted[]): Promise<boolean[]> {
+export async function areBusy(ctx: Context, all: Reservation[]): Promise<boolean[]> {
   if (all.length === 0) return [];
   const from = new Date(Math.min(...all.map((wanted) => +wanted.from)));
   const to = new Date(Math.max(...all.map((wanted) => +wanted.to)));
@@ -34,12 +35,12 @@ export async function areBusy(ctx: Context, all: Wanted[]): Promise<boolean[]> {
   const byDriver = groupBy(held, ({ driverId }) => driverId);
   return all.map((wanted) =>
     [...(byVehicle.get(wanted.vehicleId) ?? []), ...(byDriver.get(wanted.driverId) ?? [])].some(
-      (work) => work.workId !== wanted.workId && work.from < wanted.to && wanted.from < work.to,
+      (work) => !isSameWork(work, wanted) && work.from < wanted.to && wanted.from < work.to,
     ),
   );
 }
 
-export async function requireFree(ctx: Context, wanted: Wanted): Promise<void> {
+export async function requireFree(ctx: Context, wanted: Reservation): Promise<void> {
   const [isBusy] = await areBusy(ctx, [wanted]);
   if (isBusy) throw new Refusal('vehicle_busy');
 }

@@ -8,38 +8,40 @@ export interface Pairing {
   driverId: string;
 }
 
-/** `workId` is a fixed hire's booking, or a trip. */
-export type Reservation = Pairing & Hours & { workId: string };
+/** A fixed hire's booking, or a trip. */
+export interface Work {
+  bookingId?: string | null;
+  tripId?: string | null;
+}
+
+export type Reservation = Pairing & Hours & Work;
 
 declare module '../platform/database' {
   interface Tables {
-    reservations: Pairing & { workId: string; hours: string };
+    reservations: Pairing & Required<Work> & { hours: string };
   }
 }
 
 export async function insertReservation(db: Db, reservation: Reservation): Promise<void> {
-  const { workId, vehicleId, driverId } = reservation;
+  const { bookingId, tripId, vehicleId, driverId } = reservation;
   await db
     .insertInto('reservations')
-    .values({ workId, vehicleId, driverId, hours: rangeOf(reservation) })
+    .values({ bookingId, tripId, vehicleId, driverId, hours: rangeOf(reservation) })
     .execute()
-    .catch(
-      refuseBreach({
-        vehicle_reserved: 'vehicle_busy',
-        driver_reserved: 'vehicle_busy',
-        reservations_pkey: 'id_taken',
-      }),
-    );
+    .catch(refuseBreach({ vehicle_reserved: 'vehicle_busy', driver_reserved: 'vehicle_busy' }));
 }
 
-export async function deleteReservation(db: Db, workId: string): Promise<void> {
-  await db.deleteFrom('reservations').where('workId', '=', workId).execute();
+export async function deleteReservation(db: Db, { bookingId, tripId }: Work): Promise<void> {
+  await db
+    .deleteFrom('reservations')
+    .where(tripId ? 'tripId' : 'bookingId', '=', tripId ?? bookingId ?? null)
+    .execute();
 }
 
 export function selectReserved(db: Db, among: Pairing[], hours: Hours): Promise<Reservation[]> {
   return db
     .selectFrom('reservations')
-    .select(['workId', 'vehicleId', 'driverId'])
+    .select(['bookingId', 'tripId', 'vehicleId', 'driverId'])
     .select([sql<Date>`lower(hours)`.as('from'), sql<Date>`upper(hours)`.as('to')])
     .where('hours', '&&', rangeOf(hours))
     .where((where) =>

@@ -12,7 +12,7 @@ import {
 import { recordOutcome, withdrawOffers } from '../bookings/offer-changes.service';
 import { recipientsOf, recordAnswer } from '../bookings/recipients.service';
 import { baseOf, getDriver } from '../fleet/drivers.service';
-import { vehiclesDrivenBy } from '../fleet/vehicles.service';
+import { vehiclesDrivenBy, type VehicleRow } from '../fleet/vehicles.service';
 import { liveOffers, offersOn, unclosedOffers, type OfferFilter } from '../offers/offers.service';
 import type { Context, Tx } from '../platform/context';
 import { found } from '../platform/errors';
@@ -71,4 +71,13 @@ export async function declineRequest(tx: Tx, driverId: string, bookingId: string
   const booking = await saveBooking(tx, bookingId);
   if (directDriverOf(booking)) tellOfBooking(tx, 'direct_request_declined', booking);
   announceBooking(tx, booking, [booking.customerId]);
+}
+
+/** Its driver can no longer come with it, so nobody is left waiting for his answer. */
+export async function declineRequestsFor(tx: Tx, { id, driverId }: VehicleRow): Promise<void> {
+  if (!driverId) return;
+  for (const request of await openRequests(tx, { directDriverId: driverId })) {
+    if (directDriverOf(request) && request.directVehicleId === id)
+      await declineRequest(tx, driverId, request.id);
+  }
 }

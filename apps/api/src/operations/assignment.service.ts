@@ -21,6 +21,7 @@ import {
   tellOfVehicle,
   type VehicleRow,
 } from '../fleet/vehicles.service';
+import { declineRequestsFor } from '../hiring/driver-requests.service';
 import type { Tx } from '../platform/context';
 import { found, Refusal } from '../platform/errors';
 import { byId, follow, groupBy } from '../platform/rows';
@@ -34,13 +35,13 @@ async function moveWork(tx: Tx, pairing: Pairing): Promise<void> {
   const { vehicleId, driverId } = pairing;
   const trips = byId(await saveTrips(tx, await upcomingTrips(tx, vehicleId), { driverId }));
   const live = await liveBookings(tx, 'vehicleId', vehicleId);
-  for (const [workId, loads] of groupBy(live, ({ id, tripId }) => tripId ?? id)) {
+  for (const loads of groupBy(live, (booking) => booking.tripId ?? booking).values()) {
     const first = found(loads[0]);
     const work = first.tripId
-      ? hoursOfTrip(follow(trips, workId))
-      : { workId, ...pairing, ...hoursOfHire(first) };
+      ? hoursOfTrip(follow(trips, first.tripId))
+      : { bookingId: first.id, ...pairing, ...hoursOfHire(first) };
     await requireFree(tx, work);
-    await freeReservation(tx, workId);
+    await freeReservation(tx, work);
     await holdHours(tx, work);
     for (const booking of loads.filter((load) => load.driverId !== driverId)) {
       if (isBlocked(tx, await lockDriver(tx, driverId))) throw new Refusal('allowance_exhausted');
@@ -58,6 +59,7 @@ async function seatDriver(tx: Tx, before: VehicleRow, user: UserRow): Promise<Ve
   tellOfVehicle(tx, 'driver_removed', before);
   const pairing = { vehicleId: vehicle.id, driverId: user.id };
   await lockRequests(tx, { crew: pairing });
+  await declineRequestsFor(tx, before);
   await withdrawOffersOf(tx, vehicle, 'driver_changed');
   await moveWork(tx, pairing);
   await refreshSchedules(tx, vehicle.id);

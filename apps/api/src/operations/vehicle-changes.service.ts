@@ -15,6 +15,7 @@ import {
   toVehicleColumns,
   type VehicleRow,
 } from '../fleet/vehicles.service';
+import { declineRequestsFor } from '../hiring/driver-requests.service';
 import type { Tx } from '../platform/context';
 import { Refusal } from '../platform/errors';
 import { groupBy } from '../platform/rows';
@@ -45,6 +46,7 @@ export async function standDown(tx: Tx, vehicle: VehicleRow, cause: Cause): Prom
     return scheduleId && state === 'open' ? 'withdrawn' : 'cancelled';
   });
   for (const [state, some] of byNextState) await saveTrips(tx, some, { state });
+  await declineRequestsFor(tx, vehicle);
   await withdrawOffersOf(tx, vehicle, cause);
 }
 
@@ -92,6 +94,7 @@ export async function changeVehicle(
   const after = await saveVehicle(tx, before, { ...columns, active: change.active });
   const shrank = after.capacityGrams < before.capacityGrams;
   if (shrank) await shrinkTrips(tx, after);
+  if (!after.active) await declineRequestsFor(tx, after);
   if (shrank || !after.active || after.type !== before.type)
     await withdrawOffersOf(tx, after, 'vehicle_changed');
   await refreshSchedules(tx, id);

@@ -29,7 +29,7 @@ export function requireNotTooFar(ctx: Context, instant: Date): void {
 
 async function overlapsAnotherTrip(ctx: Context, hours: Reservation): Promise<boolean> {
   const trips = await tripsDuring(ctx, [hours.vehicleId], hours);
-  return trips.some(({ id }) => id !== hours.workId);
+  return trips.some(({ id }) => id !== hours.tripId);
 }
 
 /** A trip that is already on the road may be published; one that has arrived may not. */

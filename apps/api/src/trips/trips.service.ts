@@ -13,8 +13,8 @@ export type { TripRow };
 export function hoursOfTrip(
   trip: Pick<TripRow, 'id' | 'vehicleId' | 'driverId' | 'departAt' | 'arriveAt'>,
 ): Reservation {
-  const { id: workId, vehicleId, driverId, departAt: from, arriveAt: to } = trip;
-  return { workId, vehicleId, driverId, from, to };
+  const { id: tripId, vehicleId, driverId, departAt: from, arriveAt: to } = trip;
+  return { tripId, vehicleId, driverId, from, to };
 }
 
 export const freeGrams = (trip: TripRow): number => trip.capacityGrams - trip.bookedGrams;
@@ -82,7 +82,7 @@ export function scheduledTrips(ctx: Context, scheduleId: string): Promise<TripRo
 export async function holdHours(tx: Tx, work: Reservation): Promise<void> {
   await reserve(tx, work);
   for (const trip of await trips.selectOpenDuring(tx.db, work, tx.clock.now())) {
-    if (trip.id !== work.workId) tellOfTrip(tx, 'trip_blocked', trip);
+    if (trip.id !== work.tripId) tellOfTrip(tx, 'trip_blocked', trip);
   }
 }
 
@@ -94,6 +94,6 @@ export async function addLoad(tx: Tx, tripId: string, grams: number): Promise<Tr
 
 export async function endLoad(tx: Tx, tripId: string, freedGrams: number): Promise<TripRow> {
   const trip = found((await trips.addToLoad(tx.db, tripId, -freedGrams, -1))[0]);
-  if (trip.liveBookings === 0) await freeReservation(tx, tripId);
+  if (trip.liveBookings === 0) await freeReservation(tx, { tripId });
   return trip;
 }

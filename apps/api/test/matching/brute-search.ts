@@ -40,7 +40,7 @@ export async function readTrips(db: Db, near?: string) {
       free_bookings_used, subscription_until,
       num_nonnulls(a.suspended_at, a.deletion_requested_at, b.suspended_at, b.deletion_requested_at) as bars,
       (select json_agg(array[lower(hours), upper(hours)]) from reservations
-        where work_id <> t.id and (vehicle_id = t.vehicle_id or driver_id = t.driver_id)) as held
+        where trip_id is distinct from t.id and (vehicle_id = t.vehicle_id or driver_id = t.driver_id)) as held
     from trips t, routes r, vehicles v, drivers d, users a, users b
     where (r.id, v.id, d.id, a.id, b.id) = (route_id, vehicle_id, t.driver_id, t.driver_id, t.owner_id)
       and ${near ? sql`(depart_at, arrive_at) overlaps (${near}::date - interval '6 hours', interval '25 hours')` : sql`true`}

@@ -95,17 +95,17 @@ export async function reserve(
   from: Date,
   until: Date,
 ) {
-  const workId = randomUUID();
+  const bookingId = randomUUID();
   const hours = `[${from.toISOString()},${until.toISOString()})`;
   await insert(ctx, 'reservations', {
-    workId,
+    bookingId,
     vehicleId: who.vehicleId,
     driverId: who.driverId,
     hours,
   });
-  return workId;
+  return bookingId;
 }
 
-export async function unreserve({ db }: Context, workId: string) {
-  await sql`delete from reservations where work_id = ${workId}`.execute(db);
+export async function unreserve({ db }: Context, bookingId: string) {
+  await sql`delete from reservations where booking_id = ${bookingId}`.execute(db);
 }

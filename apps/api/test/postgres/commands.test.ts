@@ -31,7 +31,11 @@ test('a plan that was asked for is listed, and activated once', async () => {
   const lastDay = () => addIndiaDays(indiaDate(server.clock.now()), 29);
   const earliest = lastDay();
   const activate = () => run('plan', 'activate', `0${driver.phone.slice(3)}`);
+  const { socket, events } = await connect(driver);
   const activated = await activate();
+  await expect.poll(() => events('notification:new'), PATIENTLY).toMatchObject([{ topic: 'plan' }]);
+  await expect.poll(() => events('fleet:update'), PATIENTLY).toHaveLength(1);
+  socket.close();
   const { subscriptionUntil: until } = await driver.get('/me/driver');
   expect([earliest, lastDay()]).toContain(until);
   expect(activated).toEqual({ code: 0, out: expect.stringContaining(until), err: '' });

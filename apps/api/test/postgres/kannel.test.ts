@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, describe, expect, inject, test, vi } from 'vitest';
-import { queueMessages } from '../../src/notifications/notifications.service';
+import { tell } from '../../src/notifications/telling.service';
 import { transact } from '../../src/platform/context';
 import { SmsRefused } from '../../src/platform/sms/gateway';
 import { smsGatewayFor } from '../../src/platform/sms/gateway-for';
@@ -40,10 +40,8 @@ describe.runIf(hasKannel)('through real Kannel', () => {
 
     const { token, user } = await server.anonymous.post('/auth/verify', { phone, code });
     await createClient(server.url, token).patch('/me', { language: 'mr' });
-    const booking = { id: randomUUID(), ref: 100042 };
-    await transact(server.ctx, async (tx) =>
-      queueMessages(tx, { kind: 'delivered', to: [user.id], booking }),
-    );
+    const about = { bookingId: randomUUID(), subject: '100042' };
+    await transact(server.ctx, async (tx) => tell(tx, 'delivered', { customer: user.id }, about));
     expect((await arrived(phone, 2)).text).toBe(
       'बुकिंग 100042: माल पोहोच झाला. बिल तयार आहे. -Rural Cargo',
     );

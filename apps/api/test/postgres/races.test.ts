@@ -12,6 +12,7 @@ import {
 } from '../support/district';
 import { TEMPLATE } from '../support/engines';
 import {
+  addVehicle,
   advance,
   bookShared,
   carrier,
@@ -91,6 +92,39 @@ describe.each([0, 1] as const)('two writes on two servers, number %d first', (fi
     expect(await offerStatuses(farmer, request)).toEqual(
       first ? ['rejected', 'accepted'] : ['accepted', 'rejected'],
     );
+  });
+
+  it("loads on the trips of one driver's two vehicles", async () => {
+    const driver = await carrier(east);
+    const second = { ...driver, vehicle: await addVehicle(driver) };
+    const trips = [await publishTrip(east, driver), await publishTrip(east, second)];
+    const farmers = [onEast(await signIn(east.url)), onWest(await signIn(east.url))] as const;
+    const outcomes = await race(
+      [() => bookShared(farmers[0], trips[0]), () => bookShared(farmers[1], trips[1])],
+      first,
+    );
+    expect(outcomes).toEqual(firstWins('vehicle_busy', 'vehicle_busy'));
+  });
+
+  it("a swap against a load on the new driver's own trip", async () => {
+    const { driver: owner } = await confirmedLoad(east);
+    const driver = await carrier(east);
+    const [trip, farmer] = [await publishTrip(east, driver), await signIn(east.url)];
+    await owner.post(`/vehicles/${owner.vehicle.id}/driver`, { phone: driver.phone });
+    const swap = () =>
+      onEast(driver).post(`/vehicles/${owner.vehicle.id}/invitation`, { accept: true });
+    const outcomes = await race([swap, () => bookShared(onWest(farmer), trip)], first);
+    expect(outcomes).toEqual(firstWins('vehicle_busy', 'vehicle_busy'));
+  });
+
+  it("a direct request's yes against her choice of another driver", async () => {
+    const { farmer, driver, ask } = await newDistrict(east);
+    const [asked, other] = [await driver(), await driver()];
+    const request = await ask({ vehicleId: asked.vehicle.id });
+    const replace = () =>
+      ask({ vehicleId: other.vehicle.id, replaces: request.id }, onWest(farmer));
+    const outcomes = await race([() => preset(onEast(asked), request), replace], first);
+    expect(outcomes).toEqual(firstWins('request_closed', 'request_closed'));
   });
 
   it('accept against a withdrawal', async () => {

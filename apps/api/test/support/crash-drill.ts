@@ -138,7 +138,9 @@ export async function crashDrill({ kills, restarts }: { kills: number; restarts:
       doubled:
         [...stored.keys()].filter((id) => !acknowledged.has(id)).length +
         orphans +
-        (await count("offers where status <> 'accepted'")),
+        (await count(
+          "offers where status <> 'accepted' and end_reason is distinct from 'booking_cancelled'",
+        )),
       unsentMessages: await unsent(),
       findings: await audit(ctx),
     };

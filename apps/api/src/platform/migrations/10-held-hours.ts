@@ -1,10 +1,15 @@
 const BARRED = `deletion_requested_at is not null or suspended_at is not null`;
 const LOADED_TRIPS = `id, vehicle_id, driver_id, tstzrange(depart_at, arrive_at)`;
-const OTHER_WORK = `work_id <> t.id and hours && tstzrange(t.depart_at, t.arrive_at)`;
+const OTHER_WORK = `trip_id is distinct from t.id and hours && tstzrange(t.depart_at, t.arrive_at)`;
 
 export const heldHours = [
   // A trip with live bookings holds its hours as a fixed hire does.
-  `alter table reservations rename column booking_id to work_id`,
+  `alter table reservations drop constraint reservations_pkey`,
+  `alter table reservations
+    alter column booking_id drop not null,
+    add unique (booking_id),
+    add column trip_id uuid unique,
+    add check (num_nonnulls(booking_id, trip_id) = 1)`,
   // Bookings that were confirmed with a clash stand, so the constraints let those rows be.
   `alter table reservations
     add column double_booked boolean not null default false,
@@ -17,9 +22,9 @@ export const heldHours = [
       exclude using gist (driver_id with =, hours with &&) where (not double_booked)`,
   `create index on reservations (vehicle_id)`,
   `create index on reservations (driver_id)`,
-  `insert into reservations (work_id, vehicle_id, driver_id, hours)
+  `insert into reservations (trip_id, vehicle_id, driver_id, hours)
     select ${LOADED_TRIPS} from trips where live_bookings > 0 on conflict do nothing`,
-  `insert into reservations (work_id, vehicle_id, driver_id, hours, double_booked)
+  `insert into reservations (trip_id, vehicle_id, driver_id, hours, double_booked)
     select ${LOADED_TRIPS}, true from trips where live_bookings > 0 on conflict do nothing`,
 
   `alter table trips

@@ -28,7 +28,8 @@ const MIGRATIONS: Record<string, string[]> = {
   '11-outcomes': outcomes,
 };
 
-export async function migrate(db: Db): Promise<void> {
+/** Brings the database up to date, or only as far as `last`. */
+export async function migrate(db: Db, last?: string): Promise<void> {
   const migrations = Object.entries(MIGRATIONS).map(([name, statements]) => {
     const up = async (target: Db): Promise<void> => {
       for (const statement of statements) await sql.raw(statement).execute(target);
@@ -36,6 +37,7 @@ export async function migrate(db: Db): Promise<void> {
     return [name, { up }] as const;
   });
   const provider = { getMigrations: async () => Object.fromEntries(migrations) };
-  const { error } = await new Migrator({ db, provider }).migrateToLatest();
+  const migrator = new Migrator({ db, provider });
+  const { error } = await (last ? migrator.migrateTo(last) : migrator.migrateToLatest());
   if (error) throw error;
 }
