@@ -22,6 +22,7 @@ const { server, openPhone } = await appForFile();
 
 describe.each(READERS)('in $language at $textScale', (reader) => {
   const { language } = reader;
+  const places: [string, string] | undefined = language === 'mr' ? ['लासलगाव', 'नाशिक'] : undefined;
 
   test('a load booked and cancelled with no network is never sent, and its screen says so', async () => {
     server.clock.advance(3 * DAY_MS);
@@ -30,7 +31,7 @@ describe.each(READERS)('in $language at $textScale', (reader) => {
     const farmer = await server.signIn();
     const phone = await openPhone({ as: farmer, ...reader, serviceWorker: true });
     const { t } = phone;
-    await startJourney(phone, 'shared');
+    await startJourney(phone, 'shared', places);
     await phone.byId('match').waitFor();
     await savedOnPhone(phone, trip.id);
     await phone.keptForOffline();
@@ -92,7 +93,7 @@ describe.each(READERS)('in $language at $textScale', (reader) => {
     });
     for (const title of [t('offline.unreadable.title'), t('offline.action.cancelBooking')]) {
       expect(await phone.text(t('offline.emptyTitle')).count()).toBe(0);
-      await phone.page.getByRole('alert').filter({ hasText: title }).getByRole('button').click();
+      await phone.tap(`${t('offline.discard')}: ${title}`);
       await phone.tap(t('offline.discard'));
       await phone.gone(title);
     }
@@ -108,7 +109,7 @@ describe.each(READERS)('in $language at $textScale', (reader) => {
     await loseNetwork(phone);
     await restartWithClockOff(phone, -10 * 365 * DAY_MS);
     await phone.see(t('offline.clock.title'));
-    await startJourney(phone, 'fixed');
+    await startJourney(phone, 'fixed', places);
     await addOnions(phone, '4');
     await phone.see(t('offline.clock.title'));
     await auditScreen(phone, `clock-reset-${language}`);

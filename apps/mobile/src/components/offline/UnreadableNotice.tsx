@@ -4,7 +4,7 @@ import { useUserData } from '../../hooks/useUserData';
 import { useFormat } from '../../i18n/useFormat';
 import { cluesIn } from '../../offline/queue/queue-format';
 import { toServerTime } from '../../store/clock.store';
-import { Banner, confirm, Text } from '../ui';
+import { Banner, Button, confirm, Text } from '../ui';
 
 /** Something stored that this version cannot read, with whatever can still be told of it. */
 export function UnreadableNotice({ text }: { text: string }): ReactElement {
@@ -12,6 +12,7 @@ export function UnreadableNotice({ text }: { text: string }): ReactElement {
   const format = useFormat();
   const { queue } = useUserData();
   const { type, queuedAt } = cluesIn(text);
+  const title = type ? t(`offline.action.${type}`, { stage: '…' }) : t('offline.unreadable.title');
 
   const remove = async (): Promise<void> => {
     const sure = await confirm({
@@ -24,13 +25,16 @@ export function UnreadableNotice({ text }: { text: string }): ReactElement {
   };
 
   return (
-    <Banner
-      tone="error"
-      title={type ? t(`offline.action.${type}`, { stage: '…' }) : t('offline.unreadable.title')}
-      message={t('offline.unreadable.message')}
-      action={{ icon: 'delete', label: t('offline.discard'), onPress: () => void remove() }}
-    >
+    <Banner tone="error" title={title} message={t('offline.unreadable.message')}>
       {queuedAt ? <Text variant="caption">{format.dayTime(toServerTime(queuedAt))}</Text> : null}
+      <Button
+        compact
+        variant="secondary"
+        icon="delete"
+        label={t('offline.discard')}
+        accessibilityLabel={`${t('offline.discard')}: ${title}`}
+        onPress={() => void remove()}
+      />
     </Banner>
   );
 }
