@@ -9,7 +9,7 @@ test('name, preference and language reach the server and survive a reload', asyn
   await phone.tap('Change name');
   await phone.field('Your name').fill(' <b>शेतकरी</b> ');
   await phone.tap('Save');
-  await phone.page.getByRole('switch', { name: 'SMS when the first offer arrives' }).click();
+  await phone.page.getByRole('switch', { name: 'SMS about offers and answers' }).click();
   await phone.choose('मराठी');
   await expect
     .poll(() => farmer.get('/me'))

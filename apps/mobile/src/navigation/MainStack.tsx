@@ -1,13 +1,14 @@
 import { useRoute } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { Role } from '@rural-cargo/shared';
-import type { ComponentType, ReactElement } from 'react';
+import { useEffect, type ComponentType, type ReactElement } from 'react';
 import { OfflineBanner } from '../components/offline/OfflineBanner';
 import { Bell } from '../components/shell/Bell';
 import { ErrorBoundary } from '../components/shell/ErrorBoundary';
 import { HomeInvitations } from '../components/shell/HomeInvitations';
 import { ScreenChrome } from '../components/ui/screen-chrome';
 import { useReducedMotion } from '../theme/reduced-motion';
+import { stackStarted } from './navigation-ref';
 import { ALL_SCREENS, ROLE_SCREENS } from './screen-tables';
 
 const Stack = createNativeStackNavigator();
@@ -31,6 +32,7 @@ const CHROME = { bell: <Bell />, banner: <Banners /> };
 export function MainStack({ role }: { role: Role }): ReactElement {
   const still = useReducedMotion();
   const { home } = ROLE_SCREENS[role];
+  useEffect(stackStarted, []);
   return (
     <ScreenChrome value={CHROME}>
       <Stack.Navigator

@@ -1,29 +1,34 @@
+import type { Role } from '@rural-cargo/shared';
 import type { Notification } from '@rural-cargo/shared/wire';
 import { useCallback } from 'react';
 import { useActiveRole } from '../hooks/useActiveRole';
 import { useUser } from '../hooks/useUser';
 import { useUserData } from '../hooks/useUserData';
 import { queries } from '../offline/cache/queries';
-import { navigationRef } from './navigation-ref';
+import { partIn, targetOf } from './message-target';
+import { openHome, openScreen, switchRoleThen } from './navigation-ref';
 
-/** The screen follows the person's part in the booking, whichever role is showing. */
+/** Opens what a message is about, in the role that the person has in it. */
 export function useOpenNotification(): (notification: Notification) => void {
   const { cache } = useUserData();
   const { id, roles } = useUser();
-  const role = useActiveRole();
-  const hasOneRole = roles.length === 1;
+  const shownRole = useActiveRole() ?? 'customer';
 
   return useCallback(
-    ({ bookingId }) => {
-      if (!bookingId) return navigationRef.navigate('Inbox');
-      const open = (asCustomer: boolean): void =>
-        navigationRef.navigate(asCustomer ? 'BookingDetail' : 'RequestDetail', { bookingId });
-      const guess = (): void => open(role === 'customer');
-      if (hasOneRole) return guess();
-      cache.client
-        .ensureQueryData({ ...queries.booking(cache, bookingId), retry: false })
-        .then((booking) => open(booking.customerId === id), guess);
+    (notification) => {
+      const openAs = (role: Role): void => {
+        const target = targetOf(notification, role);
+        const open = (): void => (target === 'home' ? openHome() : openScreen(target));
+        if (role !== shownRole && roles.includes(role)) switchRoleThen(role, open);
+        else open();
+      };
+      const { role, bookingId } = notification;
+      if (role || !bookingId || roles.length === 1) return openAs(role ?? shownRole);
+      cache.client.ensureQueryData({ ...queries.booking(cache, bookingId), retry: false }).then(
+        (booking) => openAs(partIn(booking, id)),
+        () => openAs(shownRole),
+      );
     },
-    [cache, hasOneRole, id, role],
+    [cache, id, roles, shownRole],
   );
 }

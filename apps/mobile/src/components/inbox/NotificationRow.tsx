@@ -25,11 +25,12 @@ export function NotificationRow({ notification, fresh }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const open = useOpenNotification();
-  const { text, channel, sentAt, status, bookingId } = notification;
+  const { text, channel, sentAt, status, bookingId, topic } = notification;
   const when = format.dayTime(sentAt);
   const subject = useBookingSubject(bookingId);
   const label = [text, subject, when].filter(Boolean).join(' ');
-  const press = bookingId ? { label, onPress: () => open(notification) } : {};
+  const opens = !!(bookingId ?? topic);
+  const press = opens ? { label, onPress: () => open(notification) } : {};
   return (
     <Card {...press} tone={fresh ? 'accent' : undefined}>
       <Row gap="md">
@@ -50,7 +51,7 @@ export function NotificationRow({ notification, fresh }: Props): ReactElement {
           </Text>
           {status === 'failed' && <Pill tone="error" label={t('account.inbox.failed')} />}
         </Stack>
-        {bookingId ? <Icon name="chevron-right" color="secondary" /> : null}
+        {opens ? <Icon name="chevron-right" color="secondary" /> : null}
       </Row>
     </Card>
   );

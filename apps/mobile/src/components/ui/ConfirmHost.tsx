@@ -47,7 +47,7 @@ export function ConfirmHost(): ReactElement | null {
                 {asked.title}
               </Text>
               {asked.message ? (
-                <Text color="secondary" align="center">
+                <Text color="secondary" align={asked.message.includes('\n') ? undefined : 'center'}>
                   {asked.message}
                 </Text>
               ) : null}

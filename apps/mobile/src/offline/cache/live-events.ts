@@ -1,4 +1,5 @@
 import type { Booking, BookingChange, Notification } from '@rural-cargo/shared/wire';
+import QuickLRU from 'quick-lru';
 import { bookingService } from '../../services/booking.service';
 import { ApiError } from '../../services/api-error';
 import { request } from '../../services/client';
@@ -10,11 +11,14 @@ import { FLEET, STALE_AFTER } from './topics';
 
 /** Long enough for a burst of events, and for the reply to our own write, to arrive first. */
 const FETCH_DELAY_MS = 300;
+/** A message that follows an event this closely tells of the same change. */
+const JUST_HEARD = { maxAge: 3000, maxSize: 50 };
 
 /** Shows what an event says at once, then fetches the booking for what the event leaves out. */
 export class LiveEvents {
   /** The highest version announced for each booking that is yet to be fetched. */
   private readonly announced = new Map<string, number>();
+  private readonly justHeard = new QuickLRU<string, true>(JUST_HEARD);
   private timer: ReturnType<typeof setTimeout> | null = null;
   private closed = false;
 
@@ -39,7 +43,10 @@ export class LiveEvents {
       }),
     );
     socket.on('booking:update', (event) => this.changed(event));
-    socket.on('request:new', () => cache.refresh(['requests']));
+    socket.on('request:new', ({ bookingId }) => {
+      this.justHeard.set(bookingId, true);
+      cache.refresh(['requests']);
+    });
     socket.on('driver:position', ({ bookingId, ...position }) =>
       cache.patch<Booking>(['booking', bookingId], (booking) => withPosition(booking, position)),
     );
@@ -52,7 +59,7 @@ export class LiveEvents {
     const { bookingId, topic } = notification;
     this.cache.notified(notification);
     if (topic) this.cache.refresh(...STALE_AFTER[topic]);
-    if (bookingId) {
+    if (bookingId && !this.justHeard.has(bookingId)) {
       // A message does not say which version it tells of.
       this.announced.set(bookingId, Infinity);
       this.fetchSoon();
@@ -69,6 +76,7 @@ export class LiveEvents {
     { bookingId, version }: BookingChange,
     show?: (booking: Booking) => Booking,
   ): void {
+    this.justHeard.set(bookingId, true);
     const cached = this.cache.booking(bookingId);
     if (cached && cached.version >= version) return;
     if (show && !this.isBeingWritten(bookingId)) {

@@ -45,7 +45,7 @@ export const en = {
     message: 'You will need a new code by SMS to come back. Half-written forms are not kept.',
     unsent: 'Not sent yet:',
     unsentNext:
-      'This stays on the phone and does not count. It is sent only when you sign in here again with this number.',
+      'It stays on this phone, and is sent only when you sign in here again with this number.',
   },
   ended: {
     expired: 'You were signed out',
@@ -67,7 +67,7 @@ export const en = {
   preference: {
     requestSms: 'SMS for new requests nearby',
     bookingSms: 'SMS for bookings and cancellations',
-    offerSms: 'SMS when the first offer arrives',
+    offerSms: 'SMS about offers and answers',
   },
   deletion: {
     request: 'Request account deletion',
@@ -97,7 +97,7 @@ export const en = {
     bell: 'Notifications, {{unread}} new',
     inApp: 'In the app',
     empty: 'No notifications yet.',
-    emptyHint: 'News about your bookings will appear here.',
+    emptyHint: 'News about your bookings, trips and vehicles will appear here.',
     standIn: 'This server sends no SMS. These are the ones it would have sent.',
     failed: 'Not delivered',
   },

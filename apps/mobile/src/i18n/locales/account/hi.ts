@@ -46,8 +46,7 @@ export const hi: Translation<typeof en> = {
     question: 'साइन आउट करें?',
     message: 'लौटने के लिए SMS का नया कोड लगेगा। अधूरे फ़ॉर्म नहीं रखे जाते।',
     unsent: 'अभी भेजा नहीं गया:',
-    unsentNext:
-      'यह फ़ोन में ही रहेगा और लागू नहीं होगा। इसी फ़ोन पर इसी नंबर से फिर साइन इन करने पर ही जाएगा।',
+    unsentNext: 'यह फ़ोन में ही रहेगा। इसी फ़ोन पर इसी नंबर से फिर साइन इन करने पर ही जाएगा।',
   },
   ended: {
     expired: 'आप साइन आउट हो गए हैं',
@@ -69,7 +68,7 @@ export const hi: Translation<typeof en> = {
   preference: {
     requestSms: 'आसपास की नई माँग का SMS',
     bookingSms: 'बुकिंग होने या रद्द होने का SMS',
-    offerSms: 'पहला भाव आने पर SMS',
+    offerSms: 'भाव और जवाब का SMS',
   },
   deletion: {
     request: 'खाता हटाने को कहें',
@@ -98,7 +97,7 @@ export const hi: Translation<typeof en> = {
     bell: 'सूचनाएँ, {{unread}} नई',
     inApp: 'ऐप में',
     empty: 'अभी कोई सूचना नहीं।',
-    emptyHint: 'आपकी बुकिंग की खबरें यहाँ दिखेंगी।',
+    emptyHint: 'आपकी बुकिंग, फेरों और गाड़ियों की खबरें यहाँ दिखेंगी।',
     standIn: 'यह सर्वर SMS नहीं भेजता। ये SMS भेजे जाते।',
     failed: 'नहीं पहुँचा',
   },
