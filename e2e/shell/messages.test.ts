@@ -1,3 +1,4 @@
+import { Server } from 'socket.io';
 import { describe, expect, test } from 'vitest';
 import { activatePlan } from '../../apps/api/src/fleet/allowance.service';
 import { transact } from '../../apps/api/src/platform/context';
@@ -34,8 +35,9 @@ async function crew() {
   return { owner, driver };
 }
 
+/** As the operator's command does it: from a process that no phone is connected to. */
 const activate = ({ id }: Person) =>
-  transact(server.ctx, (tx) => activatePlan(tx, id, server.ctx.config.PLANS[0]!.id));
+  transact({ ...server.ctx, realtime: new Server() }, (tx) => activatePlan(tx, id, server.ctx.config.PLANS[0]!.id));
 
 async function expectOpened(phone: Phone, path: string, home: string) {
   await expect.poll(() => phone.page.url()).toBe(`${server.url}/app/${path}`);
@@ -96,16 +98,16 @@ test.each([false, true])(
   async (noSocket) => {
     const { owner, driver } = await crew();
     const phone = await openPhone({ as: driver, role: 'driver', path: 'jobs', noSocket });
-    const hear = () => (noSocket ? phone.nextPoll() : phone.listening);
+    const hear = () => noSocket && phone.nextPoll();
     await phone.byId('skeleton').first().waitFor({ state: 'detached' });
-    await hear();
+    if (!noSocket) await phone.listening;
     await publishTrip(server, owner);
     await hear();
     await phone.see(/^0 of 500 kg/);
 
     await phone.tap('Back');
     await phone.menu('Subscription');
-    await phone.see('free bookings left');
+    await phone.see('The app takes no payment');
     await activate(driver);
     await hear();
     await phone.see('Plan active until');
