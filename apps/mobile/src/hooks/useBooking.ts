@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { queries } from '../offline/cache/queries';
 import type { BookingView } from '../offline/views';
 import { watchBooking } from '../services/socket.service';
+import { useNeverMade } from './useNeverMade';
 import { useOnScreen } from './useOnScreen';
 import { useRead, withData, type Read } from './useRead';
 import { useUnsent } from './useUnsent';
@@ -13,7 +14,8 @@ export function useBooking(id: string | null): Read<BookingView> {
   const { cache } = useUserData();
   const unsent = useUnsent('booking', id);
   const [known] = useBookingViews(id ? [id] : []);
-  const read = useRead(id && !unsent ? queries.booking(cache, id) : null);
+  const neverMade = useNeverMade(id);
+  const read = useRead(id && !unsent && !neverMade ? queries.booking(cache, id) : null);
 
   const watched = useOnScreen() && known && isLive(known.status) ? id : null;
   useEffect(() => (watched ? watchBooking(watched) : undefined), [watched]);
