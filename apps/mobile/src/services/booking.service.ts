@@ -1,18 +1,18 @@
 import type {
   Booking,
   BookingListQuery,
+  BookingPage,
   BookingPoll,
   BookingRoute,
   NewBooking,
   NewRating,
-  Page,
   Release,
   StageChange,
 } from '@rural-cargo/shared/wire';
 import { get, post, type ApiCall } from './api-call';
 
 export const bookingService = {
-  list: (query: BookingListQuery): ApiCall<Page<Booking>> => get('/bookings', query),
+  list: (query: BookingListQuery): ApiCall<BookingPage> => get('/bookings', query),
   get: (id: string): ApiCall<Booking> => get(`/bookings/${id}`),
   poll: (id: string, version: number): ApiCall<BookingPoll> =>
     get(`/bookings/${id}/poll`, { version }),

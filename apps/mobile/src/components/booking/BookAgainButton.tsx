@@ -3,6 +3,7 @@ import type { Booking } from '@rural-cargo/shared/wire';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBookAgain } from '../../hooks/useBookAgain';
+import { useUser } from '../../hooks/useUser';
 import { Button } from '../ui';
 
 interface Props {
@@ -15,7 +16,8 @@ interface Props {
 export function BookAgainButton({ booking, quiet }: Props): ReactElement | null {
   const { t } = useTranslation();
   const { again } = useBookAgain();
-  if (!hasEnded(booking.status)) return null;
+  const { deletionRequestedAt } = useUser();
+  if (!hasEnded(booking.status) || deletionRequestedAt) return null;
 
   const released = !!booking.cancellation && booking.cancellation.by !== 'customer';
   const usual =

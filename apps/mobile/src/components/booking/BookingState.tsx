@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
+import { useNeverMade } from '../../hooks/useNeverMade';
 import type { Read } from '../../hooks/useRead';
 import type { BookingView } from '../../offline/views';
-import { useWasRefused } from '../fleet/useWasRefused';
 import { PendingNotice } from '../offline/PendingNotice';
 import { QueryState } from '../ui';
 
@@ -11,9 +11,9 @@ interface Props {
   children: (booking: BookingView) => ReactNode;
 }
 
-/** A booking that was refused never came to be, so its refusal stands alone, with no "not found". */
+/** Of a booking that never came to be there is only its notice, and no "not found". */
 export function BookingState({ id, query, children }: Props): ReactElement {
-  const neverMade = useWasRefused(id);
+  const neverMade = useNeverMade(id);
   return (
     <>
       <PendingNotice kind="booking" id={id} />

@@ -3,6 +3,7 @@ import type { Booking } from '@rural-cargo/shared/wire';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBookAgain } from '../../hooks/useBookAgain';
+import { useUser } from '../../hooks/useUser';
 import { DriverSummary } from '../offers/DriverSummary';
 import { Button, Card } from '../ui';
 import { CallButton } from './CallButton';
@@ -10,13 +11,19 @@ import { CallButton } from './CallButton';
 export function DriverCard({ booking }: { booking: Booking }): ReactElement | null {
   const { t } = useTranslation();
   const { withSameDriver } = useBookAgain();
-  const { driver, vehicle, status } = booking;
+  const { deletionRequestedAt } = useUser();
+  const { driver, vehicle, status, customerId } = booking;
   if (!driver || !vehicle) return null;
+
+  const isOneself = driver.id === customerId;
+  const canRehire = status === 'delivered' && driver.name !== '' && !isOneself;
   return (
     <Card testID="driver-card">
       <DriverSummary driver={driver} vehicle={vehicle} />
-      <CallButton contact={driver} variant={isLive(status) ? 'primary' : 'secondary'} />
-      {status === 'delivered' && driver.name !== '' && (
+      {!isOneself && (
+        <CallButton contact={driver} variant={isLive(status) ? 'primary' : 'secondary'} />
+      )}
+      {canRehire && !deletionRequestedAt && (
         <Button
           variant="tinted"
           icon="person-check"

@@ -12,7 +12,8 @@ export function RatingCard({ booking }: { booking: Booking }): ReactElement | nu
   const { t } = useTranslation();
   const rate = useAction('rateBooking');
   const [chosen, setChosen] = useState(0);
-  if (booking.status !== 'delivered' || !booking.driver?.name) return null;
+  const isOwnVehicle = [booking.driverId, booking.ownerId].includes(booking.customerId);
+  if (booking.status !== 'delivered' || !booking.driver?.name || isOwnVehicle) return null;
 
   if (booking.rating !== null) {
     const stars = t('customer.rate.stars', { count: booking.rating });

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { CustomerBookingCard } from '../../components/booking/CustomerBookingCard';
 import { Banner, EmptyState, Hero, ListScreen, Row, Section, Tile } from '../../components/ui';
 import { useBookings } from '../../hooks/useBookings';
-import { useLastBooking } from '../../store/last-booking.store';
 import { useUser } from '../../hooks/useUser';
 import type { ScreenProps } from '../../navigation/routes';
 
@@ -11,7 +10,6 @@ export function CustomerHomeScreen({ navigation }: ScreenProps<'CustomerHome'>):
   const { t } = useTranslation();
   const user = useUser();
   const upcoming = useBookings({ as: 'customer', when: 'upcoming' });
-  const { last } = useLastBooking();
   const count = upcoming.data?.length ?? 0;
 
   return (
@@ -23,7 +21,7 @@ export function CustomerHomeScreen({ navigation }: ScreenProps<'CustomerHome'>):
       empty={
         <EmptyState
           icon="truck-delivery"
-          title={t(last ? 'customer.history.upcoming' : 'customer.home.empty')}
+          title={t(upcoming.neverBooked ? 'customer.home.empty' : 'customer.history.upcoming')}
           message={t('customer.home.emptyNext')}
         />
       }
