@@ -1,7 +1,8 @@
 import { FIXED_HIRE } from '@rural-cargo/shared';
 import { expect, test } from 'vitest';
-import { addOnions, seeStatus, startingWith, startJourney } from '../steps/customer';
+import { addOnions, seeStatus, startJourney } from '../steps/customer';
 import { sendQuote } from '../steps/driver';
+import { askDirectly, chooseType } from '../steps/hire';
 import {
   advance,
   appForFile,
@@ -16,9 +17,8 @@ import {
 
 const { server, openPhone } = await appForFile();
 
-async function askDirectly(phone: Phone, driverName: string) {
-  await phone.tap(startingWith(`Book this vehicle: ${driverName}`));
-  await phone.tap('Send');
+async function askAndWait(phone: Phone, driverName: string) {
+  await askDirectly(phone, driverName);
   await phone.see(`Waiting for ${driverName} to answer.`);
 }
 
@@ -27,6 +27,7 @@ async function atNearbyVehicles(journey: [string, string]) {
   const phone = await openPhone({ as: farmer });
   await startJourney(phone, 'fixed', journey);
   await addOnions(phone, '8');
+  await chooseType(phone, 'tempo');
   await phone.tap('Choose a vehicle myself');
   return { farmer, phone };
 }
@@ -38,7 +39,7 @@ test('a direct booking is accepted at the price shown, rated, and its driver boo
   const cab = await driverPhone(driver);
   const { farmer, phone } = await atNearbyVehicles(['Lasalgaon', 'Nashik']);
   const [price = ''] = /₹[\d,.]+/.exec(await phone.byId('nearby-vehicle').innerText()) ?? [];
-  await askDirectly(phone, 'Driver 1');
+  await askAndWait(phone, 'Driver 1');
   await phone.button('Call Driver 1').waitFor();
 
   await cab.text('Only for you').click();
@@ -66,7 +67,7 @@ test('a declined direct booking goes to every nearby vehicle with one tap', asyn
     await driverPhone(await driver('Driver 3')),
   ];
   const { phone } = await atNearbyVehicles(['Pune', 'Baramati']);
-  await askDirectly(phone, 'Driver 2');
+  await askAndWait(phone, 'Driver 2');
 
   await first.text('Only for you').click();
   await first.tap('Reject');
@@ -87,6 +88,7 @@ test('a declined direct booking goes to every nearby vehicle with one tap', asyn
 test("silence, a counter-offer and its expiry each show by the server's clock", async () => {
   const base = { label: 'Kolhapur', lat: 16.6956, lng: 74.2317 };
   const driver = await carrier(server, { base, profile: { name: 'Driver 4' } });
+  await carrier(server, { base });
   const farmer = await server.signIn();
   const request = await requestFixed(server, farmer, {
     pickup: base,

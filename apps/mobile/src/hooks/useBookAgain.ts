@@ -4,7 +4,7 @@ import type { Booking } from '@rural-cargo/shared/wire';
 import { replaceDraft } from '../components/form';
 import { rowsOf } from '../components/items/item-rows';
 import { SHARED_LOAD_DRAFT, type LoadForm } from '../components/items/load-form';
-import { FIXED_REQUEST_DRAFT, type FixedForm } from '../components/request/fixed-form';
+import { FIXED_REQUEST_DRAFT, fixedFormOf } from '../components/request/fixed-form';
 
 interface BookAgain {
   again: (booking: Booking) => void;
@@ -16,15 +16,7 @@ export function useBookAgain(): BookAgain {
   const navigation = useNavigation();
 
   const openFixed = async (booking: Booking, driver?: Booking['driver']): Promise<void> => {
-    const { pickup, drop, items, note, vehicle, request } = booking;
-    const vehicleType = vehicle?.type ?? request?.vehicleType;
-    const values: Partial<FixedForm> = {
-      pickup,
-      drop,
-      note,
-      items: rowsOf(items),
-      ...(vehicleType && { vehicleType }),
-    };
+    const values = fixedFormOf(booking);
     if (await replaceDraft({ name: FIXED_REQUEST_DRAFT, values, copied: true }))
       navigation.navigate('FixedRequest', driver ? { driver } : undefined);
   };

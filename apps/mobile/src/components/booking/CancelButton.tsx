@@ -5,18 +5,28 @@ import { useAction } from '../../hooks/useAction';
 import type { BookingView } from '../../offline/views';
 import { Button, confirm } from '../ui';
 
+function whatEnds({
+  expectedStatus,
+  request,
+}: BookingView): 'cancel' | 'cancelRequest' | 'withdraw' {
+  if (expectedStatus === 'confirmed') return 'cancel';
+  return request?.direct ? 'withdraw' : 'cancelRequest';
+}
+
 export function CancelButton({ booking }: { booking: BookingView }): ReactElement | null {
   const { t } = useTranslation();
   const cancel = useAction('cancelBooking');
   if (!canCancel(booking.expectedStatus)) return null;
 
-  const what = booking.expectedStatus === 'confirmed' ? 'cancel' : 'cancelRequest';
+  const what = whatEnds(booking);
   const ask = async (): Promise<void> => {
     const sure = await confirm({
       danger: true,
       title: t(`customer.detail.${what}Ask`),
       message: t('customer.detail.cancelDetail'),
-      confirmLabel: t('customer.detail.cancelYes'),
+      confirmLabel: t(
+        what === 'withdraw' ? 'customer.detail.withdrawYes' : 'customer.detail.cancelYes',
+      ),
       cancelLabel: t('customer.detail.keep'),
     });
     if (sure) await cancel.run({ bookingId: booking.id });

@@ -1,7 +1,7 @@
 import { isOpenRequest, toPaise, toRupees } from '@rural-cargo/shared';
 import type { BookingView } from '../../offline/views';
 import { serverNow } from '../../store/clock.store';
-import { offerStatusAt } from '../offers/offer-status';
+import { liveOffers } from '../offers/offer-status';
 
 interface HeadlineAmount {
   kind: 'asked' | 'chosen' | 'lowest' | 'estimate' | 'agreed' | 'final';
@@ -17,8 +17,9 @@ export function headlineAmount(booking: BookingView): HeadlineAmount | null {
 
   const chosen = offers.find(({ id }) => id === booking.acceptingOfferId);
   if (chosen) return { kind: 'chosen', rupees: chosen.amount };
-  const lowest = offers.find((offer) => offerStatusAt(offer, serverNow()) === 'pending');
+  const [lowest] = liveOffers(booking, serverNow());
   if (lowest) return { kind: 'lowest', rupees: lowest.amount };
+  if (request?.direct?.state === 'declined') return null;
   if (request?.direct) return { kind: 'asked', rupees: request.direct.amount };
   return fareEstimate > 0 ? { kind: 'estimate', rupees: fareEstimate } : null;
 }

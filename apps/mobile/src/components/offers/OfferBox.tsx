@@ -7,7 +7,7 @@ import type { Tone } from '../../theme';
 import { Card, Fact, Pill } from '../ui';
 import { Countdown } from './Countdown';
 import { DriverSummary } from './DriverSummary';
-import { offerStatusAt } from './offer-status';
+import { isCancelled, offerStatusAt } from './offer-status';
 
 const TONES: Record<OfferStatus, Tone> = {
   pending: 'warning',
@@ -47,6 +47,8 @@ export function OfferBox({ offer, pending, title, children }: Props): ReactEleme
         <Pill pending label={t('common.pending')} />
       ) : status === 'pending' ? (
         <Countdown until={offer.expiresAt} />
+      ) : isCancelled(offer) ? (
+        <Pill tone="error" label={t('common.bookingStatus.cancelled')} />
       ) : (
         <Pill tone={TONES[status]} label={t(`common.offerStatus.${status}`)} />
       )}

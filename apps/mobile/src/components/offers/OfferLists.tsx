@@ -2,12 +2,12 @@ import { FIXED_HIRE, isOpenRequest, OFFER_KINDS } from '@rural-cargo/shared';
 import type { Offer } from '@rural-cargo/shared/wire';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAction } from '../../hooks/useAction';
+import { useRequestAction } from '../../hooks/useRequestAction';
 import { useFormat } from '../../i18n/useFormat';
 import type { BookingView } from '../../offline/views';
 import { contactName } from '../booking/contact-name';
-import { Button, confirm, Section, Stack, Text } from '../ui';
-import { offerStatusAt, offersToShow } from './offer-status';
+import { Button, confirm, Fact, Section, Stack, Text } from '../ui';
+import { liveOffers, offerStatusAt, offersToShow } from './offer-status';
 import { OfferBox } from './OfferBox';
 
 interface Props {
@@ -18,11 +18,11 @@ interface Props {
 export function OfferLists({ booking, now }: Props): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
-  const accept = useAction('acceptOffer');
+  const accept = useRequestAction('acceptOffer', booking);
   if (booking.offers.length === 0) return null;
 
   const open = isOpenRequest(booking.expectedStatus);
-  const live = booking.offers.filter((offer) => offerStatusAt(offer, now) === 'pending');
+  const live = liveOffers(booking, now);
   const cheapest = Math.min(...live.map(({ amount }) => amount));
   const wordsFor = ({ driver, amount }: Offer): { name: string; amount: string } => ({
     name: contactName(driver, t),
@@ -33,7 +33,7 @@ export function OfferLists({ booking, now }: Props): ReactElement | null {
     const agreed = await confirm({
       icon: 'handshake',
       title: t('customer.offers.confirm', wordsFor(offer)),
-      message: t('customer.offers.confirmDetail'),
+      message: t('customer.offers.confirmDetail', { when: format.dayTime(booking.pickupAt) }),
       confirmLabel: t('common.confirm'),
     });
     if (agreed)
@@ -60,6 +60,12 @@ export function OfferLists({ booking, now }: Props): ReactElement | null {
           {offers.length === 0 && <Text color="secondary">{t('customer.offers.noneOfKind')}</Text>}
           {offers.map((offer) => (
             <OfferBox key={offer.id} offer={offer} pending={booking.acceptingOfferId === offer.id}>
+              {offer.endReason && (
+                <Fact icon="info" text={t(`customer.offers.ended.${offer.endReason}`)} />
+              )}
+              {offerStatusAt(offer, now) === 'pending' && !live.includes(offer) && (
+                <Fact icon="blocked" color="error" text={t('customer.offers.refused')} />
+              )}
               {open && live.includes(offer) && (
                 <Button
                   variant={offer.amount === cheapest ? 'primary' : 'tinted'}

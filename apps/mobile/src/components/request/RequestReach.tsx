@@ -3,39 +3,33 @@ import type { RequestPreview } from '@rural-cargo/shared/wire';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/useFormat';
+import type { Hire } from '../../offline/cache/queries';
 import { Banner, Button, Card, DetailRow, Divider, Icon, Row, Text } from '../ui';
+import { obstacleOf, presetPrices, reachOf } from './reach';
 
 interface Props {
   preview: RequestPreview;
   type: VehicleType;
-  weightKg: number;
+  hire: Hire;
   onType: (type: VehicleType) => void;
 }
 
 /** Who a request would reach, and what a fair price is. */
-export function RequestReach({ preview, type, weightKg, onType }: Props): ReactElement {
+export function RequestReach({ preview, type, hire, onType }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const reach = preview.types.find((each) => each.type === type);
-  const { recipients = 0, bigEnough = 0, presetRange } = reach ?? {};
-  const others = preview.types.filter((each) => each.type !== type && each.bigEnough > 0);
-  const prices = presetRange && [...new Set([presetRange.low, presetRange.high])];
+  const reach = reachOf(preview, type);
+  const { recipients, able } = reach;
+  const others = preview.types.filter((each) => each.type !== type && each.able > 0);
+  const prices = presetPrices(reach, format);
+  const obstacle = obstacleOf(reach);
+  const words = obstacle === 'nobody' && hire.bookingId ? 'nobodyElse' : obstacle;
   const trouble =
-    recipients === 0
-      ? t('customer.request.nobody')
-      : t('customer.request.tooSmall', { weight: format.kg(weightKg) });
+    words && t(`customer.request.${words}`, { weight: format.kg(hire.weightKg ?? 0) });
 
   return (
     <Card testID="reach">
-      {bigEnough > 0 ? (
-        <Row gap="md" aria-live="polite">
-          <Icon name="broadcast" size={24} color="success" />
-          <Text grow variant="label">
-            {t('customer.request.reach', { count: recipients })}
-            {bigEnough < recipients && ` ${t('customer.request.bigEnough', { count: bigEnough })}`}
-          </Text>
-        </Row>
-      ) : (
+      {trouble ? (
         <Banner
           tone="warning"
           title={others.length > 0 ? undefined : trouble}
@@ -49,12 +43,20 @@ export function RequestReach({ preview, type, weightKg, onType }: Props): ReactE
               icon={other.type}
               label={t('customer.request.otherType', {
                 type: t(`common.vehicleType.${other.type}`),
-                count: other.recipients,
+                count: other.able,
               })}
               onPress={() => onType(other.type)}
             />
           ))}
         </Banner>
+      ) : (
+        <Row gap="md" aria-live="polite">
+          <Icon name="broadcast" size={24} color="success" />
+          <Text grow variant="label">
+            {t('customer.request.reach', { count: recipients })}
+            {able < recipients && ` ${t('customer.request.able', { count: able })}`}
+          </Text>
+        </Row>
       )}
       <Divider />
       <DetailRow
@@ -62,11 +64,7 @@ export function RequestReach({ preview, type, weightKg, onType }: Props): ReactE
         value={t('booking.about', { value: format.km(preview.roadKm) })}
       />
       {prices && (
-        <DetailRow
-          color="price"
-          label={t('customer.request.presetRange')}
-          value={prices.map((price) => format.rupees(Math.round(price))).join(' – ')}
-        />
+        <DetailRow color="price" label={t('customer.request.presetRange')} value={prices} />
       )}
     </Card>
   );

@@ -8,6 +8,7 @@ import { colors, radius, space, tint } from '../../theme';
 import { VehicleArt } from '../booking/VehicleArt';
 import { usualKg } from '../items/item-rows';
 import { Icon, Row, Stack, Text, Touchable } from '../ui';
+import { reachOf } from './reach';
 
 const USUAL_LOAD_KG: Record<VehicleType, number> = { tempo: 750, 'mini-truck': 2000, truck: 9000 };
 
@@ -29,9 +30,10 @@ export function VehicleTypeChoice({ value, onChange, preview }: Props): ReactEle
           weight: format.kg(USUAL_LOAD_KG[type]),
           bags: t('common.quantity.bag', { count: USUAL_LOAD_KG[type] / usualKg('bag') }),
         });
-        const { recipients: count, bigEnough } =
-          preview?.types.find((each) => each.type === type) ?? {};
-        const nearby = count === undefined ? null : t('customer.request.nearby', { count });
+        const count = preview && reachOf(preview, type).able;
+        const nearby =
+          preview &&
+          (count ? t('customer.request.canCome', { count }) : t('customer.request.noneCanCome'));
         return (
           <Touchable
             key={type}
@@ -47,11 +49,7 @@ export function VehicleTypeChoice({ value, onChange, preview }: Props): ReactEle
               <Row wrap align="baseline" style={styles.heading}>
                 <Text variant="label">{name}</Text>
                 {nearby && (
-                  <Text
-                    variant="caption"
-                    weight="semibold"
-                    color={bigEnough ? 'success' : 'neutral'}
-                  >
+                  <Text variant="caption" weight="semibold" color={count ? 'success' : 'neutral'}>
                     {nearby}
                   </Text>
                 )}

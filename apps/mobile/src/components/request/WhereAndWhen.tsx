@@ -1,14 +1,19 @@
 import type { Place } from '@rural-cargo/shared/wire';
+import { useFormikContext } from 'formik';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../i18n/useFormat';
 import { DateField, TimeField, useFormField } from '../form';
 import { JourneyFields } from '../search/JourneyFields';
-import { Stack } from '../ui';
+import { Banner, Stack } from '../ui';
+import type { PickupTime } from './pickup-time';
 
 export function WhereAndWhen(): ReactElement {
   const { t } = useTranslation();
+  const format = useFormat();
   const pickup = useFormField<Place | null>('pickup');
   const drop = useFormField<Place | null>('drop');
+  const { time, passedAt } = useFormikContext<PickupTime>().values;
   return (
     <Stack>
       <JourneyFields
@@ -19,6 +24,13 @@ export function WhereAndWhen(): ReactElement {
         onPickup={pickup.setValue}
         onDrop={drop.setValue}
       />
+      {passedAt && !time && (
+        <Banner
+          tone="warning"
+          icon="clock"
+          message={t('customer.journey.passed', { when: format.dayTime(passedAt) })}
+        />
+      )}
       <DateField name="date" label={t('customer.journey.date')} />
       <TimeField name="time" label={t('customer.journey.time')} />
     </Stack>

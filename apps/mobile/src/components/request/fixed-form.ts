@@ -1,36 +1,45 @@
-import { HOUR_MS, indiaDate, indiaInstant, indiaTime, type VehicleType } from '@rural-cargo/shared';
-import type { Place } from '@rural-cargo/shared/wire';
+import { indiaInstant, type VehicleType } from '@rural-cargo/shared';
+import type { Booking, Place } from '@rural-cargo/shared/wire';
 import type { InferType } from 'yup';
 import { i18n } from '../../i18n';
 import type { ActionInputs } from '../../offline/actions/inputs';
 import { serverNow } from '../../store/clock.store';
 import { choiceRule } from '../form';
+import { rowsOf } from '../items/item-rows';
 import { EMPTY_LOAD, loadSchema, wireItems, type LoadForm } from '../items/load-form';
-import { isSamePlace } from '../search/useSearchForm';
+import { hasPassed, pickupAtOf, pickupTimeOf, type PickupTime } from './pickup-time';
+import { areTwoPlaces } from './two-places';
 
 export const FIXED_REQUEST_DRAFT = 'fixed-request';
 
-export interface FixedForm extends LoadForm {
+/** A change to an open request has a draft of its own, and leaves a half-written new one alone. */
+export function fixedDraftName(replaces: string | undefined): string {
+  return replaces ? `${FIXED_REQUEST_DRAFT}:${replaces}` : FIXED_REQUEST_DRAFT;
+}
+
+export interface FixedForm extends LoadForm, PickupTime {
   pickup: Place | null;
   drop: Place | null;
-  date: string;
-  time: string;
   vehicleType: VehicleType;
 }
 
-/** Long enough for drivers to answer and come. */
-const NOTICE_MS = 3 * HOUR_MS;
+const USUAL_TYPE: VehicleType = 'mini-truck';
 
 export function newFixedForm(journey: Pick<FixedForm, 'pickup' | 'drop'> | null): FixedForm {
-  const soon = serverNow() + NOTICE_MS;
   return {
     ...EMPTY_LOAD,
     pickup: journey?.pickup ?? null,
     drop: journey?.drop ?? null,
-    date: indiaDate(soon),
-    time: `${indiaTime(soon).slice(0, 2)}:00`,
-    vehicleType: 'mini-truck',
+    date: '',
+    time: '',
+    vehicleType: USUAL_TYPE,
   };
+}
+
+export function fixedFormOf(booking: Booking): FixedForm {
+  const { pickup, drop, pickupAt, items, note, vehicle, request } = booking;
+  const vehicleType = vehicle?.type ?? request?.vehicleType ?? USUAL_TYPE;
+  return { pickup, drop, ...pickupTimeOf(pickupAt), vehicleType, items: rowsOf(items), note };
 }
 
 export const fixedSchema = loadSchema.shape({
@@ -38,13 +47,13 @@ export const fixedSchema = loadSchema.shape({
   drop: choiceRule<Place>().test(
     'elsewhere',
     () => i18n.t('customer.journey.samePlace'),
-    (drop, { parent }) => !isSamePlace(parent.pickup, drop),
+    (drop, { parent }) => !drop || !parent.pickup || areTwoPlaces(parent.pickup, drop),
   ),
   date: choiceRule<string>(),
   time: choiceRule<string>().test(
     'ahead',
     () => i18n.t('errors.time_in_past'),
-    (time, { parent }) => indiaInstant(parent.date, time).getTime() > serverNow(),
+    (time, { parent }) => !hasPassed(pickupAtOf({ date: parent.date, time }), serverNow()),
   ),
   vehicleType: choiceRule<VehicleType>(),
 });

@@ -2,19 +2,27 @@ import { useFormikContext } from 'formik';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DraftForm, SubmitButton } from '../../components/form';
+import { confirmWeights } from '../../components/items/confirm-weights';
 import { ItemRows } from '../../components/items/ItemRows';
+import { LoadTotal } from '../../components/items/LoadTotal';
 import { NoteField } from '../../components/items/NoteField';
 import {
-  FIXED_REQUEST_DRAFT,
+  fixedDraftName,
   fixedSchema,
   newFixedForm,
   requestOf,
 } from '../../components/request/fixed-form';
+import { withTimeAhead } from '../../components/request/pickup-time';
+import { ReplacedNotice } from '../../components/request/ReplacedNotice';
 import { VehicleSection } from '../../components/request/VehicleSection';
 import { WhereAndWhen } from '../../components/request/WhereAndWhen';
-import { Button, Screen, Section } from '../../components/ui';
+import { Banner, Button, Screen, Section } from '../../components/ui';
 import { useAction } from '../../hooks/useAction';
 import { useBookingPlaced } from '../../hooks/useBookingPlaced';
+import { useReplacedRequest } from '../../hooks/useReplacedRequest';
+import { useUser } from '../../hooks/useUser';
+import { useFormat } from '../../i18n/useFormat';
+import { serverNow } from '../../store/clock.store';
 import { useLastBooking } from '../../store/last-booking.store';
 import type { ScreenProps } from '../../navigation/routes';
 
@@ -42,11 +50,14 @@ export function FixedRequestScreen({
   navigation,
 }: ScreenProps<'FixedRequest'>): ReactElement {
   const { t } = useTranslation();
+  const format = useFormat();
   const send = useAction('requestFixed');
   const placed = useBookingPlaced();
   const { last } = useLastBooking();
   const [initialValues] = useState(() => newFixedForm(last));
   const otherWay = useRef(false);
+  const replaced = useReplacedRequest(route.params?.replaces);
+  const { deletionRequestedAt } = useUser();
 
   // "Book this driver again" makes the direct booking the main way, and the broadcast the other.
   const driver = route.params?.driver;
@@ -56,11 +67,13 @@ export function FixedRequestScreen({
 
   return (
     <DraftForm
-      name={FIXED_REQUEST_DRAFT}
+      name={fixedDraftName(route.params?.replaces)}
       initialValues={initialValues}
       schema={fixedSchema}
+      revive={(values) => withTimeAhead(values, serverNow())}
       onSubmit={async (form, draft) => {
-        const request = requestOf(form);
+        const request = { ...requestOf(form), replaces: replaced.openId };
+        if (!(await confirmWeights(request.items, format))) return;
         if (otherWay.current !== !!driver) {
           return navigation.navigate('NearbyVehicles', { request, form: draft.link(), driver });
         }
@@ -73,21 +86,28 @@ export function FixedRequestScreen({
         title={t('common.hireType.fixed')}
         subtitle={driver ? driver.name : t('customer.request.subtitle')}
       >
+        {deletionRequestedAt && <Banner tone="warning" message={t('errors.deletion_requested')} />}
         <WhereAndWhen />
         <Section title={t('load.items.title')}>
           <ItemRows />
+          <LoadTotal />
           <NoteField />
         </Section>
-        <VehicleSection />
+        <VehicleSection replaced={replaced} />
+        <ReplacedNotice replaced={replaced} />
         {/* At the end and not in a footer, so that nobody sends without passing the vehicle type. */}
-        <SubmitButton icon={driver ? 'tag' : 'send'} label={mainLabel} />
-        <OtherWay
-          label={t(driver ? 'customer.direct.sendToAll' : 'customer.request.chooseMyself')}
-          onPress={(submit) => {
-            otherWay.current = true;
-            void submit().finally(() => (otherWay.current = false));
-          }}
-        />
+        {!replaced.taken && !deletionRequestedAt && (
+          <>
+            <SubmitButton icon={driver ? 'tag' : 'send'} label={mainLabel} />
+            <OtherWay
+              label={t(driver ? 'customer.direct.sendToAll' : 'customer.request.chooseMyself')}
+              onPress={(submit) => {
+                otherWay.current = true;
+                void submit().finally(() => (otherWay.current = false));
+              }}
+            />
+          </>
+        )}
       </Screen>
     </DraftForm>
   );

@@ -1,27 +1,25 @@
 import { toKg, totalGrams, VEHICLE_TYPES, type VehicleType } from '@rural-cargo/shared';
-import type { NearbyVehicle } from '@rural-cargo/shared/wire';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Journey } from '../../components/booking/Journey';
 import { NearbyVehicleCard } from '../../components/request/NearbyVehicleCard';
-import {
-  Banner,
-  ChipGroup,
-  confirm,
-  EmptyState,
-  Fact,
-  Hero,
-  ListScreen,
-  Row,
-} from '../../components/ui';
-import { useAction } from '../../hooks/useAction';
-import { useBookingPlaced } from '../../hooks/useBookingPlaced';
+import { ReplacedNotice } from '../../components/request/ReplacedNotice';
+import { useDirectRequest } from '../../components/request/useDirectRequest';
+import { Banner, ChipGroup, EmptyState, Fact, Hero, ListScreen, Row } from '../../components/ui';
 import { useNearbyVehicles } from '../../hooks/useNearbyVehicles';
 import { withData } from '../../hooks/useRead';
+import { useReplacedRequest } from '../../hooks/useReplacedRequest';
 import { errorMessage } from '../../i18n/error-message';
 import { useFormat } from '../../i18n/useFormat';
 import type { ScreenProps } from '../../navigation/routes';
-import { clearDraft } from '../../store/draft.store';
+
+/** Refusals that the list answers, with a new price or without that vehicle. */
+const ABOUT_THE_VEHICLE = [
+  'price_changed',
+  'vehicle_busy',
+  'vehicle_too_small',
+  'driver_unavailable',
+];
 
 export function NearbyVehiclesScreen({
   route,
@@ -32,58 +30,59 @@ export function NearbyVehiclesScreen({
   const { request, form, driver } = route.params;
   const { pickup, drop, pickupAt } = request;
   const weightKg = toKg(totalGrams(request.items));
-  const [type, setType] = useState<VehicleType | 'all'>('all');
+  const replaced = useReplacedRequest(request.replaces);
+  const { send, busy, repriced, refused } = useDirectRequest(
+    { ...request, replaces: replaced.openId },
+    form,
+  );
+
+  // A driver who is wanted by name is shown whatever he drives now.
+  const [type, setType] = useState<VehicleType | 'all'>(driver ? 'all' : request.vehicleType);
   const vehicleType = type === 'all' ? undefined : type;
-  const nearby = useNearbyVehicles({ pickup, drop, pickupAt, weightKg, vehicleType });
-  const send = useAction('requestFixed');
-  const placed = useBookingPlaced();
-
+  const hire = replaced.withoutAnswered({ pickup, drop, pickupAt, weightKg });
+  const nearby = useNearbyVehicles({ ...hire, vehicleType });
   const wanted = nearby.data?.filter((vehicle) => vehicle.driver.id === driver?.id) ?? [];
-  const vehicles = nearby.data && [...new Set([...wanted, ...nearby.data])];
+  const vehicles = nearby.data && [...new Set([...wanted, ...nearby.data])].map(repriced);
 
-  const book = async (vehicle: NearbyVehicle): Promise<void> => {
-    const { id: vehicleId, presetAmount: expectedAmount } = vehicle;
-    const agreed = await confirm({
-      icon: 'truck-check',
-      title: t('customer.nearby.ask', {
-        name: vehicle.driver.name,
-        amount: format.rupees(expectedAmount),
-      }),
-      message: t('customer.nearby.askDetail'),
-      confirmLabel: t('common.send'),
-    });
-    if (!agreed) return;
-    const outcome = await send.run(
-      { ...request, vehicleType: vehicle.type, vehicleId, expectedAmount },
-      { draft: { link: () => form, clear: () => clearDraft(form.draft.name) } },
-    );
-    if (!('error' in outcome)) placed('Offers', outcome.id, request);
-  };
+  const back = {
+    label: t('customer.nearby.backToForm'),
+    icon: 'back',
+    onPress: navigation.goBack,
+  } as const;
+  const showAll = {
+    label: t('customer.nearby.allTypes'),
+    icon: 'truck',
+    onPress: () => setType('all'),
+  } as const;
+  const refusal = refused && (
+    <Banner
+      tone="error"
+      title={t('customer.nearby.notAsked', { name: refused.vehicle.driver.name })}
+      message={errorMessage(refused.failure)}
+      action={ABOUT_THE_VEHICLE.includes(refused.failure.code) ? undefined : back}
+    />
+  );
 
   return (
     <ListScreen
       title={t('customer.nearby.title')}
       subtitle={t('customer.nearby.subtitle')}
       query={withData(nearby, vehicles)}
-      footer={send.error && <Banner tone="error" message={errorMessage(send.error)} />}
+      footer={replaced.taken ? <ReplacedNotice replaced={replaced} /> : refusal}
       renderItem={(vehicle, index) => (
         <NearbyVehicleCard
           vehicle={vehicle}
           first={index === 0}
-          disabled={send.busy}
-          onBook={() => void book(vehicle)}
+          disabled={busy || replaced.taken}
+          onBook={() => send(vehicle)}
         />
       )}
       empty={
         <EmptyState
           icon="truck-off"
-          title={t('customer.nearby.none')}
-          message={t('customer.nearby.noneNext')}
-          action={{
-            label: t('customer.nearby.backToForm'),
-            icon: 'back',
-            onPress: navigation.goBack,
-          }}
+          title={t(vehicleType ? 'customer.nearby.noneOfType' : 'customer.nearby.none')}
+          message={vehicleType ? undefined : t('customer.nearby.noneNext')}
+          action={vehicleType ? showAll : back}
         />
       }
     >
@@ -101,6 +100,7 @@ export function NearbyVehiclesScreen({
           )}
         </Row>
       </Hero>
+      {!replaced.taken && <ReplacedNotice replaced={replaced} />}
       <ChipGroup
         fill
         label={t('customer.request.vehicleType')}
@@ -111,7 +111,7 @@ export function NearbyVehiclesScreen({
         value={type}
         onChange={setType}
       />
-      {driver && type === 'all' && vehicles && wanted.length === 0 && (
+      {driver && !vehicleType && vehicles && !nearby.hasMore && wanted.length === 0 && (
         <Banner tone="warning" message={t('customer.nearby.driverAway', { name: driver.name })} />
       )}
     </ListScreen>

@@ -8,7 +8,10 @@ import { CancelButton } from '../../components/booking/CancelButton';
 import { contactName } from '../../components/booking/contact-name';
 import { EndNotice } from '../../components/booking/EndNotice';
 import { ItemList } from '../../components/items/ItemList';
+import { AskOthers } from '../../components/offers/AskOthers';
+import { liveOffers } from '../../components/offers/offer-status';
 import { OfferLists } from '../../components/offers/OfferLists';
+import { directStateAt, isLeftHanging } from '../../components/offers/request-state';
 import { RequestProgress } from '../../components/offers/RequestProgress';
 import { Button, Icon, Row, Screen, Text } from '../../components/ui';
 import { useBooking } from '../../hooks/useBooking';
@@ -18,19 +21,21 @@ import type { BookingView } from '../../offline/views';
 
 function Offers({ booking }: { booking: BookingView }): ReactElement {
   const now = useServerNow(1000);
-  const { request, expectedStatus } = booking;
+  const request = isOpenRequest(booking.expectedStatus) ? booking.request : null;
+  const hasLiveOffer = liveOffers(booking, now).length > 0;
+  const askOthers = request && <AskOthers booking={booking} request={request} now={now} />;
   return (
     <>
       <BookingHero booking={booking} />
       <EndNotice booking={booking}>
         <BookAgainButton booking={booking} />
       </EndNotice>
-      {request && isOpenRequest(expectedStatus) && (
-        <RequestProgress booking={booking} request={request} now={now} />
-      )}
+      {request && <RequestProgress booking={booking} request={request} now={now} />}
+      {!hasLiveOffer && askOthers}
       <OfferLists booking={booking} now={now} />
+      {hasLiveOffer && askOthers}
       <ItemList items={booking.items} note={booking.note} />
-      <CancelButton booking={booking} />
+      {!isLeftHanging(directStateAt(booking, now)) && <CancelButton booking={booking} />}
     </>
   );
 }
