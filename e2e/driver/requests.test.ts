@@ -58,7 +58,7 @@ it('asks for a base, shows requests live, and tells the outcome of each answer',
   await sendQuote(phone.page, '1,900');
   await phone.tap('Withdraw offer');
   await phone.page.getByRole('dialog').getByRole('button', { name: 'Withdraw offer' }).click();
-  await phone.see('This offer was withdrawn.');
+  await phone.see('This offer was taken back.');
   await phone.choose(/1,500 kg/);
   await phone.tap(/^Accept preset/);
   await phone.see('Waiting for the customer to choose.');
@@ -97,5 +97,5 @@ it('keeps a quote across a restart, and reopens it filled when it is refused lat
   await rival.see('Waiting for the customer to choose.');
   await farmer.post(`/offers/${offers[0].id}/accept`, {});
   await rival.see('The customer chose another vehicle.');
-  await rival.see('The customer did not take this offer.');
+  await rival.see('The customer chose another offer.');
 });

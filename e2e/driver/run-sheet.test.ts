@@ -1,15 +1,21 @@
 import { HOUR_MS } from '@rural-cargo/shared';
+import type { RunSheet } from '@rural-cargo/shared/wire';
 import { expect, it } from 'vitest';
 import { button, deliver, loadOf, pickUp } from '../steps/driver';
 import {
   addVehicle,
+  advance,
   appForFile,
+  auditScreen,
   bookShared,
   carrier,
+  confirmedLoad,
   LASALGAON,
   NASHIK,
   OZAR,
+  PIMPALGAON,
   publishTrip,
+  READERS,
   sharedBooking,
 } from '../support';
 
@@ -44,14 +50,16 @@ it('takes five farmers through every stage with no network, and releases a no-sh
   await phone.choose('The load was not there');
   await phone.tap('Release booking');
   await phone.tap('Mark all 5 in transit');
-  await phone.tap('Mark all 5 arrived');
+  await phone.tap('Mark all 5 arrived at Nashik');
   for (const [index, load] of aboard.entries())
     await deliver(page, load, index ? undefined : '250');
   await phone.see('₹1,050');
   await phone.see('Every load is delivered');
   await phone.tap('Stop taking loads');
+  await phone.see('The trip leaves the search for good.');
   await button(page.getByRole('dialog'), 'Stop taking loads').click();
   await phone.gone('Every load is delivered');
+  expect(await phone.button('Take loads again').count()).toBe(0);
   expect(await phone.text('Not sent yet: Delivered').count()).toBe(5);
   expect(await phone.text(/^Delivered$/).count()).toBe(0);
 
@@ -63,6 +71,58 @@ it('takes five farmers through every stage with no network, and releases a no-sh
     ...[250, 200, 200, 200, 200].map((finalAmount) => ({ status: 'delivered', finalAmount })),
     { status: 'cancelled', cancellation: { reason: 'no_show' } },
   ]);
+});
+
+it.for(READERS)(
+  'shows the via-places, and arrives one drop at a time, in $language',
+  async (reader) => {
+    const driver = await carrier(server);
+    const trip = await publishTrip(server, driver, { via: [PIMPALGAON, OZAR] });
+    for (const [index, drop] of [OZAR, OZAR, NASHIK].entries()) {
+      const farmer = await server.signIn({ name: `Farmer ${index + 1}` });
+      await advance(
+        driver,
+        await farmer.post('/bookings', { ...sharedBooking(trip), drop }),
+        'in_transit',
+      );
+    }
+    const phone = await openPhone({
+      as: driver,
+      role: 'driver',
+      path: `run-sheets/${trip.id}`,
+      ...reader,
+    });
+    const { t } = phone;
+    await phone.see(t('owner.route.viaPlaces', { places: 'Pimpalgaon Baswant, Ozar' }));
+    await auditScreen(phone, `driver-drops-${reader.language}`);
+    await phone.tap(t('driver.runSheet.arriveAtDrop'));
+    await auditScreen(phone, `driver-which-drop-${reader.language}`);
+    await phone.tap(/^Ozar · 2/);
+    await expect
+      .poll(async () => {
+        const { bookings }: RunSheet = await driver.get(`/trips/${trip.id}/run-sheet`);
+        return bookings.map(({ drop, status }) => `${drop.label} ${status}`).sort();
+      })
+      .toEqual(['Nashik in_transit', 'Ozar arrived', 'Ozar arrived']);
+  },
+);
+
+it.for(READERS)('asks before a pickup a day early, in $language', async (reader) => {
+  const { driver, booking } = await confirmedLoad(server);
+  const phone = await openPhone({
+    as: driver,
+    role: 'driver',
+    path: `jobs/${booking.id}`,
+    ...reader,
+  });
+  const { t } = phone;
+  await phone.tap(t('driver.job.advance.picked_up'));
+  await phone.see(t('driver.job.early'));
+  expect(await phone.page.getByRole('dialog').innerText()).toContain(t('calendar.tomorrow'));
+  await auditScreen(phone, `driver-early-pickup-${reader.language}`);
+  await phone.tap(t('common.goBack'));
+  await phone.gone(t('driver.job.early'));
+  expect((await driver.get(`/bookings/${booking.id}`)).status).toBe('confirmed');
 });
 
 it('shows an owner who does not drive the loads, without the stage buttons', async () => {

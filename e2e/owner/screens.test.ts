@@ -89,6 +89,7 @@ describe.each(READERS)('in $language at $textScale', (reader) => {
     await auditScreen(phone, named('offers'));
 
     await phone.open(`vehicles/${truck.id}`);
+    await phone.see(t('owner.vehicle.booked'));
     await auditScreen(phone, named('vehicle'));
     await phone.tap(t('owner.driver.swap'));
     await auditScreen(phone, named('swap-driver'));

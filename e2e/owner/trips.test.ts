@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 import { addOwnVehicle, publishTripOnScreen } from '../steps/owner';
 import {
   appForFile,
+  auditScreen,
   bookShared,
   carrier,
   confirmedLoad,
@@ -9,6 +10,7 @@ import {
   LASALGAON,
   NASHIK,
   publishTrip,
+  READERS,
 } from '../support';
 
 const { server, openPhone } = await appForFile();
@@ -36,7 +38,7 @@ test('a new owner goes from nothing to a published trip', async () => {
 test('a booked trip changes only its space, and cancelling it releases the booking', async () => {
   const { driver: owner, trip, farmer, booking } = await confirmedLoad(server);
   const phone = await openPhone({ as: owner, role: 'owner', path: `trips/${trip.id}` });
-  await phone.tap(/^Edit trip/);
+  await phone.tap(/^Change the space/);
   await phone.see('its route, time and rate are fixed');
   expect(await phone.page.getByRole('textbox').count()).toBe(1);
   await phone.field('Space to offer').fill('800');
@@ -73,7 +75,8 @@ test('a trip written across a restart and refused after a spell offline opens ag
   expect(await phone.field('Rate per kg').inputValue()).toBe('2.25');
 });
 
-test('a paused schedule keeps its booked trip, and resumes at a new rate', async () => {
+/** Two Mondays, of which the first is booked. */
+async function bookedSchedule() {
   const owner = await carrier(server);
   const { id } = await owner.post('/schedules', {
     vehicleId: owner.vehicle.id,
@@ -85,6 +88,11 @@ test('a paused schedule keeps its booked trip, and resumes at a new rate', async
     ratePerKg: 2,
   });
   await bookShared(await server.signIn(), (await owner.get('/trips')).items[0]);
+  return { owner, id };
+}
+
+test('a paused schedule keeps its booked trip, and resumes at a new rate', async () => {
+  const { owner, id } = await bookedSchedule();
   const phone = await openPhone({ as: owner, role: 'owner', path: `schedules/${id}` });
   const rates = async () =>
     (await phone.byId('trip-card').allInnerTexts()).map((card) => /₹\d/.exec(card)?.[0]).sort();
@@ -100,3 +108,35 @@ test('a paused schedule keeps its booked trip, and resumes at a new rate', async
   await phone.tap('Resume');
   await expect.poll(rates).toEqual(['₹2', '₹3']);
 });
+
+test.for(READERS)(
+  'a schedule deleted offline leaves only its booked trip, in $language',
+  async (reader) => {
+    const { owner } = await bookedSchedule();
+    const phone = await openPhone({ as: owner, role: 'owner', path: 'schedules', ...reader });
+    const { t } = phone;
+    await phone.byId('schedule-card').click();
+    await phone.byId('trip-card').first().waitFor();
+    await phone.setOffline(true);
+    await phone.tap(t('owner.schedule.delete'));
+    await phone.see(t('owner.schedule.deleteEffect'));
+    await auditScreen(phone, `owner-delete-schedule-${reader.language}`);
+    await phone.tap(t('common.delete'));
+    await phone
+      .byId('schedule-card')
+      .filter({ hasText: t('common.pending') })
+      .click();
+    await phone.byId('pending-notice').waitFor();
+    expect(await phone.button(t('owner.schedule.pause')).count()).toBe(0);
+
+    await phone.setOffline(false);
+    await phone.see(t('owner.schedule.gone'));
+    await phone.tap(t('owner.schedules.title'));
+    await phone.see(t('owner.schedules.empty'));
+    await phone.open('trips');
+    await expect.poll(() => phone.byId('trip-card').count()).toBe(1);
+    await phone.byId('trip-card').click();
+    await phone.see(t('owner.trip.again'));
+    expect(await phone.text(t('owner.trip.weeklyHint')).count()).toBe(0);
+  },
+);

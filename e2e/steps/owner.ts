@@ -1,3 +1,6 @@
+import type { Place } from '@rural-cargo/shared/wire';
+import type { Person } from '../../apps/api/test/support/client';
+import { addVehicle, type appForFile, type Carrier } from '../support';
 import type { Phone } from '../support/phone';
 import { typePlace } from './customer';
 
@@ -53,4 +56,23 @@ export async function createScheduleOnScreen(phone: Phone, offering: Offering, d
   for (const name of days) await phone.page.getByRole('checkbox', { name }).click();
   await phone.tap('Save schedule');
   await phone.see('Schedule saved.');
+}
+
+export async function swapDriver(owner: Carrier, driver: Person) {
+  await owner.post(`/vehicles/${owner.vehicle.id}/driver`, { phone: driver.phone });
+  await driver.post(`/vehicles/${owner.vehicle.id}/invitation`, { accept: true });
+}
+
+type Server = Awaited<ReturnType<typeof appForFile>>['server'];
+
+/** An owner who does not drive, and the driver of his tempo, who takes hires round a `base`. */
+export async function hiredCrew(server: Server, base?: Place) {
+  const person = await server.signIn({ name: 'Test owner', roles: ['owner'] });
+  const owner = { ...person, vehicle: await addVehicle(person, { driverId: null }) };
+  const driver = await server.signIn({ name: 'Hired driver', roles: ['driver'] });
+  await swapDriver(owner, driver);
+  if (base) {
+    await driver.patch('/me/driver', { available: true, baseLat: base.lat, baseLng: base.lng });
+  }
+  return { owner, driver };
 }

@@ -5,11 +5,10 @@ import { useBookings } from './useBookings';
 import type { ListRead } from './useRead';
 import { useTrips } from './useTrips';
 
-/** A driver's trips and fixed jobs as one list. */
+/** A driver's trips and jobs as one list. */
 export function useDriverWork(when: When): ListRead<Work> {
   const trips = useTrips({ as: 'driver', when });
-  // With no filter, the upcoming list is the one that is kept ready for offline use.
-  const jobs = useBookings({ as: 'driver', when, hireType: when === 'past' ? 'fixed' : undefined });
+  const jobs = useBookings({ as: 'driver', when });
   const data = useMemo(() => {
     if (!trips.data || !jobs.data) return undefined;
     return mergeWork(

@@ -1,10 +1,12 @@
-import type { Place, Trip, Vehicle } from '@rural-cargo/shared/wire';
+import type { Place, Trip } from '@rural-cargo/shared/wire';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import type { ValidationError } from 'yup';
 import { changedFields } from '../../src/components/fleet/changed-fields';
 import { tripFormSchema, tripValues } from '../../src/components/trips/offering-form';
 import { bestLeg, distinctRoutes, longLeg, withVia } from '../../src/components/trips/route-plan';
+import type { Action } from '../../src/offline/queue/types';
+import type { VehicleView } from '../../src/offline/views';
 
 const lasalgaon = { label: 'Lasalgaon', lat: 20.14, lng: 74.24 };
 const niphad = { label: 'Niphad', lat: 20.08, lng: 74.11 };
@@ -42,7 +44,14 @@ describe('a route', () => {
 
 describe('the trip form', () => {
   const now = Date.parse('2027-01-06T23:30:00+05:30');
-  const vehicle = { id: 'v1', capacityKg: 2000, driverId: 'd1', active: true } as Vehicle;
+  const pending: Action[] = [];
+  const vehicle = {
+    id: 'v1',
+    capacityKg: 2000,
+    driverId: 'd1',
+    active: true,
+    pending,
+  } as VehicleView;
   const trip = {
     vehicleId: 'v1',
     origin: lasalgaon,
@@ -76,9 +85,10 @@ describe('the trip form', () => {
     });
   });
 
-  test('does not reuse a vehicle that is now off the road', () => {
+  test('does not reuse a vehicle that is now off the road, or waits to be deleted', () => {
     const fleet = [
       { ...vehicle, active: false },
+      { ...vehicle, id: 'v3', pending: [{ type: 'deleteVehicle' } as Action] },
       { ...vehicle, id: 'v2', capacityKg: 750 },
     ];
     expect(tripValues({ trip, reuse: 'same' }, fleet, now)).toMatchObject({

@@ -1,18 +1,16 @@
-import { isOpenRequest } from '@rural-cargo/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useUser } from '../../hooks/useUser';
 import type { BookingView } from '../../offline/views';
 import { Banner } from '../ui';
+import { whyClosed } from './request-state';
 
-export function ClosedRequest({ booking }: { booking: BookingView }): ReactElement {
+export function ClosedRequest({ booking }: { booking: BookingView }): ReactElement | null {
   const { t } = useTranslation();
-  const { status, declining, request } = booking;
-  const why = (): string => {
-    if (declining || request?.forDriver?.declined) return t('driver.request.rejected');
-    if (status === 'cancelled') return t('driver.closed.cancelled');
-    if (status === 'expired') return t('driver.closed.expired');
-    if (!isOpenRequest(status)) return t('driver.closed.taken');
-    return t(request?.forDriver ? 'driver.closed.expired' : 'driver.closed.notYours');
-  };
-  return <Banner tone="neutral" icon="lock" title={t('driver.closed.title')} message={why()} />;
+  const { id, roles } = useUser();
+  const reason = whyClosed(booking, id);
+  // An owner who does not drive is only looking on at a request that is still open.
+  if (reason === 'notYours' && !roles.includes('driver')) return null;
+  const why = t(`driver.closed.${reason}`);
+  return <Banner tone="neutral" icon="lock" title={t('driver.closed.title')} message={why} />;
 }

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { hasEnded } from '@rural-cargo/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useUser } from '../../hooks/useUser';
 import { useFormat } from '../../i18n/useFormat';
 import type { BookingView } from '../../offline/views';
 import { BookingPill } from '../booking/BookingPill';
@@ -21,17 +22,17 @@ interface Props {
   booking: BookingView;
   /** Its place along the route. */
   number?: number;
-  drives: boolean;
   /** The load to deal with next, whose button is the screen's main one. */
   isNext?: boolean;
 }
 
-export function LoadCard({ booking, number, drives, isNext }: Props): ReactElement {
+export function LoadCard({ booking, number, isNext }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
   const when = usePickupTime(booking);
   const { customer, expectedStatus, pendingStages } = booking;
+  const drives = booking.driverId === useUser().id;
   const name = contactName(customer, t);
   const amount = fareOf(booking);
   const ended = hasEnded(expectedStatus);

@@ -1,20 +1,19 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useServerNow } from '../../hooks/useServerNow';
 import { useUser } from '../../hooks/useUser';
 import { useFormat } from '../../i18n/useFormat';
 import type { BookingView } from '../../offline/views';
-import { offerStatusAt } from '../offers/offer-status';
 import { OfferBox } from '../offers/OfferBox';
-import { Card, DetailRow, Fact, Text } from '../ui';
-import { offersBy } from './request-state';
+import { Card, DetailRow, Fact } from '../ui';
+import { OfferOutcome } from './OfferOutcome';
+import { newestFirst, offersBy } from './request-state';
 
-/** The driver's newest offer on a request, and what became of it. */
+/** The reader's newest offer on a request, or else his drivers', and what became of it. */
 export function OwnOffer({ booking }: { booking: BookingView }): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
-  const now = useServerNow();
-  const [offer] = offersBy(booking, useUser().id);
+  const { id: userId } = useUser();
+  const [offer = newestFirst(booking.offers)[0]] = offersBy(booking, userId);
   const { pendingOffer: unsent } = booking;
 
   if (unsent) {
@@ -33,8 +32,12 @@ export function OwnOffer({ booking }: { booking: BookingView }): ReactElement | 
   if (!offer) return null;
   const withdrawing = booking.withdrawingOfferIds.includes(offer.id);
   return (
-    <OfferBox offer={offer} title={t(`driver.offer.kind.${offer.kind}`)} pending={withdrawing}>
-      {!withdrawing && <Text>{t(`driver.offer.outcome.${offerStatusAt(offer, now)}`)}</Text>}
+    <OfferBox
+      offer={offer}
+      title={offer.driverId === userId ? t(`driver.offer.kind.${offer.kind}`) : undefined}
+      pending={withdrawing}
+    >
+      {!withdrawing && <OfferOutcome offer={offer} />}
     </OfferBox>
   );
 }

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/useAction';
 import type { BookingView } from '../../offline/views';
-import { Button, ListRow, Sheet, Stack, Text, type IconName } from '../ui';
+import { Banner, Button, ListRow, Sheet, Stack, Text, type IconName } from '../ui';
 
 const ICONS: Record<ReleaseReason, IconName> = {
   no_show: 'pin-off',
@@ -45,13 +45,18 @@ export function ReleaseButton({ booking, small }: Props): ReactElement | null {
         title={t('driver.job.releaseWhy')}
         onClose={() => setOpen(false)}
         footer={
-          <Button
-            variant="danger"
-            icon="cancel"
-            label={t('driver.job.release')}
-            disabled={!reason}
-            onPress={submit}
-          />
+          <Stack>
+            {reason === 'breakdown' && (
+              <Banner tone="warning" message={t(`driver.job.afterBreakdown.${booking.hireType}`)} />
+            )}
+            <Button
+              variant="danger"
+              icon="cancel"
+              label={t('driver.job.release')}
+              disabled={!reason}
+              onPress={submit}
+            />
+          </Stack>
         }
       >
         <Text color="secondary">

@@ -5,10 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { useServerNow } from '../../hooks/useServerNow';
 import { useFormat } from '../../i18n/useFormat';
 import { Journey } from '../booking/Journey';
-import { offerStatusAt } from '../offers/offer-status';
 import { OfferBox } from '../offers/OfferBox';
 import { useRouteName } from '../trips/useRouteName';
 import { Card, Fact, Icon, Row } from '../ui';
+import { OfferOutcome } from './OfferOutcome';
+import { hadWon, outcomeOf } from './request-state';
 
 interface Props {
   offer: SentOffer;
@@ -19,17 +20,17 @@ export function SentOfferCard({ offer, as }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
-  const status = offerStatusAt(offer, useServerNow());
+  const outcome = outcomeOf(offer, useServerNow());
   const when = format.dayTime(offer.pickupAt);
   const label = [
     useRouteName()(offer.pickup, offer.drop),
     when,
     format.rupees(offer.amount),
-    t(`common.offerStatus.${status}`),
+    t(`driver.offer.outcome.${outcome}`),
   ].join(', ');
 
   // A request is its drivers' to read; an owner has a record to open once it is his vehicle's job.
-  const opens = as === 'driver' || status === 'accepted';
+  const opens = as === 'driver' || hadWon(offer);
   const open = (): void =>
     navigation.navigate(as === 'driver' ? 'RequestDetail' : 'DriverJob', {
       bookingId: offer.bookingId,
@@ -45,7 +46,9 @@ export function SentOfferCard({ offer, as }: Props): ReactElement {
       <OfferBox
         offer={offer}
         title={as === 'driver' ? t(`driver.offer.kind.${offer.kind}`) : undefined}
-      />
+      >
+        {offer.endReason && <OfferOutcome offer={offer} />}
+      </OfferBox>
     </Card>
   );
 }

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/useFormat';
 import { Card, ListRow, Section, Stack } from '../ui';
+import { canOffer } from './request-state';
 
 interface Props {
   vehicles: VehicleOption[];
@@ -14,13 +15,13 @@ interface Props {
 export function VehicleChoice({ vehicles, chosenId, onChoose }: Props): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
-  const fitting = vehicles.filter(({ fits }) => fits);
-  if (fitting.length < 2) return null;
+  const able = vehicles.filter(canOffer);
+  if (able.length < 2) return null;
   return (
     <Section title={t('driver.request.vehicle')}>
       <Card>
         <Stack gap="sm" role="radiogroup" aria-label={t('driver.request.vehicle')}>
-          {fitting.map(({ id, type, regNo, capacityKg, presetAmount }) => (
+          {able.map(({ id, type, regNo, capacityKg, presetAmount }) => (
             <ListRow
               key={id}
               icon={type}

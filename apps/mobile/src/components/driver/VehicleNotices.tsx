@@ -33,7 +33,7 @@ export function VehicleNotices({ profile }: { profile: DriverView }): ReactEleme
 
   const addVehicle = (): void => {
     // Without the owner's role he could not find the vehicle again to edit it or publish a trip.
-    if (!roles.includes('owner')) void updateMe.run({ roles: [...roles, 'owner'] });
+    if (!roles.includes('owner')) void updateMe.run({ addRoles: ['owner'] });
     navigation.navigate('VehicleForm');
   };
   return (

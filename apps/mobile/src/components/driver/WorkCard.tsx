@@ -1,19 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useOpenJob } from '../../hooks/useOpenJob';
 import { BookingCard } from '../booking/BookingCard';
 import { TripCard } from '../trips/TripCard';
 import type { Work } from './work';
 
 export function WorkCard({ work }: { work: Work }): ReactElement {
   const navigation = useNavigation();
-  const openJob = useOpenJob();
   return 'trip' in work ? (
     <TripCard
       trip={work.trip}
       onPress={() => navigation.navigate('RunSheet', { tripId: work.id })}
     />
   ) : (
-    <BookingCard booking={work.job} party="customer" onPress={() => openJob(work.job)} />
+    <BookingCard
+      booking={work.job}
+      party="customer"
+      onPress={() => navigation.navigate('DriverJob', { bookingId: work.id })}
+    />
   );
 }

@@ -13,7 +13,10 @@ interface Loaded<Item> {
   hasMore: boolean;
 }
 
-/** It stops where either list's loaded pages end, so that a later page adds only to the foot. */
+/**
+ * A load is left to its trip where that is listed, and stands by itself where it is not, as after
+ * a swap. The list stops where either's loaded pages end, so that a later page adds only to the foot.
+ */
 export function mergeWork(when: When, trips: Loaded<TripView>, jobs: Loaded<BookingView>): Work[] {
   const merged = inListOrder<Work>(
     [
@@ -27,9 +30,13 @@ export function mergeWork(when: When, trips: Loaded<TripView>, jobs: Loaded<Book
     .filter((list) => list.hasMore)
     .map((list) => list.items.at(-1)?.id);
   const end = merged.findIndex(({ id }) => lastLoaded.includes(id));
-  return (end < 0 ? merged : merged.slice(0, end + 1)).filter(
-    (work) => 'trip' in work || work.job.hireType === 'fixed',
+  const tripIds = new Set<string | null>(trips.items.map(({ id }) => id));
+  const shown = new Set(
+    (end < 0 ? merged : merged.slice(0, end + 1)).map((work) =>
+      'job' in work && tripIds.has(work.job.tripId) ? work.job.tripId : work.id,
+    ),
   );
+  return merged.filter(({ id }) => shown.has(id));
 }
 
 /** Unfinished work of earlier days is still today's. */
@@ -48,4 +55,11 @@ export function isUnderWay(
 ): boolean {
   if (expectedStatus === 'confirmed') return Date.parse(pickupAt) - now <= APPROACH_MS;
   return isLive(expectedStatus);
+}
+
+/** A pickup just after midnight is tonight's work, not another day's. */
+export function isForLaterDay({ pickupAt }: Pick<BookingView, 'pickupAt'>, now: number): boolean {
+  return (
+    indiaDate(Date.parse(pickupAt)) > indiaDate(now) && Date.parse(pickupAt) - now > APPROACH_MS
+  );
 }

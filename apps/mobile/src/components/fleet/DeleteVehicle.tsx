@@ -1,12 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import { formatRegNo } from '@rural-cargo/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/useAction';
-import { errorMessage } from '../../i18n/error-message';
 import type { VehicleView } from '../../offline/views';
 import { Button, confirm, toast } from '../ui';
-import { isBeingDeleted } from './vehicle-state';
 
 interface Props {
   vehicle: VehicleView;
@@ -15,19 +12,8 @@ interface Props {
 
 export function DeleteVehicle({ vehicle, onDeleted }: Props): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const remove = useAction('deleteVehicle');
 
-  const explain = async (code: string): Promise<void> => {
-    if (code !== 'vehicle_has_bookings') return toast.error(errorMessage({ code }));
-    const wantsToSee = await confirm({
-      icon: 'blocked',
-      title: t('owner.vehicle.notDeleted'),
-      message: `${errorMessage({ code })} ${t('owner.vehicle.offRoadInstead')}`,
-      confirmLabel: t('owner.vehicle.seeJobs'),
-    });
-    if (wantsToSee) navigation.navigate('OwnerWork');
-  };
   const ask = async (): Promise<void> => {
     const sure = await confirm({
       icon: 'delete',
@@ -37,8 +23,8 @@ export function DeleteVehicle({ vehicle, onDeleted }: Props): ReactElement {
       danger: true,
     });
     if (!sure) return;
-    const outcome = await remove.run({ vehicleId: vehicle.id }, { inPlace: true });
-    if ('error' in outcome) return explain(outcome.error.code);
+    const outcome = await remove.run({ vehicleId: vehicle.id });
+    if ('error' in outcome) return;
     if (outcome.status === 'applied') toast.success(t('owner.vehicle.deleted'));
     onDeleted();
   };
@@ -47,7 +33,6 @@ export function DeleteVehicle({ vehicle, onDeleted }: Props): ReactElement {
       variant="danger"
       icon="delete"
       label={t('owner.vehicle.delete')}
-      disabled={isBeingDeleted(vehicle)}
       loading={remove.busy}
       onPress={() => void ask()}
     />

@@ -4,15 +4,19 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/useAction';
 import { useUser } from '../../hooks/useUser';
-import { errorMessage } from '../../i18n/error-message';
-import type { Failure } from '../../services/api-error';
 import { findDraft } from '../../store/draft.store';
 import { Banner, Button, Card, confirm, Section, Text } from '../ui';
 import { DriverLine } from './DriverLine';
 import { invitationDraft, InviteDriverSheet } from './InviteDriverSheet';
 import { useDriverName } from './useDriverName';
 
-export function DriverSection({ vehicle }: { vehicle: Vehicle }): ReactElement {
+interface Props {
+  vehicle: Vehicle;
+  /** The vehicle has no bookings that need its driver. */
+  removable: boolean;
+}
+
+export function DriverSection({ vehicle, removable }: Props): ReactElement {
   const { t } = useTranslation();
   const user = useUser();
   const name = useDriverName(vehicle);
@@ -21,7 +25,6 @@ export function DriverSection({ vehicle }: { vehicle: Vehicle }): ReactElement {
   const [inviting, setInviting] = useState(
     () => !!findDraft(invitationDraft(vehicle.id))?.reopened,
   );
-  const [notRemoved, setNotRemoved] = useState<Failure | null>(null);
   const { id: vehicleId, driver, invitedPhone } = vehicle;
   const iDrive = driver?.id === user.id;
   const busy = assign.busy || remove.busy;
@@ -33,12 +36,7 @@ export function DriverSection({ vehicle }: { vehicle: Vehicle }): ReactElement {
       confirmLabel: t('owner.driver.me'),
     };
     if (driver && !(await confirm(question))) return;
-    setNotRemoved(null);
     await assign.run({ vehicleId, phone: user.phone });
-  };
-  const invite = (): void => {
-    setNotRemoved(null);
-    setInviting(true);
   };
   const removeDriver = async (): Promise<void> => {
     const sure = await confirm({
@@ -47,9 +45,7 @@ export function DriverSection({ vehicle }: { vehicle: Vehicle }): ReactElement {
       confirmLabel: t('common.remove'),
       danger: true,
     });
-    if (!sure) return;
-    const outcome = await remove.run({ vehicleId }, { inPlace: true });
-    setNotRemoved('error' in outcome ? outcome.error : null);
+    if (sure) await remove.run({ vehicleId });
   };
   // Naming the present driver again drops the invitation and keeps him.
   const withdraw = (): void =>
@@ -74,7 +70,7 @@ export function DriverSection({ vehicle }: { vehicle: Vehicle }): ReactElement {
             variant={driver ? 'secondary' : 'primary'}
             icon={driver ? 'switch' : 'person-add'}
             label={t(driver ? 'owner.driver.swap' : 'owner.driver.assign')}
-            onPress={invite}
+            onPress={() => setInviting(true)}
           />
         )}
         {!iDrive && (
@@ -86,7 +82,7 @@ export function DriverSection({ vehicle }: { vehicle: Vehicle }): ReactElement {
             onPress={() => void takeTheWheel()}
           />
         )}
-        {driver && (
+        {driver && removable && (
           <Button
             compact
             variant="ghost"
@@ -94,16 +90,6 @@ export function DriverSection({ vehicle }: { vehicle: Vehicle }): ReactElement {
             label={t('owner.driver.remove')}
             disabled={busy}
             onPress={() => void removeDriver()}
-          />
-        )}
-        {notRemoved && (
-          <Banner
-            tone="error"
-            message={
-              notRemoved.code === 'vehicle_has_bookings'
-                ? t('owner.driver.notRemoved')
-                : errorMessage(notRemoved)
-            }
           />
         )}
       </Card>

@@ -31,7 +31,9 @@ export function VehicleFields({ isNew }: { isNew: boolean }): ReactElement {
         label={t('owner.vehicle.regNo')}
         icon="plate"
         placeholder="MH 15 AB 1234"
-        hint={isReadAnotherWay ? t('owner.vehicle.readAs', { regNo }) : undefined}
+        hint={
+          isReadAnotherWay ? t('owner.vehicle.readAs', { regNo }) : t('owner.vehicle.regNoHint')
+        }
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}

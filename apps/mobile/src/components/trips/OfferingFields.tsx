@@ -1,13 +1,13 @@
-import type { Vehicle } from '@rural-cargo/shared/wire';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { VehicleView } from '../../offline/views';
 import { Section } from '../ui';
 import { DepartureField } from './DepartureField';
 import { RouteFields } from './RouteFields';
 import { VehicleField } from './VehicleField';
 
 interface Props {
-  vehicles: readonly Vehicle[];
+  vehicles: readonly VehicleView[];
   editing: boolean;
   /** The date of a trip, or the weekdays of a schedule. */
   children: ReactNode;

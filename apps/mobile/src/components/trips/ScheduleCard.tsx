@@ -12,10 +12,11 @@ interface Props {
 
 export function ScheduleCard({ schedule, onPress }: Props): ReactElement {
   const { t } = useTranslation();
+  const state = schedule.active ? 'owner.schedule.running' : 'owner.schedule.paused';
   const label = [
     useRouteName()(schedule.origin, schedule.destination),
     useScheduleTimes(schedule),
-    t(schedule.active ? 'owner.schedule.running' : 'owner.schedule.paused'),
+    t(schedule.pending.length > 0 ? 'common.pending' : state),
   ].join(', ');
   const count = schedule.skipped.length;
   return (

@@ -1,9 +1,10 @@
 import { WEEKDAYS } from '@rural-cargo/shared';
-import type { Vehicle, WeeklySchedule } from '@rural-cargo/shared/wire';
+import type { WeeklySchedule } from '@rural-cargo/shared/wire';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/useAction';
 import { useFormat } from '../../i18n/useFormat';
+import type { VehicleView } from '../../offline/views';
 import { saveForm } from '../fleet/save-form';
 import { ChipField, DraftForm, SubmitButton } from '../form';
 import { Banner, Screen } from '../ui';
@@ -19,7 +20,7 @@ import { SpaceAndRateFields } from './SpaceAndRateFields';
 
 interface Props {
   title: string;
-  vehicles: Vehicle[];
+  vehicles: VehicleView[];
   editing?: WeeklySchedule;
   onDone: (scheduleId: string) => void;
 }

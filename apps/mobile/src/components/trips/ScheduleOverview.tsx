@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/useAction';
 import { useFormat } from '../../i18n/useFormat';
 import type { ScheduleView } from '../../offline/views';
+import { isBeingDeleted } from '../fleet/being-deleted';
 import { Banner, Button, confirm, Hero, Row, Section } from '../ui';
 import { ScheduleSummary } from './ScheduleSummary';
 
@@ -36,23 +37,25 @@ export function ScheduleOverview({ schedule }: { schedule: ScheduleView }): Reac
       <Hero>
         <ScheduleSummary schedule={schedule} />
       </Hero>
-      <Row>
-        <Button
-          grow
-          variant="secondary"
-          icon="edit"
-          label={t('common.edit')}
-          onPress={() => navigation.navigate('ScheduleForm', { scheduleId })}
-        />
-        <Button
-          grow
-          variant={active ? 'secondary' : 'primary'}
-          icon={active ? 'pause' : 'play'}
-          label={t(active ? 'owner.schedule.pause' : 'owner.schedule.resume')}
-          loading={update.busy}
-          onPress={() => void toggle()}
-        />
-      </Row>
+      {!isBeingDeleted(schedule) && (
+        <Row>
+          <Button
+            grow
+            variant="secondary"
+            icon="edit"
+            label={t('common.edit')}
+            onPress={() => navigation.navigate('ScheduleForm', { scheduleId })}
+          />
+          <Button
+            grow
+            variant={active ? 'secondary' : 'primary'}
+            icon={active ? 'pause' : 'play'}
+            label={t(active ? 'owner.schedule.pause' : 'owner.schedule.resume')}
+            loading={update.busy}
+            onPress={() => void toggle()}
+          />
+        </Row>
+      )}
       {skipped.length > 0 && (
         <Banner
           tone="warning"

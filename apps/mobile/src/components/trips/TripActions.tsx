@@ -1,38 +1,27 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAction } from '../../hooks/useAction';
 import type { TripView } from '../../offline/views';
 import { CloseTripButton } from '../driver/CloseTripButton';
-import { Button, Card, confirm, ListRow } from '../ui';
-import { takesLoads } from './trip-state';
+import { Card, ListRow } from '../ui';
+import { CancelTrip } from './CancelTrip';
+import { isFrozen } from './trip-state';
+import { useTripState } from './useTripState';
 
 export function TripActions({ trip }: { trip: TripView }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const cancel = useAction('cancelTrip');
-  const { id: tripId, expectedStatus: status, liveBookings: count, scheduleId } = trip;
-  const open = takesLoads(trip);
-
-  const askToCancel = async (): Promise<void> => {
-    const sure = await confirm({
-      icon: 'cancel',
-      title: t('owner.trip.cancelAsk'),
-      message: count > 0 ? t('owner.trip.cancelEffect', { count }) : t('owner.trip.cancelEmpty'),
-      confirmLabel: t('owner.trip.cancel'),
-      danger: true,
-    });
-    if (sure) await cancel.run({ tripId });
-  };
+  const { id: tripId, scheduleId } = trip;
+  const { changeable } = useTripState(trip);
 
   return (
     <>
       <Card gap="sm">
-        {open && (
+        {changeable && (
           <ListRow
             icon="edit"
-            title={t('owner.trip.edit')}
-            subtitle={t(count > 0 ? 'owner.trip.editFrozenHint' : 'owner.trip.editHint')}
+            title={t(isFrozen(trip) ? 'owner.trip.editSpace' : 'owner.trip.edit')}
+            subtitle={t(isFrozen(trip) ? 'owner.trip.editFrozenHint' : 'owner.trip.editHint')}
             onPress={() => navigation.navigate('TripForm', { tripId })}
           />
         )}
@@ -57,16 +46,8 @@ export function TripActions({ trip }: { trip: TripView }): ReactElement {
           />
         ) : null}
       </Card>
-      {open && <CloseTripButton tripId={tripId} />}
-      {(open || status === 'departed') && (
-        <Button
-          variant="danger"
-          icon="cancel"
-          label={t('owner.trip.cancel')}
-          loading={cancel.busy}
-          onPress={() => void askToCancel()}
-        />
-      )}
+      {changeable && <CloseTripButton trip={trip} />}
+      <CancelTrip trip={trip} />
     </>
   );
 }

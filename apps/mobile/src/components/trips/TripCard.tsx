@@ -3,25 +3,29 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/useFormat';
 import type { TripView } from '../../offline/views';
-import { Card, Divider } from '../ui';
+import { Card, Divider, Fact } from '../ui';
 import { OfferingSummary } from './OfferingSummary';
 import { TripLoad, useBookedText } from './TripLoad';
-import { TripPill } from './TripPill';
+import { TripPill, useTripStatusText } from './TripPill';
 import { useRouteName } from './useRouteName';
+import { useTripState } from './useTripState';
 
 export function TripCard({ trip, onPress }: { trip: TripView; onPress: () => void }): ReactElement {
   const { t } = useTranslation();
   const when = useFormat().dayTime(trip.departAt);
-  const status = trip.pausedBy
-    ? (`owner.trip.pausedBy.${trip.pausedBy}` as const)
-    : (`common.tripStatus.${trip.status}` as const);
+  const { pausedBy } = useTripState(trip);
+  // The pill already says that loads are stopped.
+  const why = pausedBy && pausedBy !== 'loads_stopped' && t(`owner.trip.pausedBy.${pausedBy}`);
   const label = [
     useRouteName()(trip.origin, trip.destination),
     when,
-    t(trip.pending.length > 0 ? 'common.pending' : status),
+    useTripStatusText(trip),
+    why,
     formatRegNo(trip.vehicle.regNo),
     useBookedText()(trip),
-  ].join(', ');
+  ]
+    .filter(Boolean)
+    .join(', ');
   return (
     <Card
       label={label}
@@ -37,6 +41,7 @@ export function TripCard({ trip, onPress }: { trip: TripView; onPress: () => voi
           <TripLoad trip={trip} />
         </>
       )}
+      {why ? <Fact icon="warning" color="warning" text={why} /> : null}
     </Card>
   );
 }

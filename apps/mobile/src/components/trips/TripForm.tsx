@@ -1,10 +1,11 @@
 import { indiaInstant } from '@rural-cargo/shared';
-import type { Trip, Vehicle } from '@rural-cargo/shared/wire';
+import type { Trip } from '@rural-cargo/shared/wire';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/useAction';
 import { useServerNow } from '../../hooks/useServerNow';
 import { useFormat } from '../../i18n/useFormat';
+import type { VehicleView } from '../../offline/views';
 import { saveForm } from '../fleet/save-form';
 import { DateField, DraftForm, SubmitButton } from '../form';
 import { Banner, Card, Screen } from '../ui';
@@ -18,11 +19,12 @@ import {
 import { OfferingFields } from './OfferingFields';
 import { OfferingSummary } from './OfferingSummary';
 import { SpaceAndRateFields } from './SpaceAndRateFields';
+import { isFrozen } from './trip-state';
 import { TripLoad } from './TripLoad';
 
 interface Props {
   title: string;
-  vehicles: Vehicle[];
+  vehicles: VehicleView[];
   source: TripSource;
   onDone: (tripId: string) => void;
 }
@@ -34,7 +36,7 @@ export function TripForm({ title, vehicles, source, onDone }: Props): ReactEleme
   const update = useAction('updateTrip');
   const [initialValues] = useState(() => tripValues(source, vehicles, now));
   const editing = source.reuse ? undefined : source.trip;
-  const frozen = !!editing && editing.liveBookings > 0;
+  const frozen = !!editing && isFrozen(editing);
   const schema = tripFormSchema(vehicles, now, editing);
 
   const save = saveForm({

@@ -2,7 +2,7 @@ import type { Trip } from '@rural-cargo/shared/wire';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/useFormat';
-import { Fact, Meter, Row, Stack, Text } from '../ui';
+import { Meter, Row, Stack, Text } from '../ui';
 
 export function useBookedText(): (trip: Trip) => string {
   const { t } = useTranslation();
@@ -30,9 +30,6 @@ export function TripLoad({ trip }: { trip: Trip }): ReactElement {
         )}
       </Row>
       <Meter label={booked} value={trip.bookedKg} max={trip.capacityKg} />
-      {trip.pausedBy && (
-        <Fact icon="warning" color="warning" text={t(`owner.trip.pausedBy.${trip.pausedBy}`)} />
-      )}
     </Stack>
   );
 }

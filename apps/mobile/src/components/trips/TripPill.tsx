@@ -1,9 +1,10 @@
 import type { TripStatus } from '@rural-cargo/shared';
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TripView } from '../../offline/views';
 import type { Tone } from '../../theme';
 import { Pill } from '../ui';
+import { useTripState } from './useTripState';
 
 const TONES: Record<TripStatus, Tone> = {
   open: 'warning',
@@ -13,9 +14,19 @@ const TONES: Record<TripStatus, Tone> = {
   cancelled: 'error',
 };
 
-export function TripPill({ trip }: { trip: TripView }): ReactElement {
+function useLook(trip: TripView): ComponentProps<typeof Pill> {
   const { t } = useTranslation();
-  if (trip.pending.length > 0) return <Pill pending label={t('common.pending')} />;
-  if (trip.pausedBy) return <Pill tone="error" label={t('owner.trip.paused')} />;
-  return <Pill tone={TONES[trip.status]} label={t(`common.tripStatus.${trip.status}`)} />;
+  const { status, pausedBy } = useTripState(trip);
+  if (trip.pending.length > 0) return { pending: true, label: t('common.pending') };
+  if (pausedBy === 'loads_stopped') return { label: t('owner.trip.pausedBy.loads_stopped') };
+  if (pausedBy) return { tone: 'error', label: t('owner.trip.paused') };
+  return { tone: TONES[status], label: t(`common.tripStatus.${status}`) };
+}
+
+export function useTripStatusText(trip: TripView): string {
+  return useLook(trip).label;
+}
+
+export function TripPill({ trip }: { trip: TripView }): ReactElement {
+  return <Pill {...useLook(trip)} />;
 }

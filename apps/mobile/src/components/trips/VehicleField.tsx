@@ -1,8 +1,8 @@
 import { formatRegNo } from '@rural-cargo/shared';
-import type { Vehicle } from '@rural-cargo/shared/wire';
 import { useFormikContext } from 'formik';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { VehicleView } from '../../offline/views';
 import { hindrance } from '../fleet/vehicle-state';
 import { VehicleHeading } from '../fleet/VehicleHeading';
 import { Field, useFormField } from '../form';
@@ -10,7 +10,7 @@ import { Card, Icon, Stack, Touchable } from '../ui';
 import type { OfferingValues } from './offering-form';
 
 interface Props {
-  vehicles: readonly Vehicle[];
+  vehicles: readonly VehicleView[];
   /** A published trip or schedule keeps its vehicle. */
   fixed: boolean;
 }
@@ -29,7 +29,7 @@ export function VehicleField({ vehicles, fixed }: Props): ReactElement {
     );
   }
 
-  const choose = ({ id, capacityKg }: Vehicle): void => {
+  const choose = ({ id, capacityKg }: VehicleView): void => {
     if (id !== value) void setValues({ ...values, vehicleId: id, capacityKg: String(capacityKg) });
   };
   return (

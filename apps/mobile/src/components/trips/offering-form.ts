@@ -11,6 +11,7 @@ import { pathLengthKm } from '@rural-cargo/shared/geo';
 import type { Place, Trip, Vehicle, VehicleBrief, WeeklySchedule } from '@rural-cargo/shared/wire';
 import { array, mixed, number, object, type ObjectSchema } from 'yup';
 import { i18n } from '../../i18n';
+import type { VehicleView } from '../../offline/views';
 import { isReady } from '../fleet/vehicle-state';
 import { choiceRule, numberRule, rupeesRule } from '../form/rules';
 import { reversed, stopsOf, type Route, type RouteDraft } from './route-plan';
@@ -117,7 +118,7 @@ export function offeringValues(offering: Trip | WeeklySchedule): OfferingValues 
 }
 
 /** The wanted vehicle is chosen if it can take a trip, and so is the only one that can. */
-export function blankOffering(vehicles: readonly Vehicle[], wantedId?: string): OfferingValues {
+export function blankOffering(vehicles: readonly VehicleView[], wantedId?: string): OfferingValues {
   const ready = vehicles.filter(isReady);
   const chosen = ready.length === 1 ? ready[0] : ready.find(({ id }) => id === wantedId);
   return {
@@ -140,7 +141,7 @@ export interface TripSource {
 
 export function tripValues(
   { trip, reuse, vehicleId }: TripSource,
-  vehicles: readonly Vehicle[],
+  vehicles: readonly VehicleView[],
   now: number,
 ): OfferingValues & { date: string } {
   const dayAfter = (instant: number): string => addIndiaDays(indiaDate(instant), 1);

@@ -2,6 +2,7 @@ import type { Trip, WeeklySchedule } from '@rural-cargo/shared/wire';
 import { scheduleService } from '../../services/schedule.service';
 import { tripService } from '../../services/trip.service';
 import type { RecordCache } from '../cache/record-cache';
+import { stopsForGood } from '../views/stopped-trip';
 import { unsentSchedule, unsentTrip } from '../views/unsent-records';
 import { expectStage, progressOf } from './booking-actions';
 import { changing, creating, declare, recordName } from './declaration';
@@ -40,7 +41,12 @@ export const tripActions = {
     offline: 'pending',
     call: ({ tripId }) => tripService.close(tripId),
     links: ({ tripId }) => changing('trip', tripId),
-    expects: { trip: () => ({ expectedStatus: 'departed' }) },
+    expects: {
+      trip: (_, trip, { at }) =>
+        stopsForGood(trip, Date.parse(at))
+          ? { expectedStatus: 'departed' }
+          : { pausedBy: 'loads_stopped' },
+    },
     applied: storeTrip,
   }),
 
@@ -48,6 +54,7 @@ export const tripActions = {
     offline: 'pending',
     call: ({ tripId }) => tripService.resume(tripId),
     links: ({ tripId }) => changing('trip', tripId),
+    expects: { trip: () => ({ pausedBy: undefined }) },
     applied: storeTrip,
   }),
 

@@ -1,15 +1,16 @@
+import { useIsFocused } from '@react-navigation/native';
 import { toPaise, toRupees } from '@rural-cargo/shared';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 import { BookingHero } from '../../components/booking/BookingHero';
 import { contactName } from '../../components/booking/contact-name';
-import { EndNotice } from '../../components/booking/EndNotice';
 import { DraftForm, NumberField, rupeesRule, SubmitButton } from '../../components/form';
 import { confirm, LoadingScreen, Screen, toast } from '../../components/ui';
 import { useAction } from '../../hooks/useAction';
 import { useBooking } from '../../hooks/useBooking';
 import type { FormDraft } from '../../hooks/useDraft';
+import { useUser } from '../../hooks/useUser';
 import { useFormat } from '../../i18n/useFormat';
 import type { ScreenProps } from '../../navigation/routes';
 import { freshPoint } from '../../store/position.store';
@@ -27,6 +28,15 @@ export function CompleteDeliveryScreen({
   const advance = useAction('advanceStage');
   const title = t('driver.job.advance.delivered');
   const booking = query.data;
+  const userId = useUser().id;
+  const lost = booking
+    ? booking.driverId !== userId || booking.status === 'cancelled'
+    : query.error?.code === 'not_found';
+  const focused = useIsFocused();
+  // The job's own screen says what became of it.
+  useEffect(() => {
+    if (lost && focused) navigation.popTo('DriverJob', { bookingId });
+  }, [lost, focused, bookingId, navigation]);
   if (!booking) {
     return <LoadingScreen title={title} query={query} />;
   }
@@ -69,7 +79,6 @@ export function CompleteDeliveryScreen({
         subtitle={contactName(booking.customer, t)}
         footer={<SubmitButton icon="package-check" label={title} />}
       >
-        <EndNotice booking={booking} />
         <NumberField
           selectTextOnFocus
           name="amount"

@@ -1,28 +1,39 @@
+import { useIsFocused } from '@react-navigation/native';
 import { isLive } from '@rural-cargo/shared';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Bill } from '../../components/booking/Bill';
 import { BookingHero } from '../../components/booking/BookingHero';
 import { EndNotice } from '../../components/booking/EndNotice';
+import { CrewCard } from '../../components/driver/CrewCard';
 import { CustomerCard } from '../../components/driver/CustomerCard';
 import { PositionStatus } from '../../components/driver/PositionStatus';
 import { ReleaseButton } from '../../components/driver/ReleaseButton';
+import { isOwnJob } from '../../components/driver/request-state';
 import { StageButton } from '../../components/driver/StageButton';
+import { WorkState } from '../../components/driver/WorkState';
 import { ItemList } from '../../components/items/ItemList';
 import { PendingNotice } from '../../components/offline/PendingNotice';
 import { StageTimeline } from '../../components/tracking/StageTimeline';
-import { Banner, Button, QueryState, Screen } from '../../components/ui';
+import { Button, Screen, Section } from '../../components/ui';
 import { useBooking } from '../../hooks/useBooking';
 import { useUser } from '../../hooks/useUser';
 import type { ScreenProps } from '../../navigation/routes';
 
 export function DriverJobScreen({ navigation, route }: ScreenProps<'DriverJob'>): ReactElement {
   const { t } = useTranslation();
-  const query = useBooking(route.params.bookingId);
-  const job = query.data;
+  const { bookingId } = route.params;
+  const query = useBooking(bookingId);
+  const isRequest = !!query.data && !isOwnJob(query.data);
+  const job = isRequest ? undefined : query.data;
   const drives = job?.driverId === useUser().id;
   const live = !!job && isLive(job.expectedStatus);
   const tripId = job?.tripId;
+
+  const focused = useIsFocused();
+  useEffect(() => {
+    if (isRequest && focused) navigation.replace('RequestDetail', { bookingId });
+  }, [isRequest, focused, bookingId, navigation]);
 
   return (
     <Screen
@@ -31,20 +42,22 @@ export function DriverJobScreen({ navigation, route }: ScreenProps<'DriverJob'>)
       onRefresh={query.refresh}
       footer={drives && live ? <StageButton booking={job} /> : null}
     >
-      <QueryState query={query}>
+      <WorkState query={{ ...query, data: job }}>
         {(booking) => (
           <>
             <PendingNotice kind="booking" id={booking.id} />
             <EndNotice booking={booking} />
             <BookingHero booking={booking} />
-            {!drives && live && (
-              <Banner
-                tone="neutral"
-                icon="driver"
-                message={t('driver.job.watching', { name: booking.driver?.name })}
-              />
+            {drives ? (
+              <CustomerCard customer={booking.customer} />
+            ) : (
+              <>
+                <CrewCard booking={booking} />
+                <Section title={t('common.role.customer')}>
+                  <CustomerCard customer={booking.customer} />
+                </Section>
+              </>
             )}
-            <CustomerCard customer={booking.customer} />
             {tripId ? (
               <Button
                 variant="secondary"
@@ -60,7 +73,7 @@ export function DriverJobScreen({ navigation, route }: ScreenProps<'DriverJob'>)
             <ReleaseButton booking={booking} />
           </>
         )}
-      </QueryState>
+      </WorkState>
     </Screen>
   );
 }

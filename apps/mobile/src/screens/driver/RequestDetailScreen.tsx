@@ -4,20 +4,22 @@ import { useTranslation } from 'react-i18next';
 import { AllowanceWarning } from '../../components/driver/AllowanceWarning';
 import { ClosedRequest } from '../../components/driver/ClosedRequest';
 import { CustomerCard } from '../../components/driver/CustomerCard';
+import { OfferObstacle } from '../../components/driver/OfferObstacle';
 import { OwnOffer } from '../../components/driver/OwnOffer';
 import {
   isAnswerable,
+  isOwnJob,
   offeredVehicle,
   standingOffer,
-  vehicleChoices,
 } from '../../components/driver/request-state';
 import { RequestActions } from '../../components/driver/RequestActions';
 import { RequestHero } from '../../components/driver/RequestHero';
 import { RequestPill } from '../../components/driver/RequestPill';
 import { RequestTerms } from '../../components/driver/RequestTerms';
+import { WorkState } from '../../components/driver/WorkState';
 import { ItemList } from '../../components/items/ItemList';
 import { PendingNotice } from '../../components/offline/PendingNotice';
-import { Banner, Button, QueryState, Screen } from '../../components/ui';
+import { Banner, Button, Screen } from '../../components/ui';
 import { useBooking } from '../../hooks/useBooking';
 import { useDriverProfile } from '../../hooks/useDriverProfile';
 import { useServerNow } from '../../hooks/useServerNow';
@@ -32,15 +34,14 @@ export function RequestDetailScreen({
   const { bookingId } = route.params;
   const query = useBooking(bookingId);
   const profile = useDriverProfile().data;
-  const userId = useUser().id;
+  const { id: userId, roles } = useUser();
   const now = useServerNow();
   const focused = useIsFocused();
   const [vehicleId, setVehicleId] = useState<string>();
 
   const booking = query.data;
-  const isMine = booking?.driverId === userId;
-  const rejected = booking?.declining || booking?.request?.forDriver?.declined;
-  const open = !!booking && isAnswerable(booking, now) && !rejected;
+  const isMine = !!booking && isOwnJob(booking);
+  const open = !!booking && isAnswerable(booking, now);
   const offer = booking && standingOffer(booking, userId, now);
   const vehicle = booking && offeredVehicle(booking, vehicleId);
   const blocked = !!profile?.blocked;
@@ -65,8 +66,15 @@ export function RequestDetailScreen({
       blocked={blocked}
       onRejected={toRequests}
     />
-  ) : (
+  ) : roles.includes('driver') ? (
     <Button variant="tinted" icon="list" label={t('driver.request.others')} onPress={toRequests} />
+  ) : (
+    <Button
+      variant="tinted"
+      icon="briefcase"
+      label={t('owner.work.title')}
+      onPress={() => navigation.popTo('OwnerWork')}
+    />
   );
 
   return (
@@ -74,9 +82,9 @@ export function RequestDetailScreen({
       title={t('driver.request.title')}
       subtitle={booking?.ref}
       onRefresh={query.refresh}
-      footer={query.loading || isMine ? null : footer}
+      footer={!booking || isMine ? null : footer}
     >
-      <QueryState query={query}>
+      <WorkState query={query}>
         {(shown) => (
           <>
             {(!shown.pendingOffer || shown.refusals.length > 0) && (
@@ -94,17 +102,8 @@ export function RequestDetailScreen({
               booking={shown}
               pill={open && <RequestPill booking={shown} offered={!!offer} />}
             />
-            {open && !offer && !vehicle && (
-              <Banner
-                tone="warning"
-                message={t(
-                  vehicleChoices(shown).length > 0
-                    ? 'errors.vehicle_too_small'
-                    : 'errors.no_matching_vehicle',
-                )}
-              />
-            )}
-            {open && !offer && shown.request?.direct && (
+            {open && !offer && <OfferObstacle booking={shown} />}
+            {open && !offer && vehicle && shown.request?.direct && (
               <Banner
                 tone="accent"
                 icon="handshake"
@@ -118,7 +117,7 @@ export function RequestDetailScreen({
             {open && <CustomerCard customer={shown.customer} />}
           </>
         )}
-      </QueryState>
+      </WorkState>
     </Screen>
   );
 }

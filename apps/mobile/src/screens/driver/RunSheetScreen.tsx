@@ -1,88 +1,92 @@
-import { isLive } from '@rural-cargo/shared';
+import { isLive, nextStage } from '@rural-cargo/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { totalFare } from '../../components/booking/headline-amount';
 import { CloseTripButton } from '../../components/driver/CloseTripButton';
+import { JointStepButton } from '../../components/driver/JointStepButton';
 import { LoadCard } from '../../components/driver/LoadCard';
 import { PositionStatus } from '../../components/driver/PositionStatus';
-import { allDelivered, nextLoad, stepForAll } from '../../components/driver/run-order';
-import { STAGE_ICONS } from '../../components/driver/StageButton';
+import { allDelivered, jointStep, nextLoad } from '../../components/driver/run-order';
+import { WorkState } from '../../components/driver/WorkState';
 import { PendingNotice } from '../../components/offline/PendingNotice';
 import { OfferingSummary } from '../../components/trips/OfferingSummary';
-import { takesLoads } from '../../components/trips/trip-state';
+import { runsTrip, tripStateAt } from '../../components/trips/trip-state';
 import { TripLoad } from '../../components/trips/TripLoad';
+import { TripPause } from '../../components/trips/TripPause';
 import { TripPill } from '../../components/trips/TripPill';
-import {
-  Banner,
-  Button,
-  DetailRow,
-  EmptyState,
-  Hero,
-  QueryState,
-  Screen,
-  Section,
-} from '../../components/ui';
-import { useAction } from '../../hooks/useAction';
+import { Banner, DetailRow, EmptyState, Hero, Screen, Section } from '../../components/ui';
 import { useRunSheet } from '../../hooks/useRunSheet';
+import { useServerNow } from '../../hooks/useServerNow';
 import { useUser } from '../../hooks/useUser';
 import { useFormat } from '../../i18n/useFormat';
 import type { ScreenProps } from '../../navigation/routes';
-import { freshPoint } from '../../store/position.store';
 
 export function RunSheetScreen({ route }: ScreenProps<'RunSheet'>): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { tripId } = route.params;
   const query = useRunSheet(tripId);
-  const advance = useAction('advanceTrip');
-  const drives = query.data?.trip.driverId === useUser().id;
+  const userId = useUser().id;
+  const now = useServerNow();
 
   const bookings = query.data?.bookings ?? [];
   const loads = bookings.filter(({ status }) => status !== 'cancelled');
   const cancelled = bookings.filter(({ status }) => status === 'cancelled');
-  const next = nextLoad(loads);
-  const step = drives ? stepForAll(loads) : null;
-  const stepLeads = !!step && next?.expectedStatus !== 'confirmed';
-  const open = !!query.data && takesLoads(query.data.trip);
-  const leftOpen = open && allDelivered(loads);
+  const driven = loads.filter(({ driverId }) => driverId === userId);
+  const watches = loads.some(({ driverId, status }) => driverId !== userId && isLive(status));
+  const next = nextLoad(driven);
+  const step = jointStep(driven);
+  const stepLeads = !!next && nextStage(next.expectedStatus) === step?.stage;
+
+  // Deliveries that wait to be sent count towards what stopping the trip would mean.
+  const liveBookings = loads.filter(({ expectedStatus }) => isLive(expectedStatus)).length;
+  const known = query.data?.trip;
+  const run = known && runsTrip(known, userId) ? { ...known, liveBookings } : undefined;
+  const state = run && tripStateAt(run, now);
+  const leftOpen = state?.onSale && allDelivered(loads);
 
   return (
     <Screen
       title={t('driver.runSheet.title')}
       onRefresh={query.refresh}
       footer={
-        leftOpen ? (
+        run && leftOpen ? (
           <Banner
             tone="success"
             title={t('driver.runSheet.allDelivered')}
             message={t('driver.runSheet.stillOpen')}
           >
-            <CloseTripButton tripId={tripId} />
+            <CloseTripButton trip={run} />
           </Banner>
         ) : (
           step && (
-            <Button
+            <JointStepButton
+              tripId={tripId}
+              step={step}
               variant={stepLeads ? 'primary' : 'tinted'}
-              icon={STAGE_ICONS[step.stage]}
-              label={t(`driver.runSheet.all.${step.stage}`, { count: step.bookingIds.length })}
-              loading={advance.busy}
-              onPress={() => void advance.run({ tripId, ...step, ...freshPoint() })}
             />
           )
         )
       }
     >
-      <QueryState query={query}>
+      <WorkState query={query}>
         {({ trip }) => (
           <>
             <PendingNotice kind="trip" id={tripId} />
+            {run ? (
+              <TripPause trip={run} />
+            ) : (
+              trip.ownerId && (
+                <Banner tone="neutral" icon="switch" message={t('driver.runSheet.notYours')} />
+              )
+            )}
             <Hero>
               <OfferingSummary
                 offering={trip}
                 when={format.dayTime(trip.departAt)}
                 pill={<TripPill trip={trip} />}
               />
-              <TripLoad trip={trip} />
+              {trip.status !== 'cancelled' && <TripLoad trip={trip} />}
               {loads.length > 0 && (
                 <DetailRow
                   strong
@@ -92,8 +96,8 @@ export function RunSheetScreen({ route }: ScreenProps<'RunSheet'>): ReactElement
                 />
               )}
             </Hero>
-            {drives && <PositionStatus bookings={loads} />}
-            {!drives && loads.some(({ status }) => isLive(status)) && (
+            <PositionStatus bookings={driven} />
+            {watches && (
               <Banner tone="neutral" icon="driver" message={t('driver.runSheet.watching')} />
             )}
             {loads.length > 0 ? (
@@ -103,29 +107,28 @@ export function RunSheetScreen({ route }: ScreenProps<'RunSheet'>): ReactElement
                     key={load.id}
                     booking={load}
                     number={index + 1}
-                    drives={drives}
-                    isNext={drives && load === next && !stepLeads}
+                    isNext={load === next && !stepLeads}
                   />
                 ))}
               </Section>
             ) : (
               <EmptyState
                 icon="bag"
-                title={t(open ? 'driver.runSheet.none' : 'driver.runSheet.noneClosed')}
-                message={open ? t('driver.runSheet.noneNext') : undefined}
+                title={t(state?.onSale ? 'driver.runSheet.none' : 'driver.runSheet.noneClosed')}
+                message={state?.onSale ? t('driver.runSheet.noneNext') : undefined}
               />
             )}
-            {open && !leftOpen && <CloseTripButton tripId={tripId} />}
+            {run && state?.changeable && !leftOpen && <CloseTripButton trip={run} />}
             {cancelled.length > 0 && (
               <Section title={t('driver.runSheet.ended')}>
                 {cancelled.map((load) => (
-                  <LoadCard key={load.id} booking={load} drives={drives} />
+                  <LoadCard key={load.id} booking={load} />
                 ))}
               </Section>
             )}
           </>
         )}
-      </QueryState>
+      </WorkState>
     </Screen>
   );
 }

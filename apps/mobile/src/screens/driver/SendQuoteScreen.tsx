@@ -2,8 +2,15 @@ import { FIXED_HIRE, LIMITS } from '@rural-cargo/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
+import { ClosedRequest } from '../../components/driver/ClosedRequest';
+import { OfferObstacle } from '../../components/driver/OfferObstacle';
 import { OfferRefusal } from '../../components/driver/OfferRefusal';
-import { offeredVehicle, presetAmount } from '../../components/driver/request-state';
+import {
+  isAnswerable,
+  obstacleToOffer,
+  offeredVehicle,
+  presetAmount,
+} from '../../components/driver/request-state';
 import { RequestHero } from '../../components/driver/RequestHero';
 import {
   DraftForm,
@@ -13,9 +20,10 @@ import {
   SubmitButton,
   TextField,
 } from '../../components/form';
-import { Fact, Screen, toast } from '../../components/ui';
+import { Button, Fact, Screen, toast } from '../../components/ui';
 import { useAction } from '../../hooks/useAction';
 import { useBooking } from '../../hooks/useBooking';
+import { useServerNow } from '../../hooks/useServerNow';
 import { useFormat } from '../../i18n/useFormat';
 import type { ScreenProps } from '../../navigation/routes';
 
@@ -29,7 +37,22 @@ export function SendQuoteScreen({ navigation, route }: ScreenProps<'SendQuote'>)
   const booking = useBooking(bookingId).data;
   const send = useAction('sendOffer');
   const preset = booking && presetAmount(booking, offeredVehicle(booking, vehicleId));
+  const now = useServerNow();
+  const closed = !!booking && !isAnswerable(booking, now);
 
+  if (booking && (closed || obstacleToOffer(booking))) {
+    const back = (): void => navigation.popTo('RequestDetail', { bookingId });
+    return (
+      <Screen
+        title={t('driver.request.quote')}
+        subtitle={booking.ref}
+        footer={<Button variant="tinted" icon="back" label={t('common.goBack')} onPress={back} />}
+      >
+        {closed ? <ClosedRequest booking={booking} /> : <OfferObstacle booking={booking} />}
+        <RequestHero booking={booking} />
+      </Screen>
+    );
+  }
   return (
     <DraftForm
       name={`quote:${bookingId}`}

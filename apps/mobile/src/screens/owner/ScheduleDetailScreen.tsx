@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { isBeingDeleted } from '../../components/fleet/being-deleted';
+import { DeletedScreen } from '../../components/fleet/DeletedScreen';
 import { findIn } from '../../components/fleet/find-in';
-import { useWasRefused } from '../../components/fleet/useWasRefused';
 import { PendingNotice } from '../../components/offline/PendingNotice';
+import { DeleteSchedule } from '../../components/trips/DeleteSchedule';
 import { ScheduleOverview } from '../../components/trips/ScheduleOverview';
 import { TripCard } from '../../components/trips/TripCard';
 import { EmptyState, ListScreen, Screen } from '../../components/ui';
+import { useNeverMade } from '../../hooks/useNeverMade';
 import { useSchedules } from '../../hooks/useSchedules';
 import { useTrips } from '../../hooks/useTrips';
 import type { ScreenProps } from '../../navigation/routes';
@@ -16,11 +19,14 @@ export function ScheduleDetailScreen(props: ScreenProps<'ScheduleDetail'>): Reac
   const { t } = useTranslation();
   const found = findIn(useSchedules(), scheduleId);
   const trips = useTrips({ as: 'owner', when: 'upcoming', scheduleId });
-  const refused = useWasRefused(scheduleId);
+  const neverMade = useNeverMade(scheduleId);
   const schedule = found.data;
   const title = t('owner.schedule.title');
   const notice = <PendingNotice kind="schedule" id={scheduleId} />;
-  if (refused) return <Screen title={title}>{notice}</Screen>;
+  const toList = (): void => navigation.popTo('Schedules');
+  if (neverMade) return <Screen title={title}>{notice}</Screen>;
+  if (found.error?.code === 'not_found')
+    return <DeletedScreen kind="schedule" onSeeOthers={toList} />;
 
   const listed = schedule?.unsent ? { ...trips, data: [] } : trips;
   const why = schedule?.unsent ? 'owner.schedule.noTripsUnsent' : 'owner.schedule.noTripsPaused';
@@ -34,6 +40,10 @@ export function ScheduleDetailScreen(props: ScreenProps<'ScheduleDetail'>): Reac
           onPress={() => navigation.navigate('TripDetail', { tripId: trip.id })}
         />
       )}
+      after={
+        schedule &&
+        !isBeingDeleted(schedule) && <DeleteSchedule scheduleId={scheduleId} onDeleted={toList} />
+      }
       empty={
         <EmptyState
           icon="route"

@@ -1,14 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWasRefused } from '../../components/fleet/useWasRefused';
 import { PendingNotice } from '../../components/offline/PendingNotice';
 import { OfferingSummary } from '../../components/trips/OfferingSummary';
 import { stopsOf } from '../../components/trips/route-plan';
 import { RoutePreview } from '../../components/trips/RoutePreview';
 import { TripActions } from '../../components/trips/TripActions';
 import { TripLoad } from '../../components/trips/TripLoad';
+import { TripPause } from '../../components/trips/TripPause';
 import { TripPill } from '../../components/trips/TripPill';
 import { Button, Hero, QueryState, Screen } from '../../components/ui';
+import { useNeverMade } from '../../hooks/useNeverMade';
 import { useTrip } from '../../hooks/useTrip';
 import { useFormat } from '../../i18n/useFormat';
 import type { ScreenProps } from '../../navigation/routes';
@@ -18,7 +19,7 @@ export function TripDetailScreen({ navigation, route }: ScreenProps<'TripDetail'
   const { t } = useTranslation();
   const format = useFormat();
   const query = useTrip(tripId);
-  const refused = useWasRefused(tripId);
+  const neverMade = useNeverMade(tripId);
   const hasLoads = query.data && query.data.bookedKg + query.data.liveBookings > 0;
   return (
     <Screen
@@ -35,10 +36,11 @@ export function TripDetailScreen({ navigation, route }: ScreenProps<'TripDetail'
       }
     >
       <PendingNotice kind="trip" id={tripId} />
-      {!refused && (
+      {!neverMade && (
         <QueryState query={query}>
           {(trip) => (
             <>
+              <TripPause trip={trip} />
               <Hero>
                 <OfferingSummary
                   offering={trip}

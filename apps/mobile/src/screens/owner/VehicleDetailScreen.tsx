@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DeleteVehicle } from '../../components/fleet/DeleteVehicle';
-import { DriverSection } from '../../components/fleet/DriverSection';
+import { isBeingDeleted } from '../../components/fleet/being-deleted';
+import { DeletedScreen } from '../../components/fleet/DeletedScreen';
 import { findIn } from '../../components/fleet/find-in';
-import { useWasRefused } from '../../components/fleet/useWasRefused';
-import { isBeingDeleted, isReady } from '../../components/fleet/vehicle-state';
+import { isReady } from '../../components/fleet/vehicle-state';
+import { VehicleActions } from '../../components/fleet/VehicleActions';
 import { VehicleHeading } from '../../components/fleet/VehicleHeading';
 import { VehiclePill } from '../../components/fleet/VehiclePill';
-import { VehicleSettings } from '../../components/fleet/VehicleSettings';
 import { PendingNotice } from '../../components/offline/PendingNotice';
 import { Button, Hero, QueryState, Screen } from '../../components/ui';
+import { useNeverMade } from '../../hooks/useNeverMade';
 import { useVehicles } from '../../hooks/useVehicles';
 import type { ScreenProps } from '../../navigation/routes';
 
@@ -18,8 +18,11 @@ export function VehicleDetailScreen(props: ScreenProps<'VehicleDetail'>): ReactE
   const { vehicleId } = route.params;
   const { t } = useTranslation();
   const query = findIn(useVehicles(), vehicleId);
-  const refused = useWasRefused(vehicleId);
-  const ready = query.data && isReady(query.data) && !isBeingDeleted(query.data);
+  const neverMade = useNeverMade(vehicleId);
+  const ready = query.data && isReady(query.data);
+  if (query.error?.code === 'not_found' && !neverMade) {
+    return <DeletedScreen kind="vehicle" onSeeOthers={() => navigation.popTo('Vehicles')} />;
+  }
   return (
     <Screen
       title={t('owner.vehicle.title')}
@@ -35,7 +38,7 @@ export function VehicleDetailScreen(props: ScreenProps<'VehicleDetail'>): ReactE
       }
     >
       <PendingNotice kind="vehicle" id={vehicleId} />
-      {!refused && (
+      {!neverMade && (
         <QueryState query={query}>
           {(vehicle) => (
             <>
@@ -43,9 +46,9 @@ export function VehicleDetailScreen(props: ScreenProps<'VehicleDetail'>): ReactE
                 <VehicleHeading vehicle={vehicle} />
                 <VehiclePill vehicle={vehicle} />
               </Hero>
-              <DriverSection vehicle={vehicle} />
-              <VehicleSettings vehicle={vehicle} />
-              <DeleteVehicle vehicle={vehicle} onDeleted={navigation.goBack} />
+              {!isBeingDeleted(vehicle) && (
+                <VehicleActions vehicle={vehicle} onDeleted={navigation.goBack} />
+              )}
             </>
           )}
         </QueryState>
