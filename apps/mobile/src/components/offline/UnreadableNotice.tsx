@@ -4,7 +4,8 @@ import { useUserData } from '../../hooks/useUserData';
 import { useFormat } from '../../i18n/useFormat';
 import { cluesIn } from '../../offline/queue/queue-format';
 import { toServerTime } from '../../store/clock.store';
-import { Banner, Button, confirm, Text } from '../ui';
+import { Banner, Text } from '../ui';
+import { DiscardButton } from './DiscardButton';
 
 /** Something stored that this version cannot read, with whatever can still be told of it. */
 export function UnreadableNotice({ text }: { text: string }): ReactElement {
@@ -14,26 +15,13 @@ export function UnreadableNotice({ text }: { text: string }): ReactElement {
   const { type, queuedAt } = cluesIn(text);
   const title = type ? t(`offline.action.${type}`, { stage: '…' }) : t('offline.unreadable.title');
 
-  const remove = async (): Promise<void> => {
-    const sure = await confirm({
-      title: t('offline.discardTitle'),
-      message: t('offline.unreadable.discardMessage'),
-      confirmLabel: t('offline.discard'),
-      danger: true,
-    });
-    if (sure) await queue.removeUnreadable(text);
-  };
-
   return (
     <Banner tone="error" title={title} message={t('offline.unreadable.message')}>
       {queuedAt ? <Text variant="caption">{format.dayTime(toServerTime(queuedAt))}</Text> : null}
-      <Button
-        compact
-        variant="secondary"
-        icon="delete"
-        label={t('offline.discard')}
-        accessibilityLabel={`${t('offline.discard')}: ${title}`}
-        onPress={() => void remove()}
+      <DiscardButton
+        title={title}
+        effect={t('offline.unreadable.discardMessage')}
+        onDiscard={() => queue.removeUnreadable(text)}
       />
     </Banner>
   );

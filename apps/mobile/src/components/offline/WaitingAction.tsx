@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUserData } from '../../hooks/useUserData';
 import { useFormat } from '../../i18n/useFormat';
@@ -6,8 +6,9 @@ import { tappedAt } from '../../offline/queue/tap-time';
 import type { Action } from '../../offline/queue/types';
 import { useClock } from '../../store/clock.store';
 import { useQueue } from '../../store/queue.store';
-import { Button, Card, confirm, Pill, Row, Stack, Text, toast } from '../ui';
+import { Card, Pill, Row, Stack, Text, toast } from '../ui';
 import { actionTitle } from './action-text';
+import { DiscardButton } from './DiscardButton';
 import { useActionSubject } from './useActionSubject';
 
 interface Props {
@@ -23,20 +24,10 @@ export function WaitingAction({ action, held }: Props): ReactElement {
   const { line } = useActionSubject(action);
   const stalled = useQueue((snapshot) => snapshot.stalled);
   const offsetMs = useClock((clock) => clock.offsetMs);
-  const [discarding, setDiscarding] = useState(false);
   const title = actionTitle(action);
 
   const discard = async (): Promise<void> => {
-    const sure = await confirm({
-      title: t('offline.discardTitle'),
-      message: t('offline.discardMessage', { action: title }),
-      confirmLabel: t('offline.discard'),
-      danger: true,
-    });
-    if (!sure) return;
-    setDiscarding(true);
     const outcome = await queue.discard(action.id);
-    setDiscarding(false);
     toast[outcome === 'discarded' ? 'success' : 'info'](t(`offline.discardOutcome.${outcome}`));
   };
 
@@ -65,14 +56,10 @@ export function WaitingAction({ action, held }: Props): ReactElement {
             <Pill pending label={t('common.pending')} />
           )}
         </Stack>
-        <Button
-          compact
-          variant="secondary"
-          icon="delete"
-          label={t('offline.discard')}
-          accessibilityLabel={`${t('offline.discard')}: ${title}`}
-          loading={discarding}
-          onPress={() => void discard()}
+        <DiscardButton
+          title={title}
+          effect={t('offline.discardMessage', { action: title })}
+          onDiscard={discard}
         />
       </Row>
     </Card>
