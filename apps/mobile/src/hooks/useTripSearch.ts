@@ -1,13 +1,12 @@
-import type { TripMatch } from '@rural-cargo/shared/wire';
+import type { TripMatch, TripSearchResult } from '@rural-cargo/shared/wire';
 import { queries, type TripSearch } from '../offline/cache/queries';
 import { useCacheValue } from './useCacheValue';
 import { usePagedRead, type ListRead } from './useRead';
 
 export function useTripSearch(
   search: TripSearch | null,
-): ListRead<TripMatch> & { nearestDates: string[] } {
-  const read = usePagedRead(search && queries.search(search));
-  return { ...read, nearestDates: read.first?.nearestDates ?? [] };
+): ListRead<TripMatch> & { first: TripSearchResult | undefined } {
+  return usePagedRead(search && queries.search(search));
 }
 
 /** The newest search that has results on the phone, and so can be shown with no network. */

@@ -12,6 +12,7 @@ import { useLanguage } from '../../i18n';
 import { errorMessage } from '../../i18n/error-message';
 import { Banner, Button, Text } from '../ui';
 import type { ButtonProps } from '../ui/Button';
+import type { FormStatus } from './form-status';
 
 interface Props<Values, Schema extends AnyObjectSchema> {
   initialValues: Values;
@@ -53,12 +54,18 @@ export function Form<Values extends FormikValues, Schema extends AnyObjectSchema
   );
 }
 
-export function SubmitButton(props: Omit<ButtonProps, 'onPress'>): ReactElement {
+interface SubmitProps extends Omit<ButtonProps, 'onPress'> {
+  /** The screen says in its own words why the form was refused. */
+  failureExplained?: boolean;
+}
+
+export function SubmitButton({ failureExplained, ...props }: SubmitProps): ReactElement {
   const { t } = useTranslation();
   const { submitForm, isSubmitting, isValid, submitCount, status } = useFormikContext();
+  const failure = failureExplained ? undefined : (status as FormStatus)?.failure;
   return (
     <>
-      {status?.failure ? <Banner tone="error" message={errorMessage(status.failure)} /> : null}
+      {failure ? <Banner tone="error" message={errorMessage(failure)} /> : null}
       <Button loading={isSubmitting} {...props} onPress={() => void submitForm()} />
       {submitCount > 0 && !isValid && (
         <Text variant="caption" color="error" align="center">

@@ -1,6 +1,7 @@
 import { UNITS, type Unit } from '@rural-cargo/shared';
 import { memo, startTransition, useMemo, useOptimistic, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Field } from '../form';
 import { Input, type InputHandle } from '../form/Input';
 import { ChipGroup, IconButton } from '../ui';
 import { withEach, withName, withQuantity, withUnit, withWeight } from './item-rows';
@@ -79,12 +80,14 @@ export const RowUnit = memo(function RowUnit({
 }: InRow & { unit: Unit }): ReactElement {
   const { t } = useTranslation();
   return (
-    <ChipGroup
-      fill
-      label={t('load.items.inRow', { field: t('load.items.unit'), number: index + 1 })}
-      options={UNITS.map((value) => ({ value, label: t(`common.unit.${value}`) }))}
-      value={unit}
-      onChange={(chosen) => actions.change(index, (row) => withUnit(row, chosen))}
-    />
+    <Field label={t('load.items.unit')}>
+      <ChipGroup
+        fill
+        label={t('load.items.inRow', { field: t('load.items.unit'), number: index + 1 })}
+        options={UNITS.map((value) => ({ value, label: t(`common.unit.${value}`) }))}
+        value={unit}
+        onChange={(chosen) => actions.change(index, (row) => withUnit(row, chosen))}
+      />
+    </Field>
   );
 });

@@ -13,7 +13,12 @@ export interface TripChoice {
   drop: Place;
 }
 
-export function ChosenTrip({ match, pickup, drop }: TripChoice): ReactElement {
+export function ChosenTrip({
+  match,
+  pickup,
+  drop,
+  onSale,
+}: TripChoice & { onSale: boolean }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const when = usePickupTime({ hireType: 'shared', pickupAt: match.pickupAt, events: [] });
@@ -29,8 +34,8 @@ export function ChosenTrip({ match, pickup, drop }: TripChoice): ReactElement {
       </Row>
       <Row wrap>
         <Fact icon="clock" color="neutral" text={when} />
-        <Fact icon="weight" color="neutral" text={free} />
-        <Fact icon="tag" color="price" text={rate} />
+        {onSale && <Fact icon="weight" color="neutral" text={free} />}
+        {onSale && <Fact icon="tag" color="price" text={rate} />}
       </Row>
     </Hero>
   );

@@ -1,4 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
+import { LIMITS } from '@rural-cargo/shared';
+import type { TripSearchResult } from '@rural-cargo/shared/wire';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLastSearch } from '../../hooks/useTripSearch';
@@ -15,7 +17,8 @@ import type { SearchForm } from './useSearchForm';
 interface Props {
   form: SearchForm;
   search: TripSearch;
-  nearestDates: string[];
+  /** The first page of what the server found, if it was asked. */
+  result: TripSearchResult | undefined;
   /** The search could not be made, for want of a network. */
   offline: boolean;
 }
@@ -27,24 +30,42 @@ function carryToFixedRequest({ pickup, drop, date, weightKg }: TripSearch): Prom
   return replaceDraft({ name: FIXED_REQUEST_DRAFT, values, copied: !begun });
 }
 
+function causeOf({
+  form,
+  result,
+  offline,
+}: Props): 'tooNear' | 'noNetwork' | 'gone' | 'none' | 'full' | 'noRoom' {
+  if (form.tooNear) return 'tooNear';
+  if (offline) return 'noNetwork';
+  if (result?.items.length) return 'gone';
+  if (result?.mostFreeKg === undefined) return 'none';
+  return result.mostFreeKg === 0 ? 'full' : 'noRoom';
+}
+
 /** The usual result in a new district, so it always leads somewhere. */
-export function NoMatches({ form, search, nearestDates, offline }: Props): ReactElement {
+export function NoMatches(props: Props): ReactElement {
+  const { form, search, result, offline } = props;
+  const { nearestDates = [], mostFreeKg = 0 } = result ?? {};
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
   const lastSearch = useLastSearch();
   const canGoBack = offline && lastSearch && lastSearch.date >= format.today();
   const next = canGoBack ? 'offline' : nearestDates.length > 0 ? 'otherDates' : 'noDates';
-  const none = search.weightKg
-    ? t('load.search.noRoom', { weight: format.kg(search.weightKg) })
-    : t('load.search.none');
+  const cause = causeOf(props);
+  const weights = {
+    weight: format.kg(search.weightKg ?? LIMITS.minItemKg),
+    most: format.kg(mostFreeKg),
+  };
 
   return (
     <Card testID="no-matches">
       <Row gap="md">
         <IconTile name={offline ? 'offline' : 'truck-off'} tone="neutral" />
         <Stack grow gap="none">
-          <Text variant="label">{offline ? t('common.noNetwork') : none}</Text>
+          <Text variant="label">
+            {cause === 'noNetwork' ? t('common.noNetwork') : t(`load.search.${cause}`, weights)}
+          </Text>
           <Text variant="caption" color="secondary">
             {t(`load.search.${next}`)}
           </Text>
@@ -63,6 +84,14 @@ export function NoMatches({ form, search, nearestDates, offline }: Props): React
           ))}
         </Row>
       )}
+      {mostFreeKg >= LIMITS.minItemKg && (
+        <Button
+          variant="secondary"
+          icon="weight"
+          label={t('load.search.sendLess', { weight: weights.most })}
+          onPress={() => form.change({ weight: String(mostFreeKg) })}
+        />
+      )}
       {canGoBack && (
         <Button
           icon="history"
@@ -75,7 +104,8 @@ export function NoMatches({ form, search, nearestDates, offline }: Props): React
         icon="truck"
         label={t('load.search.tryFixed')}
         onPress={async () => {
-          if (await carryToFixedRequest(search)) navigation.navigate('FixedRequest');
+          if (await carryToFixedRequest({ ...search, weightKg: form.typedKg }))
+            navigation.navigate('FixedRequest');
         }}
       />
       {!offline && nearestDates.length === 0 && <SampleSearch form={form} />}

@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../i18n/useFormat';
 import { DateChips, Input } from '../form';
-import { Row, Stack, Text } from '../ui';
+import { Fact, Row, Stack, Text } from '../ui';
 import { JourneyFields } from './JourneyFields';
 import type { SearchForm } from './useSearchForm';
 
 export function SearchFields({ form }: { form: SearchForm }): ReactElement {
   const { t } = useTranslation();
+  const format = useFormat();
   return (
     <Stack>
       <JourneyFields
@@ -22,6 +24,15 @@ export function SearchFields({ form }: { form: SearchForm }): ReactElement {
         value={form.date}
         onChange={(date) => form.change({ date })}
       />
+      {form.passedDate && (
+        <Row role="status">
+          <Fact
+            icon="warning"
+            color="warning"
+            text={t('load.search.datePassed', { date: format.date(form.passedDate) })}
+          />
+        </Row>
+      )}
       <Row gap="md">
         <Text grow color="neutral" aria-hidden>
           {t('load.search.weight')}

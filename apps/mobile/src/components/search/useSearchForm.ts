@@ -23,6 +23,12 @@ interface Fields {
 export interface SearchForm extends Fields {
   weightError: string | undefined;
   samePlace: boolean;
+  /** Two places on one point, such as a village and its market. No route can pass from one to the other. */
+  tooNear: boolean;
+  /** The date that was asked for, when it has gone by and today's vehicles are shown instead. */
+  passedDate: string | undefined;
+  /** The weight in the box. That of `search` follows it once the typing pauses. */
+  typedKg: number | undefined;
   /** Null until both places are chosen. */
   search: TripSearch | null;
   change: (fields: Partial<Fields>) => void;
@@ -62,12 +68,16 @@ export function useSearchForm(given: Partial<TripSearch> | undefined): SearchFor
   const { pickup, drop } = fields;
   const date = fields.date > today ? fields.date : today;
   const { kg: weightKg, error: weightError } = readWeight(pausedWeight);
-  const samePlace = isSamePlace(pickup, drop);
+  const samePoint = !!pickup && !!drop && distanceKm(pickup, drop) === 0;
+  const samePlace = samePoint && pickup.label === drop.label;
   return {
     ...fields,
     date,
     weightError,
     samePlace,
+    tooNear: samePoint && !samePlace,
+    passedDate: fields.date && fields.date < today ? fields.date : undefined,
+    typedKg: readWeight(fields.weight).kg,
     search: pickup && drop && !samePlace ? { pickup, drop, date, weightKg } : null,
     change: (changed) => setFields((before) => ({ ...before, ...changed })),
     fill: (search) => setFields(fieldsOf(search)),

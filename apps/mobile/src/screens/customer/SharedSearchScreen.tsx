@@ -1,4 +1,4 @@
-import { SHARED_HIRE, toKg, totalGrams } from '@rural-cargo/shared';
+import { LIMITS, toKg, totalGrams } from '@rural-cargo/shared';
 import type { TripMatch } from '@rural-cargo/shared/wire';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +7,7 @@ import { MatchCard } from '../../components/search/MatchCard';
 import { NoMatches } from '../../components/search/NoMatches';
 import { SearchFields } from '../../components/search/SearchFields';
 import { SearchStart } from '../../components/search/SearchStart';
+import { hasPassed } from '../../components/search/trip-today';
 import { useSearchForm } from '../../components/search/useSearchForm';
 import { ListScreen, Section } from '../../components/ui';
 import { useLastBooking } from '../../store/last-booking.store';
@@ -22,26 +23,26 @@ export function SharedSearchScreen({
   const { t } = useTranslation();
   const form = useSearchForm(route.params);
   const { search } = form;
-  const results = useTripSearch(search);
+  const results = useTripSearch(form.tooNear ? null : search);
   const now = useServerNow();
   const { last } = useLastBooking();
 
-  // Results that were saved on the phone can hold a vehicle that has since gone by.
+  // Results that were saved on the phone can hold a vehicle that has since filled or gone by.
   const matches = results.data?.filter(
-    ({ pickupAt }) => now <= Date.parse(pickupAt) + SHARED_HIRE.lateGraceMs,
+    (match) => !hasPassed(match, now) && match.freeKg >= (search?.weightKg ?? LIMITS.minItemKg),
   );
   const offline = results.error?.code === 'offline';
   const usualLoadKg = last ? toKg(totalGrams(last.items)) : usualKg('quintal');
   const open = (match: TripMatch): void => {
     if (!search) return;
-    const { pickup, drop, weightKg } = search;
-    navigation.navigate('ItemEntry', { match, pickup, drop, weightKg });
+    const { pickup, drop } = search;
+    navigation.navigate('ItemEntry', { match, pickup, drop, weightKg: form.typedKg });
   };
 
   return (
     <ListScreen
       title={t('common.hireType.shared')}
-      query={withData(results, !search || offline ? [] : matches)}
+      query={withData(results, !search || form.tooNear || offline ? [] : matches)}
       renderItem={(match) => (
         <MatchCard
           match={match}
@@ -53,12 +54,7 @@ export function SharedSearchScreen({
       )}
       empty={
         search ? (
-          <NoMatches
-            form={form}
-            search={search}
-            nearestDates={results.nearestDates}
-            offline={offline}
-          />
+          <NoMatches form={form} search={search} result={results.first} offline={offline} />
         ) : (
           <SearchStart form={form} />
         )

@@ -11,7 +11,12 @@ export const en = {
     tryFixed: 'Try Fixed hire',
     offline: 'A new search needs the network. You can still book from your last search.',
     last: 'Show my last search',
-    noRoom: 'No vehicle has room for {{weight}} on this date.',
+    noRoom: 'Vehicles pass on this date, but none has room for {{weight}}. The most is {{most}}.',
+    full: 'Vehicles pass on this date, but they are full.',
+    gone: 'The vehicles found earlier have filled up or gone by.',
+    tooNear: 'These two places are too close for a passing vehicle.',
+    sendLess: 'Show vehicles for {{weight}}',
+    datePassed: '{{date}} has passed, so this search is for today.',
   },
   match: {
     passes: 'Passes about {{time}}',
@@ -56,5 +61,19 @@ export const en = {
     unlikelyItem: '{{name}}: {{quantity}} of {{each}} each, {{total}} in all.',
     change: 'Change it',
     right: 'Yes, it is right',
+  },
+  changed: {
+    rate: 'The rate has changed from {{before}} to {{now}}.',
+    time: 'The time has changed. It was {{before}}, and is now {{now}}.',
+    room: 'The vehicle could not take your booking then. It has {{free}} free now.',
+  },
+  gone: {
+    title: 'The space on this vehicle has gone',
+    full: 'It is full now.',
+    closed: 'It has filled up, stopped taking loads or been cancelled.',
+    passed: 'It has already gone by.',
+    rerouted: 'It no longer goes your way.',
+    kept: 'Your load is kept.',
+    others: 'See other vehicles',
   },
 };
