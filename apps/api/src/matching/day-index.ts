@@ -15,7 +15,6 @@ const TOLERATED_WASTE_BYTES = 2 ** 20;
 
 export interface Wanted {
   journey: Journey;
-  /** With 0, full trips match too. */
   grams: number;
   now: number;
   after?: Departure;
@@ -90,12 +89,15 @@ export class DayIndex {
     return candidates.slice(candidates.at(-1)?.ride ? -1 : 0);
   }
 
-  /** By falling room, until one is sure to match. */
-  roomiest(wanted: Wanted): Candidate[] {
+  /** Those that lack only the room, the roomiest first, until one is sure to pass. */
+  tooFull(wanted: Wanted): Candidate[] {
     const { records } = this;
     const candidates: Candidate[] = [];
     this.passing(wanted)
-      .filter((record) => this.isOpen(record, wanted))
+      .filter(
+        (record) =>
+          records.freeGrams(record) < wanted.grams && records.canTake(record, 0, wanted.now),
+      )
       .sort((a, b) => records.freeGrams(b) - records.freeGrams(a))
       .some((record) => this.consider(record, wanted, candidates));
     return candidates;

@@ -92,8 +92,7 @@ async function findPage(
   const most = PAGE_SIZE + 1;
   const matches = await settle(ctx, index, index.first(wanted, most), wanted, most);
   if (matches.length === 0 && !wanted.after) {
-    const anyRoom = { ...wanted, grams: 0 };
-    const [roomiest] = await settle(ctx, index, index.roomiest(anyRoom), anyRoom, 1);
+    const [roomiest] = await settle(ctx, index, index.tooFull(wanted), wanted, 1);
     return {
       items: [],
       nextCursor: null,

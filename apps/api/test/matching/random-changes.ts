@@ -117,5 +117,14 @@ export async function expectBruteForceResults(ctx: Context, queries: TripSearchQ
       allowingRounding(bruteSearch(trips, queries[index]!, ctx.clock.now()), found),
     );
   });
+  for (const [index, query] of queries.entries()) {
+    if (results[index]!.length > 0) continue;
+    // With a kg more on every trip, the full ones match too.
+    const roomier = trips.map((trip) => ({ ...trip, freeGrams: trip.freeGrams + 1000 }));
+    const passing = bruteSearch(roomier, { ...query, weightKg: 0 }, ctx.clock.now());
+    const mostFreeKg =
+      passing.length > 0 ? Math.max(...passing.map(({ freeKg }) => freeKg)) - 1 : undefined;
+    expect((await searchTrips(ctx, query)).mostFreeKg).toBe(mostFreeKg);
+  }
   return results;
 }
