@@ -1,5 +1,6 @@
 import type { Language, Role } from '@rural-cargo/shared';
-import type { Browser, Page } from 'playwright-core';
+import { setTimeout as sleep } from 'node:timers/promises';
+import type { Browser, Page, Request } from 'playwright-core';
 import type { Person } from '../../apps/api/test/support/client';
 import { createTexts } from './texts';
 
@@ -90,6 +91,10 @@ export async function openPhone(browser: Browser, url: string, options: PhoneOpt
       }),
     ),
   );
+  const underWay = new Set<Request>();
+  page.on('request', (request) => underWay.add(request));
+  page.on('requestfinished', (request) => underWay.delete(request));
+  page.on('requestfailed', (request) => underWay.delete(request));
   if (options.noSocket) {
     await page.routeWebSocket(/socket\.io/, (socket) => socket.close());
     await page.clock.install();
@@ -130,7 +135,11 @@ export async function openPhone(browser: Browser, url: string, options: PhoneOpt
     },
     /** Resolves once a pushed message would reach the app. */
     listening,
-    nextPoll: () => page.clock.fastForward(30_000),
+    async nextPoll() {
+      // The jump would time out a call that is under way.
+      while (underWay.size > 0) await sleep(20);
+      await page.clock.fastForward(30_000);
+    },
     setOffline: (offline: boolean) => context.setOffline(offline),
     /** Resolves once a reload would work with no network. */
     keptForOffline: () => expectWorker(page),
