@@ -124,6 +124,28 @@ test('if he accepts while she is choosing another, no second vehicle is booked',
   expect(await upcoming(farmer)).toMatchObject([{ id: request.id }]);
 });
 
+test('if he accepts while her second choice waits to be sent, she is told that he is coming', async () => {
+  const { district, farmer, truck, request, open } = await askOnlyTruck('is silent');
+  await district.driver('Second driver', 'truck');
+  const phone = await open();
+  await phone.tap('Choose another driver');
+  await bookButton(phone, 'Second driver').waitFor();
+  await loseNetwork(phone);
+  await askDirectly(phone, 'Second driver');
+  await seeStatus(phone, 'Pending');
+  await truck.post(`/bookings/${request.id}/offers`, { kind: 'preset' });
+
+  await phone.setOffline(false);
+  await phone.see('A driver has accepted your earlier request');
+  await auditScreen(phone, 'hire-taken-queued');
+  await phone.tap(phone.t('offline.reopen'));
+  await phone.page.getByRole('heading', { name: 'Fixed hire' }).waitFor();
+  expect(await phone.button(/^(Send|See) /).count()).toBe(0);
+  await phone.tap('Track this booking');
+  await seeStatus(phone, 'Confirmed');
+  expect(await upcoming(farmer)).toMatchObject([{ id: request.id }]);
+});
+
 test('a queued "Send to all" that finds nobody says so, and not that drivers were asked', async () => {
   const { district, open } = await askOnlyTruck('declines');
   const tempo = await district.driver('Tempo driver');

@@ -6,7 +6,7 @@ import type { BookingView } from '../../offline/views';
 import { CallButton } from '../booking/CallButton';
 import { CancelButton } from '../booking/CancelButton';
 import { contactName } from '../booking/contact-name';
-import { Banner, Card, EmptyState, Fact } from '../ui';
+import { Banner, Card, DetailRow, EmptyState, Fact } from '../ui';
 import { Countdown } from './Countdown';
 import { DriverSummary } from './DriverSummary';
 import { liveOffers } from './offer-status';
@@ -55,6 +55,9 @@ function DirectAnswer({ booking, direct, state }: DirectProps): ReactElement {
           <DriverSummary driver={driver} vehicle={vehicle} amount={amount} />
           <Countdown until={answerBy} />
         </>
+      )}
+      {state === 'countered' && (
+        <DetailRow label={t('booking.amount.asked')} value={format.rupees(amount)} />
       )}
       <CallButton contact={driver} />
       {hanging && <CancelButton booking={booking} />}

@@ -65,6 +65,13 @@ export function FixedRequestScreen({
     ? t('customer.request.seePrice', { name: driver.name })
     : t('customer.request.send');
 
+  if (replaced.taken) {
+    return (
+      <Screen title={t('common.hireType.fixed')}>
+        <ReplacedNotice replaced={replaced} />
+      </Screen>
+    );
+  }
   return (
     <DraftForm
       name={fixedDraftName(route.params?.replaces)}
@@ -96,7 +103,7 @@ export function FixedRequestScreen({
         <VehicleSection replaced={replaced} />
         <ReplacedNotice replaced={replaced} />
         {/* At the end and not in a footer, so that nobody sends without passing the vehicle type. */}
-        {!replaced.taken && !deletionRequestedAt && (
+        {!deletionRequestedAt && (
           <>
             <SubmitButton icon={driver ? 'tag' : 'send'} label={mainLabel} />
             <OtherWay

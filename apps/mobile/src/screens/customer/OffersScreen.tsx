@@ -13,6 +13,7 @@ import { liveOffers } from '../../components/offers/offer-status';
 import { OfferLists } from '../../components/offers/OfferLists';
 import { directStateAt, isLeftHanging } from '../../components/offers/request-state';
 import { RequestProgress } from '../../components/offers/RequestProgress';
+import { EarlierRequestTaken } from '../../components/request/EarlierRequestTaken';
 import { Button, Icon, Row, Screen, Text } from '../../components/ui';
 import { useBooking } from '../../hooks/useBooking';
 import { useServerNow } from '../../hooks/useServerNow';
@@ -69,6 +70,7 @@ export function OffersScreen({ route, navigation }: ScreenProps<'Offers'>): Reac
       onRefresh={query.refresh}
       footer={confirmation}
     >
+      <EarlierRequestTaken refusedId={bookingId} />
       <BookingState id={bookingId} query={query}>
         {(booking) => <Offers booking={booking} />}
       </BookingState>
