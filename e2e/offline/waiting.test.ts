@@ -7,6 +7,7 @@ import {
   restartWithClockOff,
   savedOnPhone,
 } from '../steps/offline';
+import { addOwnVehicle } from '../steps/owner';
 import {
   advance,
   appForFile,
@@ -122,6 +123,24 @@ describe.each(READERS)('in $language at $textScale', (reader) => {
       .poll(async () => (await farmer.get('/bookings')).items)
       .toMatchObject([{ pickupAt: daysFromNow(server, 1) }]);
   });
+});
+
+test('a vehicle added and deleted with no network is never sent', async () => {
+  const owner = await server.signIn({ roles: ['owner'] });
+  const phone = await openPhone({ as: owner, role: 'owner', path: 'vehicles' });
+  await savedOnPhone(phone, '["vehicles"]');
+  await loseNetwork(phone);
+  await addOwnVehicle(phone, 'MH 15 QQ 4321');
+  await phone.see('1 waiting to send');
+  await phone.tap(phone.t('owner.vehicle.delete'));
+  await phone.tap(phone.t('common.delete'));
+  await phone.see(phone.t('offline.calledOff'));
+  await phone.button('Add a vehicle').waitFor();
+  await phone.gone('1 waiting to send');
+
+  await phone.setOffline(false);
+  await phone.byId('offline-banner').waitFor({ state: 'detached' });
+  expect((await owner.get('/vehicles')).items).toEqual([]);
 });
 
 test('a stage tapped on a slow clock keeps its time when the clock is corrected', async () => {
