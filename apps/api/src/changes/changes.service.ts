@@ -12,13 +12,11 @@ export async function changesTo(
 ): Promise<Changes> {
   const changed: Changes['changed'] = [];
   for (const [index, read] of reads.entries()) {
-    const start = read.indexOf('/');
-    const reply = await api.inject({
-      url: read.slice(start),
-      headers: { authorization, 'if-none-match': `W/"${read.slice(0, start)}"` },
-    });
-    const { statusCode: status, headers } = reply;
-    if (status !== 304) changed.push({ index, status, etag: headers.etag, body: reply.json() });
+    const tag = read.slice(0, read.indexOf('/'));
+    const reply = await api.inject({ url: read.slice(tag.length), headers: { authorization } });
+    const { etag } = reply.headers;
+    if (tag && etag?.startsWith(`W/"${tag}`)) continue;
+    changed.push({ index, status: reply.statusCode, etag, body: reply.json() });
   }
   return { changed };
 }

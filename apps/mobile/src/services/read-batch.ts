@@ -20,7 +20,8 @@ interface Read {
 }
 
 function nameOf({ call, known }: Read): string {
-  const tag = /"([\w-]+)"/.exec(known?.etag ?? '')?.[1] ?? '';
+  // Half of a tag tells two replies apart well enough, and every poll pays for its length.
+  const tag = /"([\w-]{8})/.exec(known?.etag ?? '')?.[1] ?? '';
   return tag + axios.getUri({ url: call.path, params: call.query });
 }
 

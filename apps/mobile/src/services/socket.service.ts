@@ -19,7 +19,7 @@ export function openSocket(token: string, listen: (socket: ApiSocket) => void): 
     auth: { token },
     // Where WebSockets are blocked, our own 30-second polls cost less than long polling.
     transports: ['websocket'],
-    reconnectionDelayMax: 5 * MINUTE_MS,
+    reconnectionDelayMax: 10 * MINUTE_MS,
     forceNew: true,
   });
   let retry: ReturnType<typeof setTimeout> | undefined;

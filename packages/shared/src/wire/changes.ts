@@ -8,7 +8,9 @@ const read = z
   .string()
   .max(1000)
   .regex(new RegExp(`^[\\w-]*/(${NOUNS})(/[\\w-]+)*(\\?[!-~]*)?$`), 'Not a read that can be polled')
-  .describe("What the last reply's ETag held between its quotes, if any, then the path and query");
+  .describe(
+    "The start of what the last reply's ETag held in quotes, if any, then the path and query",
+  );
 
 export const changesQuery = z.object({
   read: z.preprocess((given) => [given].flat(), z.array(read).max(LIMITS.readsPerPoll)),
