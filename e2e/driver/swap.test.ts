@@ -79,3 +79,14 @@ it('a driver whose hire is handed over is told so, and has nothing to press', as
   await phone.see('The job then passed to another driver.');
   expect(await phone.button(/Release booking|Mark picked up/).count()).toBe(0);
 });
+
+it('a delivery form gives way when the load passes to another driver', async () => {
+  const { owner, driver, aboard } = await tripUnderWay();
+  await driver.post(`/bookings/${aboard.id}/stage`, { stage: 'arrived' });
+  const phone = await openPhone({ as: driver, path: `jobs/${aboard.id}/complete` });
+  await phone.field('Final amount').waitFor();
+  await phone.listening;
+  await swapDriver(owner, await server.signIn({ roles: ['driver'] }));
+  await phone.see('This work is not with you now.');
+  expect(await phone.button('Complete delivery').count()).toBe(0);
+});

@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { button } from '../steps/driver';
+import { button, pickUp } from '../steps/driver';
 import { hiredCrew } from '../steps/owner';
 import {
   advance,
@@ -121,4 +121,27 @@ test('a trip that has carried a load cannot be cancelled, and changes only its s
   await phone.tap(/^Change the space/);
   await phone.see('its route, time and rate are fixed');
   expect(await phone.page.getByRole('textbox').count()).toBe(1);
+});
+
+test('with no network, a cancelled trip offers no pickup, and a pickup ends Cancel trip', async () => {
+  async function openedOffline() {
+    const { driver: owner, trip } = await confirmedLoad(server);
+    const phone = await openPhone({ as: owner, role: 'owner', path: `trips/${trip.id}` });
+    await phone.button('Cancel trip').waitFor();
+    await phone.setOffline(true);
+    return phone;
+  }
+  const cancelling = await openedOffline();
+  await cancelling.tap('Cancel trip');
+  await button(cancelling.page.getByRole('dialog'), 'Cancel trip').click();
+  await cancelling.tap('Open run sheet');
+  await cancelling.byId('load').waitFor();
+  expect(await cancelling.button(/^(Mark picked up|Release)$/).count()).toBe(0);
+
+  const loading = await openedOffline();
+  await loading.tap('Open run sheet');
+  await pickUp(loading.page);
+  await loading.see('Not sent yet: Picked up');
+  await loading.tap('Back');
+  await loading.see('A load has been picked up, so the trip cannot be cancelled.');
 });

@@ -1,6 +1,6 @@
 import { nextStage, STAGES, type Stage } from '@rural-cargo/shared';
 import type { Place, TripStageChange } from '@rural-cargo/shared/wire';
-import type { BookingView } from '../../offline/views';
+import type { BookingView, TripView } from '../../offline/views';
 
 type Load = Pick<BookingView, 'id' | 'expectedStatus' | 'drop'>;
 
@@ -12,6 +12,17 @@ export interface JointStep<Each extends Load> {
 
 function awaiting<Each extends Load>(loads: Each[], stage: Stage): Each[] {
   return loads.filter(({ expectedStatus }) => nextStage(expectedStatus) === stage);
+}
+
+/** A trip's cancellation that waits to be sent will release its loads, so none can be picked up. */
+export function loadsOn<Each extends Load>(
+  trip: Pick<TripView, 'expectedStatus'>,
+  loads: Each[],
+): Each[] {
+  if (trip.expectedStatus !== 'cancelled') return loads;
+  return loads.map((load) =>
+    load.expectedStatus === 'confirmed' ? { ...load, expectedStatus: 'cancelled' } : load,
+  );
 }
 
 /** One that is at its drop, or else the first along the route among those furthest behind. */

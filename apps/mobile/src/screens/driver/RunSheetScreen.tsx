@@ -6,7 +6,7 @@ import { CloseTripButton } from '../../components/driver/CloseTripButton';
 import { JointStepButton } from '../../components/driver/JointStepButton';
 import { LoadCard } from '../../components/driver/LoadCard';
 import { PositionStatus } from '../../components/driver/PositionStatus';
-import { allDelivered, jointStep, nextLoad } from '../../components/driver/run-order';
+import { allDelivered, jointStep, loadsOn, nextLoad } from '../../components/driver/run-order';
 import { WorkState } from '../../components/driver/WorkState';
 import { PendingNotice } from '../../components/offline/PendingNotice';
 import { OfferingSummary } from '../../components/trips/OfferingSummary';
@@ -29,7 +29,7 @@ export function RunSheetScreen({ route }: ScreenProps<'RunSheet'>): ReactElement
   const userId = useUser().id;
   const now = useServerNow();
 
-  const bookings = query.data?.bookings ?? [];
+  const bookings = query.data ? loadsOn(query.data.trip, query.data.bookings) : [];
   const loads = bookings.filter(({ status }) => status !== 'cancelled');
   const cancelled = bookings.filter(({ status }) => status === 'cancelled');
   const driven = loads.filter(({ driverId }) => driverId === userId);
