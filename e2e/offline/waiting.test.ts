@@ -132,6 +132,7 @@ test('a vehicle added and deleted with no network is never sent', async () => {
   await loseNetwork(phone);
   await addOwnVehicle(phone, 'MH 15 QQ 4321');
   await phone.see('1 waiting to send');
+  await phone.byId('vehicle-card').click();
   await phone.tap(phone.t('owner.vehicle.delete'));
   await phone.tap(phone.t('common.delete'));
   await phone.see(phone.t('offline.calledOff'));
