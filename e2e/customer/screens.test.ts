@@ -7,6 +7,7 @@ import {
   startingWith,
   startJourney,
 } from '../steps/customer';
+import { chooseType } from '../steps/hire';
 import {
   advance,
   appForFile,
@@ -95,6 +96,7 @@ test.each(READERS)('the screens of fixed hire read well in $language', async (re
   await addOnions(phone, '8');
   await phone.byId('reach').waitFor();
   await audit('request');
+  await chooseType(phone, 'tempo');
   await phone.tap(t('customer.request.chooseMyself'));
   await phone.byId('nearby-vehicle').first().waitFor();
   await audit('nearby');

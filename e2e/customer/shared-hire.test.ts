@@ -8,7 +8,7 @@ import {
   startingWith,
   startJourney,
 } from '../steps/customer';
-import { atItemEntry, submitBooking } from '../steps/shared-hire';
+import { atItemEntry, cardOf, submitBooking, tripOnSale } from '../steps/shared-hire';
 import { appForFile, bookShared } from '../support';
 
 const app = await appForFile();
@@ -74,7 +74,8 @@ test('a load booked offline from the last search is pending, and its refusal reo
 test('markup stays text, and a released load goes back to the search with its rows', async () => {
   const markup = '<b id="x">A&B</b> {{name}} $t(common.home)';
   const name = markup.slice(0, 26);
-  const { phone, driver, openTrip, bookings } = await atItemEntry(app, { driverName: markup });
+  const other = await tripOnSale(app);
+  const { phone, driver, bookings } = await atItemEntry(app, { driverName: markup });
   await itemBox(phone, 'name').fill(name);
   await itemBox(phone, 'quantity').fill('2');
   await phone.field(/^Note/).fill(markup);
@@ -87,7 +88,7 @@ test('markup stays text, and a released load goes back to the search with its ro
   await driver.post(`/bookings/${booking.id}/release`, { reason: 'breakdown' });
   await phone.see('The vehicle broke down');
   await phone.tap('Find another vehicle');
-  await openTrip();
+  await cardOf(phone, other.trip).click();
   await expect.poll(() => itemBox(phone, 'name').inputValue()).toBe(name);
 });
 

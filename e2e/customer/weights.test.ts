@@ -1,9 +1,17 @@
 import { expect, test } from 'vitest';
-import { addOnions, itemBox, openHire, startingWith, startJourney } from '../steps/customer';
+import {
+  addOnions,
+  itemBox,
+  openHire,
+  pickTime,
+  startingWith,
+  startJourney,
+} from '../steps/customer';
 import { atItemEntry, restartWith, searchFor, submitBooking } from '../steps/shared-hire';
 import { appForFile, auditScreen, LASALGAON, NASHIK, READERS, type Phone } from '../support';
 
 const app = await appForFile();
+const { server, openPhone } = app;
 
 const seeTotal = (phone: Phone, total: string) =>
   phone.byId('load-total').getByText(total, { exact: true }).waitFor();
@@ -81,6 +89,30 @@ test('the load just searched for opens, and the one left half-written is on offe
   await phone.tap('Use the load you began earlier, Onion · 270 kg');
   await submitBooking(phone);
   expect(await bookings()).toMatchObject([{ weightKg: 270 }]);
+});
+
+test('a fixed hire takes the weight searched for, offers the draft, and asks about an unlikely bag', async () => {
+  const farmer = await server.signIn();
+  const phone = await openPhone({ as: farmer });
+  await startJourney(phone, 'fixed');
+  await addOnions(phone, '6');
+  await phone.tap('Back');
+
+  await startJourney(phone, 'shared', ['Baramati', 'Pune']);
+  await searchFor(phone, '2000');
+  await phone.tap('Try Fixed hire');
+  await phone.tap(phone.t('offline.replace'));
+  await seeTotal(phone, '2,000 kg');
+  await phone.button('Use the load you began earlier, Onion · 300 kg').waitFor();
+
+  await addOnions(phone, '900');
+  await seeTotal(phone, '45,000 kg');
+  await phone.see('No vehicle carries more than 40,000 kg.');
+  await itemBox(phone, 'quantity').fill('2');
+  await itemBox(phone, 'each').fill('900');
+  await pickTime(phone);
+  await phone.tap(phone.t('customer.request.chooseMyself'));
+  await phone.see('Onion: 2 bags of 900 kg each, 1,800 kg in all.');
 });
 
 test("the first release's draft and last booking open with their true weights", async () => {

@@ -9,6 +9,7 @@ import { useServerNow } from '../../hooks/useServerNow';
 import { useLastSearch } from '../../hooks/useTripSearch';
 import type { TripSearch } from '../../offline/cache/queries';
 import { optionalNumberRule } from '../form';
+import { areTwoPlaces } from '../request/two-places';
 
 /** Each change is a call on a slow network, so a weight is searched for once the typing pauses. */
 export const TYPING_PAUSE_MS = 500;
@@ -46,10 +47,6 @@ function readWeight(typed: string): { kg?: number; error?: string } {
   }
 }
 
-export function isSamePlace(pickup: Place | null, drop: Place | null): boolean {
-  return !!pickup && !!drop && distanceKm(pickup, drop) === 0;
-}
-
 function fieldsOf(search: Partial<TripSearch> | null): Fields {
   const { pickup = null, drop = null, date = '', weightKg } = search ?? {};
   return { pickup, drop, date, weight: weightKg === undefined ? '' : String(weightKg) };
@@ -69,7 +66,7 @@ export function useSearchForm(given: Partial<TripSearch> | undefined): SearchFor
   const date = fields.date > today ? fields.date : today;
   const { kg: weightKg, error: weightError } = readWeight(pausedWeight);
   const samePoint = !!pickup && !!drop && distanceKm(pickup, drop) === 0;
-  const samePlace = samePoint && pickup.label === drop.label;
+  const samePlace = samePoint && !areTwoPlaces(pickup, drop);
   return {
     ...fields,
     date,
