@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { indiaDate } from '@rural-cargo/shared';
+import { indiaDate, toKg } from '@rural-cargo/shared';
 import type { Booking } from '@rural-cargo/shared/wire';
 import { replaceDraft } from '../components/form';
-import { rowsOf } from '../components/items/item-rows';
+import { rowsOf, typedGrams } from '../components/items/item-rows';
 import { SHARED_LOAD_DRAFT, type LoadForm } from '../components/items/load-form';
 import { FIXED_REQUEST_DRAFT, fixedFormOf } from '../components/request/fixed-form';
 
@@ -22,8 +22,9 @@ export function useBookAgain(): BookAgain {
   };
 
   const openShared = async (booking: Booking): Promise<void> => {
-    const { pickup, drop, weightKg, items, note, pickupAt } = booking;
+    const { pickup, drop, items, note, pickupAt } = booking;
     const values: LoadForm = { items: rowsOf(items), note };
+    const weightKg = toKg(typedGrams(values.items));
     const date = indiaDate(Date.parse(pickupAt));
     if (await replaceDraft({ name: SHARED_LOAD_DRAFT, values, copied: true }))
       navigation.navigate('SharedSearch', { pickup, drop, weightKg, date });

@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
+import { totalGrams } from '@rural-cargo/shared';
 import type { Booking } from '@rural-cargo/shared/wire';
 import { replaceDraft } from '../components/form';
+import { typedGrams } from '../components/items/item-rows';
 import { wireItems } from '../components/items/load-form';
 import { fixedDraftName, fixedFormOf } from '../components/request/fixed-form';
 import { hasPassed } from '../components/request/pickup-time';
@@ -23,8 +25,10 @@ export function useChangeRequest(booking: Booking): ChangeRequest {
   };
 
   const chooseDriver = (): void => {
-    if (hasPassed(pickupAt, serverNow())) return void edit();
     const values = fixedFormOf(booking);
+    const weightIsWrong = typedGrams(values.items) !== totalGrams(items);
+    // What cannot be sent as it stands is put right in the form first.
+    if (hasPassed(pickupAt, serverNow()) || weightIsWrong) return void edit();
     const { vehicleType } = values;
     navigation.navigate('NearbyVehicles', {
       request: { pickup, drop, pickupAt, vehicleType, items: wireItems(items), note, replaces },
