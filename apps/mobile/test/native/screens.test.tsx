@@ -4,7 +4,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { renderApp, see, seeded, tap, visit } from './support/render-app';
 
-const { farmer, driver, tripId, loadId, requestId, search } = seeded;
+const { farmer, marathiFarmer, driver, tripId, loadId, requestId, search } = seeded;
 
 test('a new person signs in and reaches the customer home', async () => {
   await renderApp();
@@ -75,7 +75,7 @@ test("an owner's screens show their records", async () => {
 });
 
 test('the drawer, settings and the inbox work in Marathi', async () => {
-  await renderApp({ session: farmer, role: 'customer', language: 'mr' });
+  await renderApp({ session: marathiFarmer, role: 'customer' });
   await tap('मेनू');
   // The drawer is unhidden on the UI thread, which Jest does not see.
   await fireEvent.press(await screen.findByLabelText('सेटिंग', { includeHiddenElements: true }));

@@ -1,6 +1,6 @@
 import { afterEach, expect, jest } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import type { Language, Role } from '@rural-cargo/shared';
+import type { Role } from '@rural-cargo/shared';
 import type { Session } from '@rural-cargo/shared/wire';
 import { act, cleanup, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { App } from '../../../src/App';
@@ -32,12 +32,10 @@ afterEach(async () => {
 });
 
 /** Starts the whole app, as a phone on which `session` is signed in. */
-export async function renderApp(
-  options: { session?: Session; role?: Role; language?: Language } = {},
-) {
-  const { session, role = null, language = 'en' } = options;
+export async function renderApp(options: { session?: Session; role?: Role } = {}) {
+  const { session, role = null } = options;
   await writeSecret(session ? JSON.stringify(session) : null);
-  useSettings.setState({ role, language });
+  useSettings.setState({ role, language: 'en' });
   await render(<App />);
   await screen.findAllByRole('heading');
 }

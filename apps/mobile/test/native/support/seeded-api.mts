@@ -26,6 +26,13 @@ await driver.post('/schedules', {
   ratePerKg: 3,
 });
 
+const marathiFarmer = await server.signIn({ language: 'mr' });
+const southward = await make.publishTrip(server, await make.carrier(server), {
+  origin: make.PUNE,
+  departAt: make.daysFromNow(server, 9),
+});
+await make.bookShared(marathiFarmer, southward);
+
 const sessionOf = async (person: Person) => ({
   token: person.token,
   user: await person.get('/me'),
@@ -35,6 +42,7 @@ process.send?.(
   JSON.stringify({
     url: server.url,
     farmer: await sessionOf(farmer),
+    marathiFarmer: await sessionOf(marathiFarmer),
     driver: await sessionOf(driver),
     tripId: trip.id,
     loadId: load.id,
