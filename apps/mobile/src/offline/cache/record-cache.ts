@@ -103,8 +103,7 @@ export class RecordCache {
     this.refresh(['bookings', { as: 'owner' }], ['ownerDay']);
     if (driverId === this.userId) this.refresh(['driver'], ['requests']);
     if (!tripId && customerId !== this.userId) this.refresh(['requests'], ['sentOffers']);
-    if (tripId)
-      this.refresh(['search'], ['tripCheck', tripId], ['trip', tripId], ['runSheet', tripId]);
+    if (tripId) this.refresh(['search'], ['trip', tripId], ['runSheet', tripId]);
     if (tripId && !this.client.getQueryData(['trip', tripId])) this.refresh(['trips']);
   }
 
