@@ -72,7 +72,7 @@ test('a booking is not confirmed for a time that she has not seen', async () => 
   const departAt = daysFromNow(server, 1, '15:00');
   await addOnions(phone, '2');
   await WAYS.live(entry, () => changeTrip(entry, { departAt }));
-  await phone.see(/It was Tomorrow, 6:0\d am, and is now Tomorrow, 3:0\d pm\./);
+  await phone.see(/It was Tomorrow, 5:\d\d am, and is now Tomorrow, 3:0\d pm\./);
   expect(await bookings()).toEqual([]);
   await submitBooking(phone);
 });

@@ -26,6 +26,8 @@ test('20 bags of 45 kg are booked as 900 kg, and an unused row is ignored', asyn
   const { phone, trip, bookings } = await atItemEntry(app);
   await addOnions(phone, '20');
   await itemBox(phone, 'each').click();
+  // The usual weight is selected a tick after the tap, so that her first key replaces it.
+  await expect.poll(() => phone.page.evaluate(() => String(getSelection()))).toBe('50');
   await phone.page.keyboard.type('45');
   await seeTotal(phone, '900 kg');
   expect(await itemBox(phone, 'weight').inputValue()).toBe('900');

@@ -1,4 +1,4 @@
-import { carrier, publishTrip, type appForFile, type Phone } from '../support';
+import { carrier, daysFromNow, publishTrip, type appForFile, type Phone } from '../support';
 import type { PhoneOptions } from '../support/phone';
 import { seeStatus, startJourney } from './customer';
 
@@ -11,11 +11,16 @@ interface Options extends Pick<PhoneOptions, 'language' | 'textScale'> {
 
 let lastRate = 1;
 
-/** The tests of a file share a road, so each trip is told from the rest by its rate. */
+/**
+ * The tests of a file share a road, so each trip is told from the rest by its rate. It also leaves
+ * before them, because a long list draws only its first cards.
+ */
 export async function tripOnSale({ server }: App, options: Options = {}) {
   const { capacityKg = 5000, driverName: name = 'Test driver' } = options;
   const driver = await carrier(server, { vehicle: { capacityKg }, profile: { name } });
-  const trip = await publishTrip(server, driver, { capacityKg, ratePerKg: ++lastRate });
+  const ratePerKg = ++lastRate;
+  const departAt = daysFromNow(server, 1, `05:${60 - ratePerKg}`);
+  const trip = await publishTrip(server, driver, { capacityKg, ratePerKg, departAt });
   return { driver, trip };
 }
 
