@@ -4,4 +4,6 @@ export const HEADERS = {
   waitedMs: 'waited-ms',
   /** Epoch milliseconds, on every reply. A reply without it is not ours, whatever its status. */
   serverTime: 'server-time',
+  /** On a read that `GET /changes` repeats. */
+  polled: 'polled',
 } as const;

@@ -1,3 +1,4 @@
+import { HEADERS } from '@rural-cargo/shared';
 import type { Changes } from '@rural-cargo/shared/wire';
 import type { Api } from '../platform/http/api';
 

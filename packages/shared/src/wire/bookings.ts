@@ -134,7 +134,9 @@ export const bookingSchema = z.object({
     .object({ by: z.enum([...ROLES, 'operator']), reason: z.enum(END_REASONS).nullable() })
     .nullable(),
   events: z.array(stageEventSchema),
-  position: positionSchema.nullable(),
+  position: positionSchema
+    .nullable()
+    .describe("Null in run sheets, an owner's day and polled lists"),
   invoices: z.array(invoiceSchema),
   offers: z.array(offerSchema).describe('Those that the reader may see, cheapest first'),
   request: fixedRequestSchema.nullable().describe('Null for shared hire'),
