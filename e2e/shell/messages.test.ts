@@ -37,7 +37,9 @@ async function crew() {
 
 /** As the operator's command does it: from a process that no phone is connected to. */
 const activate = ({ id }: Person) =>
-  transact({ ...server.ctx, realtime: new Server() }, (tx) => activatePlan(tx, id, server.ctx.config.PLANS[0]!.id));
+  transact({ ...server.ctx, realtime: new Server() }, (tx) =>
+    activatePlan(tx, id, server.ctx.config.PLANS[0]!.id),
+  );
 
 async function expectOpened(phone: Phone, path: string, home: string) {
   await expect.poll(() => phone.page.url()).toBe(`${server.url}/app/${path}`);

@@ -24,7 +24,7 @@ test("with no socket, a farmer's home, bell and inbox are at most a poll old", a
 test.each([
   { role: 'driver', path: 'jobs' },
   { role: 'owner', path: 'trips' },
-] as const)("with no socket, the list at $path is at most a poll old", async (screen) => {
+] as const)('with no socket, the list at $path is at most a poll old', async (screen) => {
   const owner = await carrier(server);
   const trip = await publishTrip(server, owner);
   const phone = await openPhone({ as: owner, noSocket: true, ...screen });

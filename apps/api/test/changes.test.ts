@@ -2,7 +2,7 @@ import { LIMITS, MINUTE_MS } from '@rural-cargo/shared';
 import { expect, test } from 'vitest';
 import { outcomeOf, type Client } from './support/client';
 import { serverForFile } from './support/file-server';
-import { confirmedLoad } from './support/fixtures';
+import { confirmedLoad, OZAR } from './support/fixtures';
 
 const server = await serverForFile();
 
@@ -24,6 +24,22 @@ test('only the replies that have changed are sent, each as its own route gives i
   expect(await changes(farmer, ...reads)).toEqual({
     changed: [{ index: 1, status: 200, etag, body }],
   });
+});
+
+test("a vehicle's movement changes its booking's poll, and no list", async () => {
+  const { farmer, driver, trip, booking } = await confirmedLoad(server);
+  const hers = [
+    await tagged(farmer, '/bookings'),
+    await tagged(farmer, `/bookings/${booking.id}/poll?version=${booking.version}`),
+  ];
+  const his = [
+    await tagged(driver, `/trips/${trip.id}/run-sheet`),
+    await tagged(driver, '/bookings'),
+  ];
+  await driver.post('/me/position', OZAR);
+  expect((await changes(farmer, ...hers)).changed).toMatchObject([{ index: 1 }]);
+  expect((await changes(driver, ...his)).changed).toEqual([]);
+  expect((await farmer.get('/bookings')).items[0].position).toMatchObject({ lat: OZAR.lat });
 });
 
 test("another person's record gives nothing", async () => {

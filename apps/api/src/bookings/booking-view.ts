@@ -45,16 +45,21 @@ export function toPosition({ lat, lng, near, at }: PositionRow): Position {
   return { lat, lng, near, at: at.toISOString() };
 }
 
-/** Whole bookings, so that any screen needs one call, in a fixed number of queries. */
+/**
+ * Whole bookings, so that any screen needs one call, in a fixed number of queries. With positions,
+ * a list changes whenever a vehicle moves, and a poll would have to send all of it again.
+ */
 export async function presentBookings(
   ctx: Context,
   stored: BookingRow[],
   readerId: string,
+  { withPositions = false } = {},
 ): Promise<Booking[]> {
   if (stored.length === 0) return [];
   const rows = stored.map((row) => asSeenBy(readerId, row));
   const ownIds = rows.filter((row) => isParty(row, readerId)).map(({ id }) => id);
   const requests = rows.filter(({ hireType }) => hireType === 'fixed');
+  const tracked = withPositions ? rows.filter(({ status }) => isLive(status)) : [];
   const [offerRows, eventRows, invoices, positions, requestView] = await Promise.all([
     offersOn(
       ctx,
@@ -62,7 +67,7 @@ export async function presentBookings(
     ),
     selectStageEvents(ctx.db, ownIds),
     invoicesOf(ctx, ownIds),
-    positionsOf(ctx, present(rows.map((row) => (isLive(row.status) ? row.driverId : null)))),
+    positionsOf(ctx, present(tracked.map(({ driverId }) => driverId))),
     loadRequestView(ctx, requests, readerId),
   ]);
   const asked = requests.map((row) => ({
@@ -121,17 +126,18 @@ export async function presentBooking(
   row: BookingRow,
   readerId: string,
 ): Promise<Booking> {
-  return found((await presentBookings(ctx, [row], readerId))[0]);
+  return found((await presentBookings(ctx, [row], readerId, { withPositions: true }))[0]);
 }
 
 export async function listBookings(
   ctx: Context,
   userId: string,
   query: BookingListQuery,
+  withPositions: boolean,
 ): Promise<BookingPage> {
   const { items, nextCursor } = await bookingsOf(ctx, userId, query);
   if (items.length > 0 || query.cursor) {
-    return { items: await presentBookings(ctx, items, userId), nextCursor };
+    return { items: await presentBookings(ctx, items, userId, { withPositions }), nextCursor };
   }
   const unfiltered = await bookingsOf(ctx, userId, { as: query.as });
   return { items: [], nextCursor, neverBooked: unfiltered.items.length === 0 };

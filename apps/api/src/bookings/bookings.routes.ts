@@ -1,3 +1,4 @@
+import { HEADERS } from '@rural-cargo/shared';
 import {
   bookingListQuery,
   bookingPageSchema,
@@ -30,7 +31,7 @@ export const bookingsFeature: Feature = {
           response: { 200: bookingPageSchema },
         },
       },
-      ({ userId, query }) => listBookings(ctx, userId, query),
+      ({ userId, query, headers }) => listBookings(ctx, userId, query, !headers[HEADERS.polled]),
     );
 
     api.get(

@@ -12,9 +12,10 @@ export async function changesTo(
   reads: string[],
 ): Promise<Changes> {
   const changed: Changes['changed'] = [];
+  const headers = { authorization, [HEADERS.polled]: 'true' };
   for (const [index, read] of reads.entries()) {
     const tag = read.slice(0, read.indexOf('/'));
-    const reply = await api.inject({ url: read.slice(tag.length), headers: { authorization } });
+    const reply = await api.inject({ url: read.slice(tag.length), headers });
     const { etag } = reply.headers;
     if (tag && etag?.startsWith(`W/"${tag}`)) continue;
     changed.push({ index, status: reply.statusCode, etag, body: reply.json() });
