@@ -125,6 +125,22 @@ test('a breakdown pauses the trip until its owner resumes it', async () => {
   expect([await onSale(), await pausedBy(first)]).toEqual([[first.id], undefined]);
 });
 
+test("a trip's other loads read as broken down until it resumes or they move on", async () => {
+  const { farmer, driver, first } = await twoTrips();
+  const load = () => bookShared(farmer, first);
+  const [released, moved, waiting] = [await load(), await load(), await load()];
+  const marks = async () => [
+    (await reread(farmer, moved)).brokenDown,
+    (await reread(farmer, waiting)).brokenDown,
+  ];
+  await driver.post(`/bookings/${released.id}/release`, { reason: 'breakdown' });
+  expect(await marks()).toEqual([true, true]);
+  await advance(driver, moved, 'picked_up');
+  expect(await marks()).toEqual([undefined, true]);
+  await driver.post(`/trips/${first.id}/resume`);
+  expect(await marks()).toEqual([undefined, undefined]);
+});
+
 test("a hire blocks the trips in its hours, and its breakdown pauses that vehicle's", async () => {
   const { driver, first, other, hire, pausedBy } = await twoTrips();
   const job = await hire(driver, { vehicleId: driver.vehicle.id });

@@ -108,6 +108,7 @@ export async function presentBookings(
       finalAmount: row.finalPaise === null ? null : toRupees(row.finalPaise),
       rating: row.rating,
       cancellation: row.cancellation,
+      brokenDown: row.brokenDown || undefined,
       events: toEvents(eventsByBooking.get(id)),
       // A fix from before the booking belongs to someone else's job.
       position: position && position.at >= row.createdAt ? toPosition(position) : null,

@@ -164,6 +164,10 @@ export function openRequests(ctx: Context, filter: RequestFilter): Promise<Booki
   return bookings.selectOpenRequests(ctx.db, filter, expiryCutoff(ctx));
 }
 
+export function openDirectRequests(ctx: Context): Promise<BookingRow[]> {
+  return bookings.selectDirectRequests(ctx.db, expiryCutoff(ctx));
+}
+
 export function directRequestsSince(
   ctx: Context,
   customerId: string,

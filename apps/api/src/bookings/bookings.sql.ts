@@ -39,6 +39,8 @@ interface BookingsTable {
   finalPaise: number | null;
   rating: number | null;
   cancellation: ColumnType<Booking['cancellation'], never, string>;
+  /** Another load of its trip was released for a breakdown. */
+  brokenDown: Generated<boolean>;
   vehicleType: VehicleType | null;
   /** What else the customer would take. */
   otherVehicleTypes: Generated<VehicleType[]>;
@@ -64,6 +66,7 @@ export type NewBookingRow = Insertable<BookingsTable>;
 export type BookingUpdate = Updateable<BookingsTable>;
 
 const REQUESTED = sql<boolean>`status = 'requested'`;
+const DIRECT = sql<boolean>`direct_driver_id is not null and broadcast_at is null`;
 const LIVE = sql<boolean>`(not ended and status <> 'requested')`;
 
 /** A request whose pickup time is at or before `cutoff` has expired, whatever its row says. */
@@ -163,6 +166,16 @@ export function selectOpenRequests(
   return open.where(sql<boolean>`${pickup} <@ ${boxAround(filter.around, filter.km)}`).execute();
 }
 
+export function selectDirectRequests(db: Db, cutoff: Date): Promise<BookingRow[]> {
+  return db
+    .selectFrom('bookings')
+    .selectAll()
+    .where(REQUESTED)
+    .where(isUpcoming(cutoff))
+    .where(DIRECT)
+    .execute();
+}
+
 export function selectOverdueRequests(db: Db, cutoff: Date): Promise<{ id: string }[]> {
   return db
     .selectFrom('bookings')
@@ -177,9 +190,8 @@ export function selectUnannouncedWaits(db: Db, sentBy: Date): Promise<{ id: stri
     .selectFrom('bookings')
     .select('id')
     .where(REQUESTED)
-    .where(
-      sql<boolean>`direct_driver_id is not null and broadcast_at is null and not answer_time_over`,
-    )
+    .where(DIRECT)
+    .where('answerTimeOver', '=', false)
     .where('createdAt', '<=', sentBy)
     .execute();
 }

@@ -1,37 +1,15 @@
-import { canCancel, hasEnded, isLive, type EndReason } from '@rural-cargo/shared';
+import { canCancel, hasEnded, type EndReason } from '@rural-cargo/shared';
 import type { Booking } from '@rural-cargo/shared/wire';
 import { endAcceptedOffer } from '../offers/offers.service';
 import type { Tx } from '../platform/context';
 import { Refusal } from '../platform/errors';
-import { present } from '../platform/rows';
-import { pauseForBreakdown } from '../trips/publishing.service';
-import { getTrip, tripsDuring } from '../trips/trips.service';
-import { bookingStatus, hoursOfHire } from './booking-rules';
-import {
-  bookingsOnTrip,
-  lockBooking,
-  requireActor,
-  tellOfBooking,
-  type BookingRow,
-} from './bookings.service';
+import { bookingStatus } from './booking-rules';
+import { lockBooking, requireActor, type BookingRow } from './bookings.service';
+import { recordBreakdown } from './breakdown.service';
 import { closeRequest } from './offer-changes.service';
 import { changeStage } from './stages.service';
 
 type Cancellation = NonNullable<Booking['cancellation']>;
-
-/** Takes the vehicle's trips in this booking's hours off sale, and warns their other loads. */
-async function recordBreakdown(tx: Tx, booking: BookingRow): Promise<void> {
-  const trips = booking.tripId
-    ? [await getTrip(tx, booking.tripId)]
-    : await tripsDuring(tx, present([booking.vehicleId]), hoursOfHire(booking));
-  for (const trip of trips.filter(({ brokeDown }) => !brokeDown)) {
-    await pauseForBreakdown(tx, trip);
-    for (const load of await bookingsOnTrip(tx, trip.id)) {
-      if (load.id !== booking.id && isLive(load.status))
-        tellOfBooking(tx, 'breakdown_on_its_trip', load);
-    }
-  }
-}
 
 async function cancel(
   tx: Tx,

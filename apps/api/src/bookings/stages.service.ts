@@ -42,7 +42,7 @@ export async function changeStage(
 ): Promise<BookingRow> {
   const { stage, at = tx.clock.now(), lat = null, lng = null, change, event } = transition;
   if (hasEnded(stage)) await letGo(tx, before, stage === 'cancelled');
-  const booking = await saveBooking(tx, before.id, { ...change, status: stage });
+  const booking = await saveBooking(tx, before.id, { ...change, status: stage, brokenDown: false });
   const { id: bookingId, version } = booking;
   const stored = await insertStageEvent(tx.db, { bookingId, stage, at, lat, lng });
   tellOfBooking(tx, event, booking);

@@ -1,10 +1,11 @@
 import type { DriverRequests } from '@rural-cargo/shared/wire';
 import { isAsked, reaches } from '../bookings/access.service';
-import { directDriverOf, isOpen } from '../bookings/booking-rules';
+import { directDriverOf, hoursOfHire, isOpen } from '../bookings/booking-rules';
 import { presentBookings } from '../bookings/booking-view';
 import {
   announceBooking,
   lockBooking,
+  openDirectRequests,
   openRequests,
   saveBooking,
   tellOfBooking,
@@ -12,9 +13,10 @@ import {
 import { recordOutcome, withdrawOffers } from '../bookings/offer-changes.service';
 import { recipientsOf, recordAnswer } from '../bookings/recipients.service';
 import { baseOf, getDriver } from '../fleet/drivers.service';
+import { areBusy } from '../fleet/reservations.service';
 import { vehiclesDrivenBy, type VehicleRow } from '../fleet/vehicles.service';
 import { liveOffers, offersOn, unclosedOffers, type OfferFilter } from '../offers/offers.service';
-import type { Context, Tx } from '../platform/context';
+import { transact, type Context, type Tx } from '../platform/context';
 import { found } from '../platform/errors';
 import { mapPage, pageOfList } from '../platform/paging';
 
@@ -79,5 +81,17 @@ export async function declineRequestsFor(tx: Tx, { id, driverId }: VehicleRow): 
   for (const request of await openRequests(tx, { directDriverId: driverId })) {
     if (directDriverOf(request) && request.directVehicleId === id)
       await declineRequest(tx, driverId, request.id);
+  }
+}
+
+/** Says no for each driver who was asked directly and has since given those hours to other work. */
+export async function declineForBusyDrivers(ctx: Context): Promise<void> {
+  const asked = (await openDirectRequests(ctx)).flatMap((request) => {
+    const { id: bookingId, directDriverId: driverId, directVehicleId: vehicleId } = request;
+    return driverId && vehicleId ? { bookingId, driverId, vehicleId, ...hoursOfHire(request) } : [];
+  });
+  const busy = await areBusy(ctx, asked);
+  for (const { driverId, bookingId } of asked.filter((_, index) => busy[index])) {
+    await transact(ctx, (tx) => declineRequest(tx, driverId, bookingId));
   }
 }

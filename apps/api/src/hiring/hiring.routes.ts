@@ -17,11 +17,12 @@ import { bookShared } from '../bookings/shared-booking.service';
 import type { Feature } from '../platform/feature';
 import { DONE, write } from '../platform/http/api';
 import { acceptOffer } from './acceptance.service';
-import { declineRequest, requestsFor } from './driver-requests.service';
+import { declineForBusyDrivers, declineRequest, requestsFor } from './driver-requests.service';
 import { nearbyVehicles, previewRequest } from './nearby.service';
 import { askAgain, requestFixed } from './requests.service';
 
 export const hiringFeature: Feature = {
+  chores: [{ name: 'decline-for-busy-drivers', cron: '* * * * *', run: declineForBusyDrivers }],
   routes(api, ctx) {
     api.post(
       '/bookings',

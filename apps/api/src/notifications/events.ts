@@ -59,6 +59,7 @@ const BY_TOPIC = {
     taken_from_old_driver: { driver: 'job_handed_away' },
     plate_or_type_changed: { customer: 'vehicle_changed' },
     breakdown_on_its_trip: { customer: 'vehicle_broke_down' },
+    its_trip_resumed: { customer: 'vehicle_repaired' },
     rated: { driver: 'rated' },
   },
   trip: {

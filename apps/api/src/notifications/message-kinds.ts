@@ -17,6 +17,7 @@ const SMS_RULES: Record<TextedKind, 'always' | MessagePreference> = {
   driver_changed: 'always',
   vehicle_changed: 'always',
   vehicle_broke_down: 'always',
+  vehicle_repaired: 'always',
   request_expired: 'always',
   first_offer: 'offerSms',
   offers_gone: 'offerSms',

@@ -18,7 +18,7 @@ import type { Feature } from '../platform/feature';
 import { DONE, tappedAt, write } from '../platform/http/api';
 import { answerInvitation, chooseDriver, removeDriver } from './assignment.service';
 import { ownerDay } from './owner-day.service';
-import { advanceTrip, cancelTrip, runSheet } from './run-sheet.service';
+import { advanceTrip, cancelTrip, resumeTrip, runSheet } from './run-sheet.service';
 import { changeVehicle, deleteVehicle } from './vehicle-changes.service';
 
 /** What an owner or driver does that touches vehicles, trips and bookings together. */
@@ -118,6 +118,18 @@ export const operationsFeature: Feature = {
         write(request, (tx) =>
           advanceTrip(tx, request.userId, request.params.id, request.body, tappedAt(request)),
         ),
+    );
+
+    api.post(
+      '/trips/:id/resume',
+      {
+        schema: {
+          summary: 'Take loads again, after closing or a breakdown',
+          params: idParams,
+          response: { 200: tripSchema },
+        },
+      },
+      (request) => write(request, (tx) => resumeTrip(tx, request.userId, request.params.id)),
     );
 
     api.post(

@@ -3,10 +3,12 @@ import type { RunSheet, Trip, TripStageChange } from '@rural-cargo/shared/wire';
 import { isParty } from '../bookings/booking-rules';
 import { presentBookings } from '../bookings/booking-view';
 import { bookingsOnTrip } from '../bookings/bookings.service';
+import { recordRepair } from '../bookings/breakdown.service';
 import { releaseBooking } from '../bookings/cancellation.service';
 import { advanceStage } from '../bookings/stages.service';
 import type { Context, Tx } from '../platform/context';
 import { found, Refusal } from '../platform/errors';
+import { putBackOnSale } from '../trips/publishing.service';
 import { presentTrip, presentTrips } from '../trips/trip-view';
 import {
   getTrip,
@@ -49,6 +51,12 @@ export async function advanceTrip(
   if (step.stage === 'arrived' && !bookingIds && drops.size > 1) throw new Refusal('drops_differ');
   for (const { id } of due) await advanceStage(tx, userId, id, step, at);
   return runSheet(tx, userId, tripId);
+}
+
+export async function resumeTrip(tx: Tx, userId: string, tripId: string): Promise<Trip> {
+  const trip = await putBackOnSale(tx, userId, tripId);
+  await recordRepair(tx, tripId);
+  return trip;
 }
 
 export async function cancelTrip(tx: Tx, userId: string, tripId: string): Promise<Trip> {

@@ -13,7 +13,7 @@ import { lockCrew, type Crew } from '../fleet/crew.service';
 import { shifted } from '../platform/clock';
 import { transact, type Context, type Tx } from '../platform/context';
 import { addScheduledTrip, restoreScheduledTrip } from '../trips/publishing.service';
-import { saveTrips, scheduledTrips, type TripRow } from '../trips/trips.service';
+import { saveTrips, scheduledTrips, tellOfTrip, type TripRow } from '../trips/trips.service';
 import {
   selectSchedules,
   selectVehiclesDue,
@@ -113,6 +113,7 @@ export async function rejoinSchedule(tx: Tx, trip: TripRow): Promise<void> {
   if (!trip.scheduleDate || trip.bookedGrams > 0) return;
   const [schedule] = trip.scheduleId ? await selectSchedules(tx.db, 'id', trip.scheduleId) : [];
   if (!isUnwanted(tx, trip, schedule)) return;
+  tellOfTrip(tx, 'trip_cancelled', trip);
   await (schedule ? refreshSchedules(tx, trip.vehicleId) : withdrawUnwanted(tx, [trip]));
 }
 

@@ -115,7 +115,7 @@ export async function pauseForBreakdown(tx: Tx, trip: TripRow): Promise<void> {
 }
 
 /** Puts a closed trip, or one that broke down, back on sale. Only the owner says that it is mended. */
-export async function resumeTrip(tx: Tx, userId: string, id: string): Promise<Trip> {
+export async function putBackOnSale(tx: Tx, userId: string, id: string): Promise<Trip> {
   const trip = requireOwnTrip((await lockTrip(tx, id)).trip, userId);
   if (!isOpenOrFull(tx, trip)) throw new Refusal('trip_closed');
   if (trip.brokeDown && trip.ownerId !== userId) throw new Refusal('not_allowed');

@@ -8,7 +8,7 @@ import {
 } from '@rural-cargo/shared/wire';
 import type { Feature } from '../platform/feature';
 import { write } from '../platform/http/api';
-import { changeTrip, closeTrip, publishTrip, resumeTrip } from './publishing.service';
+import { changeTrip, closeTrip, publishTrip } from './publishing.service';
 import { listTrips, presentTrip } from './trip-view';
 import { getTrip, requireOwnTrip } from './trips.service';
 
@@ -52,12 +52,6 @@ export const tripsFeature: Feature = {
       '/trips/:id/close',
       { schema: { summary: 'Stop taking loads', ...oneTrip } },
       (request) => write(request, (tx) => closeTrip(tx, request.userId, request.params.id)),
-    );
-
-    api.post(
-      '/trips/:id/resume',
-      { schema: { summary: 'Take loads again, after closing or a breakdown', ...oneTrip } },
-      (request) => write(request, (tx) => resumeTrip(tx, request.userId, request.params.id)),
     );
   },
 };

@@ -196,6 +196,17 @@ const BOOKINGS = [
       (c, made) => release(c[by], made, 'breakdown'),
     ),
   ),
+  scene(
+    'a repair',
+    'owner',
+    ['trip_resumed', 'its_trip_resumed'],
+    async (c) => {
+      const made = await c.publish();
+      await book(c, made);
+      return release(c.driver, await bookShared(c.other, made), 'breakdown');
+    },
+    (c, { tripId }) => c.owner.post(`/trips/${tripId}/resume`),
+  ),
   scene('a new plate', 'owner', ['plate_or_type_changed', 'vehicle_edited'], load, (c) =>
     c.owner.patch(c.path, { regNo: 'MTV 4521' }),
   ),
@@ -265,6 +276,17 @@ const SCHEDULES = [
     ['schedule_resumed'],
     async (c) => reschedule({ active: false })(c, await c.schedule()),
     reschedule({ active: true }),
+  ),
+  scene(
+    "a paused schedule's last booking goes",
+    'customer',
+    ['cancelled', 'trip_cancelled'],
+    async (c) => {
+      const made = await c.schedule();
+      const { items } = await c.owner.get('/trips', { scheduleId: made.id });
+      return book(c, items[0]).finally(() => reschedule({ active: false })(c, made));
+    },
+    (c, made) => cancel(c.customer, made),
   ),
   scene('a schedule deleted', 'owner', ['schedule_deleted'], schedule, (c, { id }) =>
     c.owner.delete(`/schedules/${id}`),

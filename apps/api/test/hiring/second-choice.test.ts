@@ -120,3 +120,15 @@ test.each<[string, (owner: Carrier) => Promise<unknown>]>([
     { text: expect.stringContaining('Ask other vehicles') },
   ]);
 });
+
+test('a direct request is declined, once, when its driver gives those hours to another', async () => {
+  const { farmer, truck, request, ask } = await askedTruck('truck');
+  const direct = { vehicleId: truck.vehicle.id };
+  const later = await ask({ ...direct, pickupAt: daysFromNow(server, 2) });
+  await preset(truck, await ask(direct, await server.signIn()));
+  for (let run = 0; run < 2; run++) await server.runChore('decline-for-busy-drivers');
+  const stateOf = async (asked: { id: string }) =>
+    (await reread(farmer, asked)).request.direct.state;
+  expect([await stateOf(request), await stateOf(later)]).toEqual(['declined', 'waiting']);
+  expect((await farmer.get('/notifications', { channel: 'push' })).items).toHaveLength(1);
+});

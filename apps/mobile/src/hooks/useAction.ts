@@ -39,6 +39,7 @@ export function useAction<Type extends ActionType>(type: Type): ActionRunner<Typ
   const run: ActionRunner<Type>['run'] = async (input, { draft, inPlace = !!draft } = {}) => {
     const showsRefusal = (): boolean => inPlace && mounted.current;
     setRunning((count) => count + 1);
+    announce({ actionBegun: true });
     setError(null);
     const doubleTap = new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_MS));
     const outcome = await queue.submit({ type, input } as ActionRequest, {

@@ -7,7 +7,9 @@ type Announcement =
   | { refusal: Refusal }
   | { notification: Notification }
   | { failure: Failure }
-  | { calledOff: true };
+  | { calledOff: true }
+  /** The person has acted, so the toast that is showing may no longer be true. */
+  | { actionBegun: true };
 
 /** The latest thing that deserves a toast. Subscribers draw it. */
 export const announcements = createStore<{ latest: Announcement | null }>(() => ({ latest: null }));

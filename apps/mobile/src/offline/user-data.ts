@@ -5,6 +5,7 @@ import { send } from '../services/client';
 import { sendUnsentPosition } from '../services/position.service';
 import { openSocket, reconnectSocket } from '../services/socket.service';
 import { hasRecentReply } from '../store/clock.store';
+import { useBookedTrips } from '../store/booked-trips.store';
 import { useConnection } from '../store/connection.store';
 import { openDrafts } from '../store/draft.store';
 import { useLastBooking } from '../store/last-booking.store';
@@ -87,6 +88,7 @@ async function openUserData(session: Session): Promise<UserData> {
     openDrafts(user.id),
     useKeptPlaces.open(user.id),
     useLastBooking.open(user.id),
+    useBookedTrips.open(user.id),
   ]);
   client.setQueryData(['me'], user);
   // The stored session is as old as the stored cache.

@@ -1,5 +1,7 @@
 import { ERRORS, LANGUAGES } from '@rural-cargo/shared';
 import { afterEach, describe, expect, test } from 'vitest';
+import { refusalReason } from '../../src/components/offline/action-text';
+import type { Refusal } from '../../src/offline/queue/types';
 import { initialsOf } from '../../src/components/ui/initials';
 import { i18n } from '../../src/i18n';
 import { errorMessage } from '../../src/i18n/error-message';
@@ -78,4 +80,13 @@ describe('formats', () => {
       '64 किमी',
     ]);
   });
+});
+
+test("a driver's refusal is worded for him where the usual words are a farmer's", async () => {
+  await i18n.changeLanguage('en');
+  const reason = (type: string, code: string) =>
+    refusalReason({ action: { type }, failure: { code }, followed: false } as Refusal);
+  expect(reason('answerInvitation', 'vehicle_busy')).toContain('Call the owner');
+  expect(reason('advanceStage', 'not_found')).toContain('another driver');
+  expect(reason('bookShared', 'vehicle_busy')).toContain('Choose another vehicle');
 });

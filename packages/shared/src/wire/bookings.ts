@@ -134,6 +134,10 @@ export const bookingSchema = z.object({
     .object({ by: z.enum([...ROLES, 'operator']), reason: z.enum(END_REASONS).nullable() })
     .nullable(),
   events: z.array(stageEventSchema),
+  brokenDown: z
+    .boolean()
+    .optional()
+    .describe('From a breakdown on its trip until that resumes or the load moves on'),
   position: positionSchema
     .nullable()
     .describe("Null in run sheets, an owner's day and polled lists"),

@@ -2,6 +2,7 @@ export const outcomes = [
   `alter table bookings
     add column other_vehicle_types text[] not null default '{}',
     add column unasked_driver_ids uuid[] not null default '{}',
+    add column broken_down boolean not null default false,
     add column answer_time_over boolean not null default false`,
   `create index on bookings (customer_id) where cancellation->>'reason' = 'breakdown'`,
 

@@ -106,6 +106,11 @@ export const SMS_TEXTS = {
     hi: 'बुकिंग {}: गाड़ी खराब। ड्राइवर को फ़ोन करें।',
     mr: 'बुकिंग {}: गाडी बिघडली. ड्रायव्हरला फोन करा.',
   },
+  vehicle_repaired: {
+    en: 'Booking {}: the vehicle is running again.',
+    hi: 'बुकिंग {}: गाड़ी फिर चालू हो गई।',
+    mr: 'बुकिंग {}: गाडी पुन्हा सुरू झाली.',
+  },
   offers_gone: {
     en: 'Request {} has no offer left. Ask the drivers again.',
     hi: 'बुकिंग {}: कोई भाव नहीं बचा। फिर से पूछें।',

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/useAction';
 import type { BookingView } from '../../offline/views';
-import { Button, confirm } from '../ui';
+import { Button, confirm, toast } from '../ui';
 
 function whatEnds({
   expectedStatus,
@@ -29,7 +29,10 @@ export function CancelButton({ booking }: { booking: BookingView }): ReactElemen
       ),
       cancelLabel: t('customer.detail.keep'),
     });
-    if (sure) await cancel.run({ bookingId: booking.id });
+    if (!sure) return;
+    const { status } = await cancel.run({ bookingId: booking.id });
+    // The notice that says so is at the top, a long way from this button.
+    if (status === 'pending') toast.info(t('booking.cancelWaits'));
   };
   return (
     <Button

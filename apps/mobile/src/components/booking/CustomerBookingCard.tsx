@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { hasEnded, isOpenRequest } from '@rural-cargo/shared';
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServerNow } from '../../hooks/useServerNow';
 import type { BookingView } from '../../offline/views';
@@ -14,11 +14,24 @@ export function awaitsOffers({ hireType, status }: BookingView): boolean {
   return hireType === 'fixed' && isOpenRequest(status);
 }
 
-export function CustomerBookingCard({ booking }: { booking: BookingView }): ReactElement {
+/** What she should know of a booking without opening it. */
+function useNote(booking: BookingView): ComponentProps<typeof Fact> | undefined {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const state = directStateAt(booking, useServerNow());
   const driver = booking.request?.direct?.driver;
+  if (booking.expectedStatus === 'cancelled' && booking.status !== 'cancelled') {
+    return { icon: 'cancel', text: t('booking.cancelWaits') };
+  }
+  if (booking.brokenDown)
+    return { icon: 'warning', color: 'warning', text: t('booking.brokenDown') };
+  if (!state || !driver) return undefined;
+  const { icon, tone: color } = DIRECT_LOOKS[state];
+  return { icon, color, text: t(`customer.direct.${state}`, { name: contactName(driver, t) }) };
+}
+
+export function CustomerBookingCard({ booking }: { booking: BookingView }): ReactElement {
+  const navigation = useNavigation();
+  const note = useNote(booking);
   const open = (): void =>
     navigation.navigate(awaitsOffers(booking) ? 'Offers' : 'BookingDetail', {
       bookingId: booking.id,
@@ -28,15 +41,7 @@ export function CustomerBookingCard({ booking }: { booking: BookingView }): Reac
       booking={booking}
       party="driver"
       onPress={open}
-      footer={
-        state && driver ? (
-          <Fact
-            icon={DIRECT_LOOKS[state].icon}
-            color={DIRECT_LOOKS[state].tone}
-            text={t(`customer.direct.${state}`, { name: contactName(driver, t) })}
-          />
-        ) : undefined
-      }
+      footer={note && <Fact {...note} />}
       action={hasEnded(booking.status) && <BookAgainButton quiet booking={booking} />}
     />
   );

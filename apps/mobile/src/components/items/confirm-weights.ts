@@ -21,6 +21,7 @@ export async function confirmWeights(items: readonly NewItem[], format: Formats)
   );
   return confirm({
     icon: 'scale',
+    doubtful: true,
     title: i18n.t('load.weight.unlikely'),
     message: lines.join('\n'),
     cancelLabel: i18n.t('load.weight.change'),

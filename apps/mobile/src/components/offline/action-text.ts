@@ -1,8 +1,9 @@
 import { MESSAGE_PREFERENCES } from '@rural-cargo/shared';
-import { i18n, LANGUAGE_NAMES } from '../../i18n';
+import { i18n, LANGUAGE_NAMES, type TextKey } from '../../i18n';
 import { errorMessage } from '../../i18n/error-message';
-import type { ActionInputs } from '../../offline/actions/inputs';
+import type { ActionInputs, ActionType } from '../../offline/actions/inputs';
 import type { Action, Refusal } from '../../offline/queue/types';
+import type { Failure } from '../../services/api-error';
 
 const MOST_NAMED = 5;
 
@@ -45,6 +46,18 @@ export function refusalTitle({ action }: Refusal): string {
   return i18n.t('offline.refusedTitle', { action: actionTitle(action) });
 }
 
-export function refusalReason({ followed, failure }: Refusal): string {
-  return followed ? i18n.t('offline.followed') : errorMessage(failure);
+const NOT_HIS = { not_found: 'offline.handedAway', not_allowed: 'offline.handedAway' } as const;
+
+/** Where a code's usual words would mislead the person who took this action. */
+const OWN_WORDS: { [Type in ActionType]?: Partial<Record<Failure['code'], TextKey>> } = {
+  answerInvitation: { vehicle_busy: 'driver.invitation.clash' },
+  advanceStage: NOT_HIS,
+  advanceTrip: NOT_HIS,
+  releaseBooking: NOT_HIS,
+};
+
+export function refusalReason({ action, followed, failure }: Refusal): string {
+  if (followed) return i18n.t('offline.followed');
+  const words = failure && OWN_WORDS[action.type]?.[failure.code];
+  return words ? i18n.t(words) : errorMessage(failure);
 }

@@ -16,6 +16,8 @@ export function useAnnouncements(openNotification: (notification: Notification) 
           toast.info(latest.notification.text, () => openNotification(latest.notification));
         } else if ('refusal' in latest) {
           toast.error(`${refusalTitle(latest.refusal)}\n${refusalReason(latest.refusal)}`);
+        } else if ('actionBegun' in latest) {
+          toast.clear();
         } else if ('calledOff' in latest) {
           toast.success(i18n.t('offline.calledOff'));
         } else {

@@ -55,13 +55,13 @@ export function ConfirmHost(): ReactElement | null {
             <Row>
               <Button
                 grow
-                variant="secondary"
+                variant={asked.doubtful ? 'primary' : 'secondary'}
                 label={asked.cancelLabel ?? t('common.goBack')}
                 onPress={decline}
               />
               <Button
                 grow
-                variant={asked.danger ? 'danger' : 'primary'}
+                variant={asked.danger ? 'danger' : asked.doubtful ? 'secondary' : 'primary'}
                 label={asked.confirmLabel}
                 onPress={() => asked.answer(true)}
               />

@@ -8,6 +8,8 @@ interface Question {
   /** "Go back" unless given. */
   cancelLabel?: string;
   danger?: boolean;
+  /** A yes is probably a slip, so going back is the main button. */
+  doubtful?: boolean;
   icon?: IconName;
 }
 

@@ -15,4 +15,9 @@ function show(tone: ToastDetails['tone']) {
   };
 }
 
-export const toast = { success: show('success'), info: show('info'), error: show('error') };
+export const toast = {
+  success: show('success'),
+  info: show('info'),
+  error: show('error'),
+  clear: (): void => Toast.hide(),
+};

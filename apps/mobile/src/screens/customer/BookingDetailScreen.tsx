@@ -13,15 +13,23 @@ import { RatingCard } from '../../components/booking/RatingCard';
 import { ItemList } from '../../components/items/ItemList';
 import { StageTimeline } from '../../components/tracking/StageTimeline';
 import { VehiclePosition } from '../../components/tracking/VehiclePosition';
-import { Screen } from '../../components/ui';
+import { Banner, Screen } from '../../components/ui';
 import { useBooking } from '../../hooks/useBooking';
 import type { ScreenProps } from '../../navigation/routes';
 import type { BookingView } from '../../offline/views';
 
 function Details({ booking }: { booking: BookingView }): ReactElement {
+  const { t } = useTranslation();
   return (
     <>
       <BookingHero booking={booking} />
+      {booking.brokenDown && (
+        <Banner
+          tone="warning"
+          title={t('booking.brokenDown')}
+          message={t('booking.brokenDownNext')}
+        />
+      )}
       <EndNotice booking={booking}>
         <BookAgainButton booking={booking} />
       </EndNotice>

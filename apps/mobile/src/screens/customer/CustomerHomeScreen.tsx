@@ -10,7 +10,8 @@ export function CustomerHomeScreen({ navigation }: ScreenProps<'CustomerHome'>):
   const { t } = useTranslation();
   const user = useUser();
   const upcoming = useBookings({ as: 'customer', when: 'upcoming' });
-  const count = upcoming.data?.length ?? 0;
+  const count =
+    upcoming.data?.filter(({ expectedStatus }) => expectedStatus !== 'cancelled').length ?? 0;
 
   return (
     <ListScreen

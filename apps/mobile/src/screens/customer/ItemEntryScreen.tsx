@@ -19,6 +19,7 @@ import { useAction } from '../../hooks/useAction';
 import { useBookingPlaced } from '../../hooks/useBookingPlaced';
 import { useFormat } from '../../i18n/useFormat';
 import type { ScreenProps } from '../../navigation/routes';
+import { rememberTrip } from '../../store/booked-trips.store';
 import { findDraft } from '../../store/draft.store';
 
 export function ItemEntryScreen({ route }: ScreenProps<'ItemEntry'>): ReactElement {
@@ -41,9 +42,12 @@ export function ItemEntryScreen({ route }: ScreenProps<'ItemEntry'>): ReactEleme
         const booking = { ...choice, ...seen, items: wireItems(items), note };
         if (!(await confirmWeights(booking.items, format))) return;
         const outcome = await book.run(booking, { draft });
-        if (!('error' in outcome)) return placed('BookingDetail', outcome.id, booking);
-        trip.refused(outcome.error);
-        throw outcome.error;
+        if ('error' in outcome) {
+          trip.refused(outcome.error);
+          throw outcome.error;
+        }
+        rememberTrip(outcome.id, match);
+        placed('BookingDetail', outcome.id, booking);
       }}
     >
       <Screen

@@ -8,6 +8,7 @@ import { NoMatches } from '../../components/search/NoMatches';
 import { SearchFields } from '../../components/search/SearchFields';
 import { SearchStart } from '../../components/search/SearchStart';
 import { hasPassed } from '../../components/search/trip-today';
+import { useFreedSpace } from '../../components/search/useFreedSpace';
 import { useSearchForm } from '../../components/search/useSearchForm';
 import { ListScreen, Section } from '../../components/ui';
 import { useLastBooking } from '../../store/last-booking.store';
@@ -28,7 +29,7 @@ export function SharedSearchScreen({
   const { last } = useLastBooking();
 
   // Results that were saved on the phone can hold a vehicle that has since filled or gone by.
-  const matches = results.data?.filter(
+  const matches = useFreedSpace(search, results.data)?.filter(
     (match) => !hasPassed(match, now) && match.freeKg >= (search?.weightKg ?? LIMITS.minItemKg),
   );
   const offline = results.error?.code === 'offline';
@@ -42,7 +43,7 @@ export function SharedSearchScreen({
   return (
     <ListScreen
       title={t('common.hireType.shared')}
-      query={withData(results, !search || form.tooNear || offline ? [] : matches)}
+      query={withData(results, matches ?? (!search || form.tooNear || offline ? [] : undefined))}
       renderItem={(match) => (
         <MatchCard
           match={match}

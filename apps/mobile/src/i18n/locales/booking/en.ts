@@ -13,6 +13,9 @@ export const en = {
     final: 'Final amount',
     chosen: 'Chosen offer',
   },
+  brokenDown: 'The vehicle has broken down',
+  brokenDownNext: 'Your booking stands. Call the driver to ask how long it will take.',
+  cancelWaits: 'Your cancellation waits to be sent',
   ended: {
     customer: 'Cancelled by the customer',
     driver: 'Released by the driver',

@@ -16,6 +16,9 @@ export const hi: Translation<typeof en> = {
     final: 'आखिरी रकम',
     chosen: 'चुना हुआ भाव',
   },
+  brokenDown: 'गाड़ी खराब हो गई है',
+  brokenDownNext: 'आपकी बुकिंग बनी हुई है। ड्राइवर को फ़ोन करके पूछें कि कितना समय लगेगा।',
+  cancelWaits: 'रद्द करना अभी भेजना बाकी है',
   ended: {
     customer: 'ग्राहक ने रद्द की',
     driver: 'ड्राइवर ने बुकिंग छोड़ दी',

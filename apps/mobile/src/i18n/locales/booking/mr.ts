@@ -16,6 +16,9 @@ export const mr: Translation<typeof en> = {
     final: 'अंतिम रक्कम',
     chosen: 'निवडलेला भाव',
   },
+  brokenDown: 'गाडी बिघडली आहे',
+  brokenDownNext: 'तुमचे बुकिंग कायम आहे. किती वेळ लागेल ते ड्रायव्हरला फोन करून विचारा.',
+  cancelWaits: 'रद्द करणे अजून पाठवायचे आहे',
   ended: {
     customer: 'ग्राहकाने रद्द केले',
     driver: 'ड्रायव्हरने बुकिंग सोडले',

@@ -23,6 +23,8 @@ export const en = {
     offRoad: 'Your vehicle is off the road, so no requests come. Its owner can put it back.',
   },
   invitation: {
+    clash:
+      'This vehicle has bookings at the same time as other work of yours. Call the owner, and accept once one of them has moved.',
     title: '{{name}} asks you to drive',
     decline: 'Decline',
     sure: 'Decline this vehicle?',

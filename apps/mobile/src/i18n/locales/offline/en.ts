@@ -20,6 +20,8 @@ export const en = {
     'No answer has come for this one. It will be sent again by itself, and the rest after it.',
   andMore: 'and {{total}} more',
   refusedTitle: 'Not done: {{action}}',
+  handedAway:
+    'This work has been given to another driver. Tell the owner what you have already done.',
   followed: 'It was not sent, because the step before it did not go through.',
   calledOff: 'Called off before it was sent. Nobody was told.',
   neverMade: {

@@ -22,6 +22,7 @@ export const hi: Translation<typeof en> = {
   unansweredMessage: 'इसका जवाब अभी नहीं आया। यह अपने आप फिर भेजा जाएगा, और बाकी इसके बाद।',
   andMore: 'और {{total}} बाकी',
   refusedTitle: 'नहीं हुआ: {{action}}',
+  handedAway: 'यह काम दूसरे ड्राइवर को दे दिया गया है। आपने जो कर लिया है, वह मालिक को बताएं।',
   followed: 'इससे पहले का काम नहीं हुआ, इसलिए यह भेजा नहीं गया।',
   calledOff: 'भेजने से पहले ही रद्द हो गया। किसी को ख़बर नहीं गई।',
   neverMade: {
