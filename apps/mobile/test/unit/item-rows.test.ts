@@ -158,6 +158,12 @@ describe('a load', () => {
     expect(loadFor(270, { items: [filled('1')] }, draft)).toEqual(draft);
   });
 
+  test('a few bags or crates whose total is the weight of one are asked about', () => {
+    const odd = [item(2, 'bag', 45), item(4, 'bag', 60), item(4, 'crate', 22)];
+    const usual = [item(1, 'bag', 45), item(2, 'bag', 90), item(2, 'crate', 40)];
+    expect(unlikelyItems([...usual, ...odd], [])).toEqual(odd);
+  });
+
   test('an unlikely bag or crate is asked about, until she has stood by it', () => {
     const odd = [item(20, 'bag', 45), item(2, 'bag', 1800), item(10, 'crate', 20)];
     const usual = [item(20, 'bag', 900), item(10, 'crate', 50), item(1, 'kg', 1)];

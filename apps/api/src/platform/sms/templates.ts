@@ -112,9 +112,9 @@ export const SMS_TEXTS = {
     mr: 'बुकिंग {}: गाडी पुन्हा सुरू झाली.',
   },
   offers_gone: {
-    en: 'Request {} has no offer left. Ask the drivers again.',
-    hi: 'बुकिंग {}: कोई भाव नहीं बचा। फिर से पूछें।',
-    mr: 'बुकिंग {}: एकही भाव उरला नाही. पुन्हा विचारा.',
+    en: 'Request {} has no offer left. Open the app.',
+    hi: 'बुकिंग {}: कोई भाव नहीं बचा। ऐप देखें।',
+    mr: 'बुकिंग {}: एकही भाव उरला नाही. ॲप पहा.',
   },
   direct_unanswered: {
     en: 'Request {}: no answer yet. The driver can still accept. Ask others, or cancel it.',

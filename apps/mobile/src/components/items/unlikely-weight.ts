@@ -1,10 +1,13 @@
 import { toGrams, toKg, type Unit } from '@rural-cargo/shared';
 import type { NewItem } from '@rural-cargo/shared/wire';
 
-/** Outside these, the weight of one was most likely given for the total, or the reverse. */
-const LIKELY_KG: Partial<Record<Unit, { least: number; most: number }>> = {
-  bag: { least: 10, most: 120 },
-  crate: { least: 4, most: 50 },
+/**
+ * Outside `least` to `most` for one, or under `leastTotal` for several, the weight of one was most
+ * likely given for the total, or the reverse.
+ */
+const LIKELY_KG: Partial<Record<Unit, { least: number; most: number; leastTotal: number }>> = {
+  bag: { least: 10, most: 120, leastTotal: 70 },
+  crate: { least: 4, most: 50, leastTotal: 30 },
 };
 
 export const kgOfOne = ({ weightKg, quantity }: NewItem): number =>
@@ -12,7 +15,9 @@ export const kgOfOne = ({ weightKg, quantity }: NewItem): number =>
 
 function isUnlikely(item: NewItem): boolean {
   const likely = LIKELY_KG[item.unit];
-  return !!likely && (kgOfOne(item) < likely.least || kgOfOne(item) > likely.most);
+  if (!likely) return false;
+  const isWeightOfOne = item.quantity >= 2 && item.weightKg < likely.leastTotal;
+  return isWeightOfOne || kgOfOne(item) < likely.least || kgOfOne(item) > likely.most;
 }
 
 /** The items to ask about. Bags like those that she has stood by before are not among them. */
